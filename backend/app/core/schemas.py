@@ -1,0 +1,50 @@
+"""Base classes and field types of request and response bodies."""
+
+from decimal import Decimal
+from typing import Annotated, Generic, TypeVar
+from zoneinfo import available_timezones
+
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, PlainSerializer, WithJsonSchema
+from pydantic.alias_generators import to_camel
+
+ItemT = TypeVar("ItemT")
+
+_TIMEZONE_NAMES = available_timezones() - {"Factory", "localtime"}
+
+
+class ApiModel(BaseModel):
+    """A JSON body: camelCase on the wire, snake_case in Python."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        allow_inf_nan=False,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+class Page(ApiModel, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None = None
+
+
+def format_decimal(value: Decimal) -> str:
+    """Return `value` in positional notation, with every digit."""
+    return f"{value:f}"
+
+
+def _validate_timezone(name: str) -> str:
+    if name not in _TIMEZONE_NAMES:
+        raise ValueError(f"timezone {name!r} is not an IANA time zone name")
+    return name
+
+
+# Money, prices and quantities of trades. Request bodies use `DecimalInput`, which bounds the size.
+DecimalString = Annotated[
+    Decimal, PlainSerializer(format_decimal, when_used="json"), WithJsonSchema({"type": "string"})
+]
+DecimalInput = Annotated[DecimalString, Field(max_digits=33, decimal_places=18)]
+TimezoneName = Annotated[str, AfterValidator(_validate_timezone)]
+CurrencyCode = Annotated[str, Field(pattern=r"^[A-Z0-9]{2,12}$")]

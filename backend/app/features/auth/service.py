@@ -1,0 +1,41 @@
+from app.core.errors import UnauthorizedError
+from app.core.rate_limit import enforce_rate_limit
+from app.core.runtime import Context
+from app.core.security import TokenClaims, decode_token, encode_token, hash_password, verify_password
+from app.features.accounts.models import User
+from app.features.accounts.service import create_user, find_user, find_user_by_email
+from app.features.auth.errors import InvalidCredentialsError
+from app.features.auth.schemas import Credentials, Registration
+
+_SIGN_IN_RATE_PER_EMAIL = "20/5 minutes"
+_SIGN_IN_RATE_PER_ADDRESS = "300/5 minutes"
+
+
+def register_user(context: Context, registration: Registration, client_address: str) -> User:
+    runtime = context.runtime
+    enforce_rate_limit(runtime, "sign-up", runtime.settings.sign_up_rate_limit, client_address)
+    password_hash = hash_password(registration.password)
+    return create_user(context, registration.email, password_hash, registration.timezone)
+
+
+def verify_credentials(context: Context, credentials: Credentials, client_address: str) -> User:
+    enforce_rate_limit(context.runtime, "sign-in", _SIGN_IN_RATE_PER_ADDRESS, client_address)
+    enforce_rate_limit(context.runtime, "sign-in", _SIGN_IN_RATE_PER_EMAIL, credentials.email.lower())
+    user = find_user_by_email(context, credentials.email)
+    is_valid = verify_password(credentials.password, user.password_hash if user else None)
+    if user is None or not is_valid:
+        raise InvalidCredentialsError("the email or the password is wrong")
+    return user
+
+
+def issue_token(context: Context, user: User) -> str:
+    claims = TokenClaims(user.id, user.token_version)
+    return encode_token(claims, context.runtime.settings.token_secret, context.now)
+
+
+def authenticate_token(context: Context, token: str) -> User:
+    claims = decode_token(token, context.runtime.settings.token_secret, context.now)
+    user = find_user(context, claims.user_id)
+    if user is None or user.token_version != claims.token_version:
+        raise UnauthorizedError("the session token has been revoked")
+    return user

@@ -1,0 +1,5 @@
+from app.providers.brokers.protocol import BrokerRegistry
+
+
+def create_broker_registry() -> BrokerRegistry:
+    raise NotImplementedError

@@ -1,0 +1,5 @@
+from app.providers.email.protocol import EmailSender
+
+
+def create_email_sender() -> EmailSender:
+    raise NotImplementedError

@@ -1,0 +1,5 @@
+from app.core.runtime import Context
+from dev.seeds.users import SeedUsers
+
+
+def seed_plans(context: Context, users: SeedUsers) -> None: ...

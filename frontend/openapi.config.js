@@ -1,0 +1,14 @@
+/** @type {import('@rtk-query/codegen-openapi').ConfigFile} */
+module.exports = {
+  schemaFile: '../backend/openapi.json',
+  apiFile: './src/services/api/baseApi.ts',
+  apiImport: 'baseApi',
+  outputFile: './src/services/api/generated.ts',
+  exportName: 'api',
+  hooks: { queries: true, lazyQueries: true, mutations: true },
+  tag: true,
+  useUnknown: true,
+  encodePathParams: true,
+  // The generator sends every body as JSON, so features declare their multipart endpoints themselves.
+  filterEndpoints: (_name, { operation }) => !operation.requestBody?.content?.['multipart/form-data'],
+};
