@@ -27,6 +27,57 @@ def upgrade() -> None:
         sa.UniqueConstraint("invite_code", name=op.f("uq_users_invite_code")),
     )
     op.create_table(
+        "connections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "venue",
+            sa.Enum(
+                "binance",
+                "bybit",
+                "okx",
+                "kraken",
+                "coinbase",
+                "ibkr",
+                "ctrader",
+                "degiro",
+                "etoro",
+                "fidelity",
+                "kucoin",
+                "metatrader",
+                "ninjatrader",
+                "robinhood",
+                "schwab",
+                "tastytrade",
+                "thinkorswim",
+                "trading212",
+                "tradingview",
+                "tradovate",
+                "webull",
+                "other",
+                name="venue",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "ok", "syncing", "error", "revoked", name="connectionstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_paused", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_connections_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_connections")),
+        sa.UniqueConstraint("user_id", "venue", name=op.f("uq_connections_user_id_venue")),
+    )
+    op.create_table(
         "credit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -49,4 +100,5 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("credit_entries")
+    op.drop_table("connections")
     op.drop_table("users")

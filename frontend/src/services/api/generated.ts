@@ -94,6 +94,8 @@ export type Account = {
 export type ErrorResponse = {
   code:
     | 'bodyTooLarge'
+    | 'connectionLimit'
+    | 'connectionPaused'
     | 'emailTaken'
     | 'internalError'
     | 'invalidCredentials'

@@ -1,0 +1,9 @@
+from app.core.runtime import Context
+from app.features.accounts.events import TIER_CHANGED
+from app.features.accounts.models import User
+from app.features.connections import service
+
+
+@TIER_CHANGED.subscribe
+def apply_new_connection_limit(context: Context, user: User) -> None:
+    service.apply_connection_limit(context, user)

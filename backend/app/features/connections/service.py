@@ -1,0 +1,80 @@
+"""Finding, creating and deleting connections within the tier's limit."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, select
+
+from app.core.errors import NotFoundError
+from app.core.locks import acquire_lock
+from app.core.runtime import Context
+from app.features.accounts.models import User
+from app.features.connections.errors import ConnectionLimitError, ConnectionPausedError
+from app.features.connections.events import CONNECTION_DELETING
+from app.features.connections.models import Connection
+from app.features.connections.venues import Venue
+
+
+def _select_active_connections(user: User) -> Select[Connection]:
+    return select(Connection).where(Connection.user_id == user.id, Connection.removed_at.is_(None))
+
+
+def list_connections(context: Context, user: User) -> list[Connection]:
+    """Return the connections that are not removed, oldest first."""
+    query = _select_active_connections(user).order_by(Connection.created_at, Connection.venue)
+    return list(context.session.scalars(query))
+
+
+def get_connection(context: Context, user: User, connection_id: UUID) -> Connection:
+    connection = context.session.scalar(
+        _select_active_connections(user).where(Connection.id == connection_id)
+    )
+    if connection is None:
+        raise NotFoundError(f"connection {connection_id} does not exist")
+    return connection
+
+
+def find_connection(context: Context, user: User, venue: Venue) -> Connection | None:
+    """Return the user's connection to `venue`, including a removed one whose trades were kept."""
+    return context.session.scalar(
+        select(Connection).where(Connection.user_id == user.id, Connection.venue == venue)
+    )
+
+
+def check_venue_allowed(context: Context, user: User, venue: Venue) -> None:
+    """Raise a 402 error unless the user's tier allows adding activity from `venue`."""
+    connections = {connection.venue: connection for connection in list_connections(context, user)}
+    limit = user.limits.connection_count
+    if venue not in connections and len(connections) >= limit:
+        raise ConnectionLimitError(f"tier {user.tier} is limited to {limit} connection(s)")
+    if venue in connections and connections[venue].is_paused:
+        raise ConnectionPausedError(f"connection {venue} is paused: tier {user.tier} allows {limit}")
+
+
+def find_or_create_connection(context: Context, user: User, venue: Venue) -> Connection:
+    """Return the connection to `venue`, restoring a removed one. Raises as `check_venue_allowed` does."""
+    acquire_lock(context, "connections", user.id)
+    check_venue_allowed(context, user, venue)
+    connection = find_connection(context, user, venue)
+    if connection is None:
+        connection = Connection(user_id=user.id, venue=venue, created_at=context.now)
+        context.session.add(connection)
+    elif connection.removed_at is not None:
+        connection.removed_at = None
+        connection.is_paused = False
+        connection.created_at = context.now
+    context.session.flush()
+    return connection
+
+
+def delete_connection(context: Context, user: User, connection: Connection) -> None:
+    """Delete `connection` with its key, its imports and its trades."""
+    CONNECTION_DELETING.emit(context, connection)
+    context.session.delete(connection)
+    apply_connection_limit(context, user)
+
+
+def apply_connection_limit(context: Context, user: User) -> None:
+    """Keep the oldest connections that the tier allows running, and pause the others."""
+    acquire_lock(context, "connections", user.id)
+    for index, connection in enumerate(list_connections(context, user)):
+        connection.is_paused = index >= user.limits.connection_count
