@@ -23,7 +23,9 @@ _FUTURES_PATTERNS = [
     )
 ]
 # The OCC spelling ("SPY260417P00540000"), or a strike beside "C", "P", "CALL" or "PUT".
-_OPTION_PATTERN = re.compile(r"[A-Z.]{1,6} *\d{6}[CP]\d+|[A-Z.]{1,6} .*(?:\d ?(?:C|P|CALL|PUT)|(?:CALL|PUT) \$?[\d.]+)")
+_OPTION_PATTERN = re.compile(
+    r"[A-Z.]{1,6} *\d{6}[CP]\d+|[A-Z.]{1,6} .*(?:\d ?(?:C|P|CALL|PUT)|(?:CALL|PUT) \$?[\d.]+)"
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -38,7 +40,10 @@ class Contract:
 @cache
 def _load_contracts() -> dict[str, Contract]:
     rows = csv.DictReader(files("app.data").joinpath("contracts.csv").read_text("utf-8").splitlines())
-    return {row["root"]: Contract(row["root"], row["name"], Decimal(row["multiplier"]), row["currency"]) for row in rows}
+    return {
+        row["root"]: Contract(row["root"], row["name"], Decimal(row["multiplier"]), row["currency"])
+        for row in rows
+    }
 
 
 def parse_futures_root(symbol: str) -> str | None:

@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -96,9 +97,224 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_credit_entries")),
         sa.UniqueConstraint("user_id", "reference", name=op.f("uq_credit_entries_user_id_reference")),
     )
+    op.create_table(
+        "activity_records",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("fill", "roundTrip", "funding", "split", name="recordkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("book", sa.Text(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("payload", sa.JSON(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("aliases", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column("batch_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("is_trade_deleted", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("last_fill_key", sa.Text(), nullable=True),
+        sa.Column("is_orphan_close", sa.Boolean(), server_default="false", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["connection_id"],
+            ["connections.id"],
+            name=op.f("fk_activity_records_connection_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_activity_records_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activity_records")),
+    )
+    op.create_index(
+        op.f("ix_activity_records_connection_id_book_occurred_at"),
+        "activity_records",
+        ["connection_id", "book", "occurred_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_activity_records_connection_id_key"),
+        "activity_records",
+        ["connection_id", "key"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_activity_records_user_id_occurred_at"),
+        "activity_records",
+        ["user_id", "occurred_at"],
+        unique=False,
+    )
+    op.create_table(
+        "trades",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=True),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("book", sa.Text(), nullable=False),
+        sa.Column("position_key", sa.Text(), nullable=False),
+        sa.Column("restart_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("account", sa.Text(), nullable=False),
+        sa.Column(
+            "hedge_side", sa.Enum("long", "short", name="side", native_enum=False, length=32), nullable=True
+        ),
+        sa.Column("symbol", sa.Text(), nullable=False),
+        sa.Column("asset_symbol", sa.Text(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "equity",
+                "option",
+                "future",
+                "forex",
+                "cfd",
+                "cryptoSpot",
+                "perpetual",
+                name="instrumentkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("price_currency", sa.Text(), nullable=True),
+        sa.Column("multiplier", sa.Numeric(), nullable=False),
+        sa.Column("is_inverse", sa.Boolean(), nullable=False),
+        sa.Column("is_qty_in_lots", sa.Boolean(), nullable=False),
+        sa.Column(
+            "side", sa.Enum("long", "short", name="side", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("planned", "open", "closed", name="tradestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("qty", sa.Numeric(), nullable=False),
+        sa.Column("open_qty", sa.Numeric(), nullable=False),
+        sa.Column("peak_qty", sa.Numeric(), nullable=False),
+        sa.Column("peak_value", sa.Numeric(), nullable=False),
+        sa.Column("entry", sa.Numeric(), nullable=False),
+        sa.Column("exit", sa.Numeric(), nullable=True),
+        sa.Column("fees", sa.Numeric(), nullable=False),
+        sa.Column("funding", sa.Numeric(), nullable=False),
+        sa.Column("unpriced_fees", sa.JSON(), nullable=False),
+        sa.Column("pnl", sa.Numeric(), nullable=True),
+        sa.Column("realized_pnl", sa.Numeric(), nullable=False),
+        sa.Column("point_value", sa.Numeric(), nullable=True),
+        sa.Column("split_ratio", sa.Numeric(), nullable=False),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("listed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("has_time_of_day", sa.Boolean(), nullable=False),
+        sa.Column("has_open_time", sa.Boolean(), nullable=False),
+        sa.Column("has_averaged_down", sa.Boolean(), nullable=False),
+        sa.Column("has_partial_exits", sa.Boolean(), nullable=False),
+        sa.Column("legs", sa.JSON(), nullable=False),
+        sa.Column("source_rate_currency", sa.Text(), nullable=True),
+        sa.Column("source_rate", sa.Numeric(), nullable=True),
+        sa.Column("base_rate", sa.Numeric(), nullable=True),
+        sa.Column("base_pnl", sa.Numeric(), nullable=True),
+        sa.Column("stop", sa.Numeric(), nullable=True),
+        sa.Column("initial_stop", sa.Numeric(), nullable=True),
+        sa.Column("initial_risk", sa.Numeric(), nullable=True),
+        sa.Column("target", sa.Numeric(), nullable=True),
+        sa.Column("reports_stops", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("reported_stop", sa.Numeric(), nullable=True),
+        sa.Column("stop_changes", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("has_widened_stop", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column(
+            "tag",
+            sa.Enum(
+                "asPlanned", "spontaneous", "fomo", "revenge", name="tradetag", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("setup_plan_id", sa.Uuid(), nullable=True),
+        sa.Column("planned_trade_id", sa.Uuid(), nullable=True),
+        sa.Column("planned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "link_state",
+            sa.Enum("pending", "linked", "unlinked", name="linkstate", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("replaced_position", sa.JSON(none_as_null=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["connection_id"], ["connections.id"], name=op.f("fk_trades_connection_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_trades_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_trades")),
+    )
+    op.create_index(
+        op.f("ix_trades_connection_id_book_opened_at"),
+        "trades",
+        ["connection_id", "book", "opened_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_trades_manual",
+        "trades",
+        ["user_id", "opened_at"],
+        unique=False,
+        postgresql_where=sa.text("connection_id IS NULL"),
+    )
+    op.create_index(
+        "ix_trades_not_closed",
+        "trades",
+        ["user_id", "listed_at"],
+        unique=False,
+        postgresql_where=sa.text("status <> 'closed'"),
+    )
+    op.create_index(
+        op.f("ix_trades_setup_plan_id_listed_at"),
+        "trades",
+        ["setup_plan_id", "listed_at"],
+        unique=False,
+        postgresql_where=sa.text("setup_plan_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_trades_user_id_closed_at"), "trades", ["user_id", "closed_at"], unique=False)
+    op.create_index(
+        op.f("ix_trades_user_id_external_id"),
+        "trades",
+        ["user_id", "external_id"],
+        unique=True,
+        postgresql_where=sa.text("external_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_trades_user_id_listed_at_id"), "trades", ["user_id", "listed_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_trades_user_id_opened_at"), "trades", ["user_id", "opened_at"], unique=False)
+    op.create_index(
+        op.f("ix_trades_user_id_tag_listed_at"), "trades", ["user_id", "tag", "listed_at"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_trades_user_id_tag_listed_at"), table_name="trades")
+    op.drop_index(op.f("ix_trades_user_id_opened_at"), table_name="trades")
+    op.drop_index(op.f("ix_trades_user_id_listed_at_id"), table_name="trades")
+    op.drop_index(
+        op.f("ix_trades_user_id_external_id"),
+        table_name="trades",
+        postgresql_where=sa.text("external_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_trades_user_id_closed_at"), table_name="trades")
+    op.drop_index(
+        op.f("ix_trades_setup_plan_id_listed_at"),
+        table_name="trades",
+        postgresql_where=sa.text("setup_plan_id IS NOT NULL"),
+    )
+    op.drop_index("ix_trades_not_closed", table_name="trades", postgresql_where=sa.text("status <> 'closed'"))
+    op.drop_index("ix_trades_manual", table_name="trades", postgresql_where=sa.text("connection_id IS NULL"))
+    op.drop_index(op.f("ix_trades_connection_id_book_opened_at"), table_name="trades")
+    op.drop_table("trades")
+    op.drop_index(op.f("ix_activity_records_user_id_occurred_at"), table_name="activity_records")
+    op.drop_index(op.f("ix_activity_records_connection_id_key"), table_name="activity_records")
+    op.drop_index(op.f("ix_activity_records_connection_id_book_occurred_at"), table_name="activity_records")
+    op.drop_table("activity_records")
     op.drop_table("credit_entries")
     op.drop_table("connections")
     op.drop_table("users")

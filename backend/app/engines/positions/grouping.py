@@ -23,7 +23,7 @@ from app.engines.positions.types import (
     Split,
 )
 
-_CLOSING_EFFECTS = (PositionEffect.CLOSE, PositionEffect.CLOSE_OR_FLIP)
+_CLOSING_EFFECTS = (PositionEffect.CLOSE, PositionEffect.CLOSE_OR_FLIP, PositionEffect.REMOVE)
 _get_fill_order = attrgetter("executed_at", "sequence", "key")
 
 
@@ -101,6 +101,8 @@ class _Ledger:
         is_buy, qty, fee = signed_qty > 0, abs(signed_qty), fill.fee
         slot = (fill.hedge_side, fill.instrument.currency)
         position = self._positions.get(slot)
+        if position and fill.effect is PositionEffect.REMOVE:
+            is_buy = not position.is_long
         is_hedge_close = fill.hedge_side is not None and is_buy != (fill.hedge_side is Side.LONG)
 
         if position is None or position.is_long == is_buy:
@@ -120,7 +122,7 @@ class _Ledger:
             qty, fee = qty - exit_qty, fee - exit_fee
             if position.is_dust(qty):
                 return
-            if is_hedge_close or fill.effect is PositionEffect.CLOSE:
+            if is_hedge_close or fill.effect in (PositionEffect.CLOSE, PositionEffect.REMOVE):
                 self._grouping.orphan_closes.append(fill)
                 return
             position = None
@@ -132,12 +134,14 @@ class _Ledger:
             self._finish_position(slot)
 
     def _is_abandoned(self, position: OpenPosition, fill: Fill) -> bool:
-        return bool(self._abandoned) and self._abandoned.get((self._book, position.first_fill.key)) == fill.key
+        return (
+            bool(self._abandoned) and self._abandoned.get((self._book, position.first_fill.key)) == fill.key
+        )
 
     def _apply_adjustment(self, adjustment: Split | Funding) -> None:
         for (hedge_side, _currency), position in self._positions.items():
             if isinstance(adjustment, Split):
-                position.apply_split(adjustment.ratio)
+                position.apply_split(adjustment)
             elif adjustment.hedge_side in (None, hedge_side or position.side):
                 position.add_funding(adjustment.cost)
                 return

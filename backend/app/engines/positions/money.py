@@ -10,7 +10,9 @@ EXACT_CONTEXT = Context(prec=120)
 divide = Context(prec=20).divide
 
 
-def compute_value(qty: Decimal, price: Decimal, multiplier: Decimal = ONE, is_inverse: bool = False) -> Decimal:
+def compute_value(
+    qty: Decimal, price: Decimal, multiplier: Decimal = ONE, is_inverse: bool = False
+) -> Decimal:
     """Return the value of `qty` at `price`. An inverse contract is valued in its base asset."""
     return divide(qty * multiplier, price) if is_inverse else qty * price * multiplier
 

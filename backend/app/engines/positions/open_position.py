@@ -4,7 +4,17 @@ from datetime import datetime
 from decimal import Decimal
 
 from app.engines.positions.money import compute_gross_pnl, compute_value, divide
-from app.engines.positions.types import ONE, ZERO, Fill, InstrumentKind, Leg, Position, PositionEffect, Side
+from app.engines.positions.types import (
+    ONE,
+    ZERO,
+    Fill,
+    InstrumentKind,
+    Leg,
+    Position,
+    PositionEffect,
+    Side,
+    Split,
+)
 
 # A spot remainder under this share of the peak quantity counts as closed.
 DUST_SHARE = Decimal("0.001")
@@ -65,7 +75,9 @@ class OpenPosition:
             entry_value = divide(entry_value * qty, self.open_qty)
             entry_fees = divide(entry_fees * qty, self.open_qty)
         exit_value = self._record_fill(fill, qty)
-        gross_pnl = compute_gross_pnl(self.side, entry_value, exit_value, fill.instrument.is_inverse)
+        gross_pnl = compute_gross_pnl(
+            self.side, entry_value, exit_value, self.first_fill.instrument.is_inverse
+        )
         self.open_qty -= qty
         self.open_value -= entry_value
         self.open_fees -= entry_fees
@@ -76,13 +88,17 @@ class OpenPosition:
         self.funding += cost
         self.open_fees += cost
 
-    def apply_split(self, ratio: Decimal) -> None:
-        self.split_ratio *= ratio
-        self.open_qty *= ratio
-        self.peak_qty *= ratio
+    def apply_split(self, split: Split) -> None:
+        old_qty = self.open_qty
+        new_qty = old_qty * split.ratio if split.added_qty is None else old_qty + split.added_qty
+        if new_qty <= 0:
+            return
+        self.open_qty = new_qty
+        self.split_ratio = divide(self.split_ratio * new_qty, old_qty)
+        self.peak_qty = divide(self.peak_qty * new_qty, old_qty)
         for leg in self.legs:
-            leg.qty *= ratio
-            leg.price = divide(leg.price, ratio)
+            leg.qty = divide(leg.qty * new_qty, old_qty)
+            leg.price = divide(leg.price * old_qty, new_qty)
 
     def build_position(self) -> Position:
         first_fill, instrument, is_closed = self.first_fill, self.first_fill.instrument, self.is_closed
@@ -134,7 +150,7 @@ class OpenPosition:
         if fee := fill.unpriced_fee:
             share = divide(fee.qty * qty, abs(fill.signed_qty - fill.base_fee_qty))
             self.unpriced_fees[fee.asset] = self.unpriced_fees.get(fee.asset, ZERO) + share
-        instrument = fill.instrument
+        instrument = self.first_fill.instrument
         return compute_value(qty, fill.price, instrument.multiplier * fill.price_rate, instrument.is_inverse)
 
 

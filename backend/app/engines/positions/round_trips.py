@@ -21,10 +21,19 @@ def _convert_round_trip(trip: RoundTrip) -> Position:
     opened_at = trip.opened_at or trip.closed_at
     if opened_at is None:
         raise ValueError(f"round trip {trip.key!r} has neither opened_at nor closed_at")
+    point_value = _find_point_value(trip)
+    open_qty = ZERO if trip.closed_at else trip.open_qty or trip.qty
     legs = [Leg(trip.key, opened_at, True, trip.qty, trip.entry, trip.fees)]
     if trip.closed_at is not None and trip.exit is not None:
         legs.append(Leg(trip.key, trip.closed_at, False, trip.qty, trip.exit, ZERO, trip.pnl))
-    point_value = _find_point_value(trip)
+    elif trip.exit is not None and open_qty < trip.qty and point_value is not None:
+        # The row does not say when its partial exit was.
+        qty = trip.qty - open_qty
+        fees = divide(trip.fees * qty, trip.qty)
+        pnl = compute_pnl(
+            trip.side, qty, trip.entry, trip.exit, point_value, fees, trip.instrument.is_inverse
+        )
+        legs.append(Leg(trip.key, opened_at, False, qty, trip.exit, ZERO, pnl))
     return Position(
         key=trip.key,
         instrument=trip.instrument,
@@ -32,7 +41,7 @@ def _convert_round_trip(trip: RoundTrip) -> Position:
         hedge_side=None,
         side=trip.side,
         qty=trip.qty,
-        open_qty=ZERO if trip.closed_at else trip.qty,
+        open_qty=open_qty,
         peak_qty=trip.qty,
         peak_value=compute_value(trip.qty, trip.entry, point_value or ONE, trip.instrument.is_inverse),
         entry=trip.entry,
@@ -48,6 +57,8 @@ def _convert_round_trip(trip: RoundTrip) -> Position:
         stop=trip.stop,
         target=trip.target,
         reports_stops=trip.reports_stops,
+        tag=trip.tag,
+        note=trip.note,
     )
 
 

@@ -14,7 +14,8 @@ _ORDER_DURATION = timedelta(seconds=60)
 @dataclass(frozen=True, slots=True)
 class StopChange:
     changed_at: datetime
-    previous_stop: Decimal
+    # None where an earlier change had removed it.
+    previous_stop: Decimal | None
     # None where the stop was removed.
     stop: Decimal | None
 
@@ -22,7 +23,9 @@ class StopChange:
 def has_widened_stop(side: Side, changes: list[StopChange]) -> bool:
     """Return whether a change moved the stop away from the price or removed it."""
     return any(
-        change.stop is None or is_on_loss_side(side, change.previous_stop, change.stop) for change in changes
+        change.stop is None or is_on_loss_side(side, change.previous_stop, change.stop)
+        for change in changes
+        if change.previous_stop is not None
     )
 
 

@@ -31,7 +31,16 @@ class PositionEffect(StrEnum):
     CLOSE = "close"
     # It closes a position, and any excess quantity opens the opposite one.
     CLOSE_OR_FLIP = "closeOrFlip"
+    # It closes whichever side is open, as an option expiry does. The sign of its quantity is ignored.
+    REMOVE = "remove"
     UNKNOWN = "unknown"
+
+
+class TradeTag(StrEnum):
+    AS_PLANNED = "asPlanned"
+    SPONTANEOUS = "spontaneous"
+    FOMO = "fomo"
+    REVENGE = "revenge"
 
 
 @dataclass(frozen=True, slots=True)
@@ -113,6 +122,10 @@ class RoundTrip:
     account: str = ""
     has_time_of_day: bool = True
     line: int | None = None
+    # Set on an open trade that is partly closed at `exit`.
+    open_qty: Decimal | None = None
+    tag: TradeTag | None = None
+    note: str | None = None
 
 
 @dataclass(slots=True)
@@ -135,6 +148,8 @@ class Split:
     # New shares per old share.
     ratio: Decimal
     account: str = ""
+    # The shares added, or removed if negative, where the source states no ratio. It overrides `ratio`.
+    added_qty: Decimal | None = None
 
 
 @dataclass(slots=True)
@@ -221,6 +236,8 @@ class Position:
     stop: Decimal | None = None
     target: Decimal | None = None
     reports_stops: bool = False
+    tag: TradeTag | None = None
+    note: str | None = None
 
 
 @dataclass(slots=True)
