@@ -10,6 +10,63 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "bar_series",
+        sa.Column("symbol", sa.Text(), nullable=False),
+        sa.Column(
+            "timeframe",
+            sa.Enum("5m", "15m", "1h", "1d", name="timeframe", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("last_close_time", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_simulated", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("symbol", "timeframe", name=op.f("pk_bar_series")),
+    )
+    op.create_table(
+        "bars",
+        sa.Column("symbol", sa.Text(), nullable=False),
+        sa.Column(
+            "timeframe",
+            sa.Enum("5m", "15m", "1h", "1d", name="timeframe", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("time", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("close_time", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("open", sa.Double(), nullable=False),
+        sa.Column("high", sa.Double(), nullable=False),
+        sa.Column("low", sa.Double(), nullable=False),
+        sa.Column("close", sa.Double(), nullable=False),
+        sa.Column("volume", sa.Double(), nullable=False),
+        sa.Column("is_rolled_up", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("symbol", "timeframe", "time", name=op.f("pk_bars")),
+    )
+    op.create_table(
+        "earnings_dates",
+        sa.Column("symbol", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("is_simulated", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("symbol", "date", name=op.f("pk_earnings_dates")),
+    )
+    op.create_table(
+        "headlines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("symbol", sa.Text(), nullable=True),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("is_simulated", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_headlines")),
+        sa.UniqueConstraint(
+            "symbol",
+            "published_at",
+            "title",
+            name=op.f("uq_headlines_symbol_published_at_title"),
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+    op.create_index(op.f("ix_headlines_published_at_id"), "headlines", ["published_at", "id"], unique=False)
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -318,3 +375,8 @@ def downgrade() -> None:
     op.drop_table("credit_entries")
     op.drop_table("connections")
     op.drop_table("users")
+    op.drop_index(op.f("ix_headlines_published_at_id"), table_name="headlines")
+    op.drop_table("headlines")
+    op.drop_table("earnings_dates")
+    op.drop_table("bars")
+    op.drop_table("bar_series")

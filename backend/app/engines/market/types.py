@@ -1,7 +1,7 @@
 """Assets, timeframes and bar series."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from enum import StrEnum
 
 import numpy as np
@@ -10,6 +10,9 @@ from numpy.typing import NDArray
 FloatArray = NDArray[np.float64]
 # Unix time in seconds.
 TimeArray = NDArray[np.int64]
+
+CONTINUOUS_CALENDAR = "24/7"
+FOREX_CALENDAR = "FOREX"
 
 
 class AssetClass(StrEnum):
@@ -31,6 +34,10 @@ class Timeframe(StrEnum):
     def duration(self) -> timedelta:
         return _DURATIONS[self]
 
+    @property
+    def seconds(self) -> int:
+        return int(self.duration.total_seconds())
+
 
 _DURATIONS = {
     Timeframe.FIVE_MINUTES: timedelta(minutes=5),
@@ -51,6 +58,17 @@ class Asset:
     # An `exchange_calendars` name such as "XNYS", or "24/7", or "FOREX".
     calendar: str
     aliases: tuple[str, ...]
+    # The number of decimals with which its prices are shown.
+    price_precision: int = 2
+
+    @property
+    def is_pair(self) -> bool:
+        """Whether the symbol is a base code followed by `currency`, as in "EURUSD"."""
+        return self.calendar in (CONTINUOUS_CALENDAR, FOREX_CALENDAR) and self.symbol.endswith(self.currency)
+
+    @property
+    def display_symbol(self) -> str:
+        return f"{self.symbol.removesuffix(self.currency)}/{self.currency}" if self.is_pair else self.symbol
 
 
 @dataclass(frozen=True, slots=True)
@@ -67,7 +85,7 @@ class BarSeries:
     def __len__(self) -> int:
         return len(self.time)
 
-    def __getitem__(self, window: slice) -> "BarSeries":
+    def __getitem__(self, window: slice | NDArray[np.bool_] | NDArray[np.intp]) -> "BarSeries":
         return BarSeries(
             self.time[window],
             self.open[window],
@@ -76,3 +94,33 @@ class BarSeries:
             self.close[window],
             self.volume[window],
         )
+
+    @classmethod
+    def from_matrix(cls, matrix: FloatArray) -> "BarSeries":
+        """Build a series from six rows: time, open, high, low, close and volume."""
+        times, *values = np.ascontiguousarray(matrix, dtype=np.float64)
+        return cls(times.astype(np.int64), *values)
+
+    def to_matrix(self) -> FloatArray:
+        return np.array([self.time, self.open, self.high, self.low, self.close, self.volume], np.float64)
+
+
+EMPTY_SERIES = BarSeries.from_matrix(np.empty((6, 0)))
+
+
+@dataclass(frozen=True, slots=True)
+class BarBatch:
+    asset: Asset
+    timeframe: Timeframe
+    series: BarSeries
+
+
+@dataclass(frozen=True, slots=True)
+class Tick:
+    symbol: str
+    price: float
+    time: datetime
+
+
+def convert_to_datetime(unix_time: float | np.int64) -> datetime:
+    return datetime.fromtimestamp(float(unix_time), UTC)

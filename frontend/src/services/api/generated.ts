@@ -1,5 +1,5 @@
 import { baseApi as api } from './baseApi';
-export const addTagTypes = ['account', 'performance', 'plans', 'trades', 'auth', 'health'] as const;
+export const addTagTypes = ['account', 'performance', 'plans', 'trades', 'auth', 'health', 'market'] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -30,6 +30,53 @@ const injectedRtkApi = api
         query: () => ({ url: `/health` }),
         providesTags: ['health'],
       }),
+      searchAssets: build.query<SearchAssetsApiResponse, SearchAssetsApiArg>({
+        query: (queryArg) => ({
+          url: `/assets`,
+          params: {
+            query: queryArg.query,
+            assetClass: queryArg.assetClass,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['market'],
+      }),
+      getAsset: build.query<GetAssetApiResponse, GetAssetApiArg>({
+        query: (queryArg) => ({ url: `/assets/${encodeURIComponent(String(queryArg['symbol']))}` }),
+        providesTags: ['market'],
+      }),
+      listQuotes: build.query<ListQuotesApiResponse, ListQuotesApiArg>({
+        query: (queryArg) => ({
+          url: `/quotes`,
+          params: {
+            symbols: queryArg.symbols,
+          },
+        }),
+        providesTags: ['market'],
+      }),
+      listBars: build.query<ListBarsApiResponse, ListBarsApiArg>({
+        query: (queryArg) => ({
+          url: `/bars`,
+          params: {
+            symbol: queryArg['symbol'],
+            timeframe: queryArg.timeframe,
+            until: queryArg.until,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['market'],
+      }),
+      listNews: build.query<ListNewsApiResponse, ListNewsApiArg>({
+        query: (queryArg) => ({
+          url: `/news`,
+          params: {
+            symbols: queryArg.symbols,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['market'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -52,6 +99,34 @@ export type SignInApiArg = {
 };
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
+export type SearchAssetsApiResponse = /** status 200 Successful Response */ PageAssetSummary;
+export type SearchAssetsApiArg = {
+  query?: string;
+  assetClass?: AssetClass | null;
+  limit?: number;
+};
+export type GetAssetApiResponse = /** status 200 Successful Response */ AssetDetail;
+export type GetAssetApiArg = {
+  symbol: string;
+};
+export type ListQuotesApiResponse = /** status 200 Successful Response */ PageQuote;
+export type ListQuotesApiArg = {
+  /** Comma-separated symbols. */
+  symbols: string;
+};
+export type ListBarsApiResponse = /** status 200 Successful Response */ CandleSeries;
+export type ListBarsApiArg = {
+  symbol: string;
+  timeframe?: Timeframe;
+  until?: string | null;
+  limit?: number;
+};
+export type ListNewsApiResponse = /** status 200 Successful Response */ PageNewsItem;
+export type ListNewsApiArg = {
+  symbols?: string | null;
+  cursor?: string | null;
+  limit?: number;
+};
 export type Tier = 'free' | 'pro';
 export type TierLimits = {
   weeklyReportCount: number;
@@ -93,6 +168,7 @@ export type Account = {
 };
 export type ErrorResponse = {
   code:
+    | 'assetNotFound'
     | 'bodyTooLarge'
     | 'connectionLimit'
     | 'connectionPaused'
@@ -128,6 +204,74 @@ export type Credentials = {
   email: string;
   password: string;
 };
+export type AssetClass = 'stock' | 'crypto' | 'etf' | 'index' | 'commodity' | 'forex';
+export type AssetSummary = {
+  symbol: string;
+  displaySymbol: string;
+  name: string;
+  assetClass: AssetClass;
+  currency: string;
+  pricePrecision: number;
+};
+export type PageAssetSummary = {
+  items: AssetSummary[];
+  nextCursor: string | null;
+};
+export type Timeframe = '5m' | '15m' | '1h' | '1d';
+export type AssetDetail = {
+  symbol: string;
+  displaySymbol: string;
+  name: string;
+  assetClass: AssetClass;
+  currency: string;
+  pricePrecision: number;
+  timeframes: Timeframe[];
+  nextEarningsDate: string | null;
+};
+export type Quote = {
+  symbol: string;
+  price: number;
+  change: number | null;
+  changePct: number | null;
+  asOf: string;
+  isLive: boolean;
+  isStale: boolean;
+  isMarketOpen: boolean;
+  isSimulated: boolean;
+};
+export type PageQuote = {
+  items: Quote[];
+  nextCursor: string | null;
+};
+export type Candle = {
+  time: string;
+  open: number;
+  high: number;
+  low: number;
+  close: number;
+  volume: number;
+};
+export type CandleSeries = {
+  asset: AssetSummary;
+  timeframe: Timeframe;
+  items: Candle[];
+  asOf: string | null;
+  isStale: boolean;
+  isSimulated: boolean;
+};
+export type NewsItem = {
+  id: string;
+  symbol: string | null;
+  title: string;
+  source: string;
+  url: string | null;
+  publishedAt: string;
+  isSimulated: boolean;
+};
+export type PageNewsItem = {
+  items: NewsItem[];
+  nextCursor: string | null;
+};
 export const {
   useGetAccountQuery,
   useLazyGetAccountQuery,
@@ -137,4 +281,14 @@ export const {
   useSignInMutation,
   useCheckHealthQuery,
   useLazyCheckHealthQuery,
+  useSearchAssetsQuery,
+  useLazySearchAssetsQuery,
+  useGetAssetQuery,
+  useLazyGetAssetQuery,
+  useListQuotesQuery,
+  useLazyListQuotesQuery,
+  useListBarsQuery,
+  useLazyListBarsQuery,
+  useListNewsQuery,
+  useLazyListNewsQuery,
 } = injectedRtkApi;

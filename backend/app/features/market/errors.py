@@ -1,0 +1,6 @@
+from app.core.errors import ApiError
+
+
+class AssetNotFoundError(ApiError):
+    status_code = 404
+    code = "assetNotFound"

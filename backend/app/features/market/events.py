@@ -1,0 +1,6 @@
+from app.core.events import Event
+from app.engines.market.types import BarBatch
+
+# The closed bars that one write added or corrected. They may be years old, and no batch is empty.
+# Operator commands emit it too and have no providers, so a handler that needs one enqueues a job.
+BARS_STORED: Event[list[BarBatch]] = Event()
