@@ -1,0 +1,1 @@
+"""Technical indicators and the entry conditions that compare them."""
