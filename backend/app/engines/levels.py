@@ -11,7 +11,7 @@ from app.engines.market.types import BarSeries
 
 # Levels come from the bars that a chart shows. Older bars only fill a side that has no level.
 RECENT_BAR_COUNT = 120
-LEVEL_HISTORY_BAR_COUNT = 500
+_HISTORY_BAR_COUNT = 500
 
 _ATR_PERIOD = 14
 _MAX_LEVELS_PER_SIDE = 3
@@ -51,14 +51,14 @@ class _Swing:
 _Zone = list[_Swing]
 
 
-def find_levels(bars: BarSeries) -> list[Level]:
-    """Return up to three levels on each side of the last close, highest first."""
-    bars = bars[-LEVEL_HISTORY_BAR_COUNT:]
+def find_levels(bars: BarSeries, price: float | None = None) -> list[Level]:
+    """Return up to three levels on each side of `price`, or of the last close, highest first."""
+    bars = bars[-_HISTORY_BAR_COUNT:]
     if len(bars) <= _ATR_PERIOD:
         return []
     atr = talib.ATR(bars.high, bars.low, bars.close, _ATR_PERIOD)
     atr[:_ATR_PERIOD] = atr[_ATR_PERIOD]
-    close, last_atr = float(bars.close[-1]), float(atr[-1])
+    close, last_atr = price or float(bars.close[-1]), float(atr[-1])
     if last_atr == 0:
         return []
 

@@ -4,6 +4,7 @@ from hypothesis import strategies as st
 
 from app.engines.levels import LevelKind, find_levels
 from tests.reports.series import build_bars, build_path
+from tests.support.market import store_closes
 
 
 def list_levels(bars):
@@ -49,3 +50,24 @@ def test_levels_lie_within_the_range_and_on_their_side_of_the_close(steps):
     for level in find_levels(bars):
         assert bars.low.min() <= level.price <= bars.high.max()
         assert (level.kind is LevelKind.RESISTANCE) == (level.price > bars.close[-1])
+
+
+def test_level_changes_side_when_the_price_crosses_it():
+    bars = build_bars(build_path(105, 110, 100, 110, 100, 110, 104))
+
+    assert {level.kind for level in find_levels(bars, price=111)} == {LevelKind.SUPPORT}
+
+
+def test_api_lists_levels_with_their_distance(runtime, client):
+    store_closes(runtime, "NVDA", "1d", build_path(100, 110, 90, 110, 90, 100), wick_ratio=0)
+
+    levels = client.get("/levels", params={"symbol": "NVDA"}).json()["items"]
+
+    assert [(level["kind"], level["price"], round(level["distancePct"])) for level in levels] == [
+        ("resistance", 110, 10),
+        ("support", 90, -10),
+    ]
+
+
+def test_api_lists_no_levels_without_bars(client):
+    assert client.get("/levels", params={"symbol": "NVDA"}).json()["items"] == []

@@ -30,6 +30,16 @@ const injectedRtkApi = api
         query: () => ({ url: `/health` }),
         providesTags: ['health'],
       }),
+      listLevels: build.query<ListLevelsApiResponse, ListLevelsApiArg>({
+        query: (queryArg) => ({
+          url: `/levels`,
+          params: {
+            symbol: queryArg['symbol'],
+            timeframe: queryArg.timeframe,
+          },
+        }),
+        providesTags: ['market'],
+      }),
       searchAssets: build.query<SearchAssetsApiResponse, SearchAssetsApiArg>({
         query: (queryArg) => ({
           url: `/assets`,
@@ -99,6 +109,11 @@ export type SignInApiArg = {
 };
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
+export type ListLevelsApiResponse = /** status 200 Successful Response */ PagePriceLevel;
+export type ListLevelsApiArg = {
+  symbol: string;
+  timeframe?: Timeframe;
+};
 export type SearchAssetsApiResponse = /** status 200 Successful Response */ PageAssetSummary;
 export type SearchAssetsApiArg = {
   query?: string;
@@ -204,6 +219,21 @@ export type Credentials = {
   email: string;
   password: string;
 };
+export type LevelKind = 'support' | 'resistance';
+export type PriceLevel = {
+  price: number;
+  kind: LevelKind;
+  /** How many times price turned here. */
+  touchCount: number;
+  lastTouchAt: string;
+  /** From the current price; negative below it. */
+  distancePct: number;
+};
+export type PagePriceLevel = {
+  items: PriceLevel[];
+  nextCursor: string | null;
+};
+export type Timeframe = '5m' | '15m' | '1h' | '1d';
 export type AssetClass = 'stock' | 'crypto' | 'etf' | 'index' | 'commodity' | 'forex';
 export type AssetSummary = {
   symbol: string;
@@ -217,7 +247,6 @@ export type PageAssetSummary = {
   items: AssetSummary[];
   nextCursor: string | null;
 };
-export type Timeframe = '5m' | '15m' | '1h' | '1d';
 export type AssetDetail = {
   symbol: string;
   displaySymbol: string;
@@ -281,6 +310,8 @@ export const {
   useSignInMutation,
   useCheckHealthQuery,
   useLazyCheckHealthQuery,
+  useListLevelsQuery,
+  useLazyListLevelsQuery,
   useSearchAssetsQuery,
   useLazySearchAssetsQuery,
   useGetAssetQuery,
