@@ -1,0 +1,159 @@
+"""Finds the catalog asset that a chart's title names, by ticker or by name."""
+
+import re
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from functools import lru_cache
+
+from app.engines.chart_image.text import Label
+from app.engines.chart_image.timeframes import parse_timeframe
+from app.engines.market.types import Asset, AssetClass
+
+# Tickers that trading apps also print as indicators, buttons and units. They count only beside a name.
+_INTERFACE_WORDS = frozenset(
+    """ALL AM ARE ASK ATR BB BID BOLL BUY CCI CME CLOSE DAY DE EMA ES ET HI HIGH ICE IT KEY LIVE LOG LOW LTE
+    MA MACD MAX MO MS NET NEW NOW OBV ON OPEN PM POST PRE ROC RSI SAR SELL SL SMA SO TECH TIME TP USDC USDT
+    VOL WMA WR""".split()  # noqa: SIM905
+)
+# Listed companies that charts also name as the venue or the app.
+_VENUE_NAMES = frozenset({"nasdaq", "coinbase", "cboe", "robinhood", "cme", "interactivebrokers", "binance"})
+_NAME_SUFFIX_PATTERN = re.compile(
+    r"\b(the|[il]nc|incorporated|corp|corporation|company|co|com|ltd|plc|holdings?|group|trust|etf|index"
+    r"|class [a-c]|common stock|technologies|technology|systems|communications|international|wholesale)\b"
+)
+_TITLE_SEPARATOR_PATTERN = re.compile(r" ?[·•|(),:«»*°+] ?| [-–—.] ?|[-–—] | (?=\d)")
+# Venues add these to a pair: "BTCUSDT.P", "EURUSDm", "EURUSD.pro".
+_PAIR_PATTERN = re.compile(
+    r"\b([A-Z0-9]{2,5}) ?[/-]? ?(USDT|USDC|USD|EUR|GBP|JPY|CHF|CAD|AUD|NZD|BTC|ETH)(?![A-Z])"
+)
+_TICKER_PATTERN = re.compile(r"(?<![\w&/])(?:[A-Z][A-Z0-9l]{0,9})(?:[.-][AB]\b)?(?![\w&/'’])")
+_LETTER_CONFUSIONS = str.maketrans("0158", "OISB")
+_MIN_CONFIDENCE = 45
+# The best asset must outscore the next by this factor, or the image is a list of assets.
+_MIN_LEAD = 1.25
+
+
+@dataclass(frozen=True, slots=True)
+class Title:
+    symbol: str
+    line: list[Label]
+
+
+@dataclass(frozen=True, slots=True)
+class _AssetIndex:
+    by_ticker: dict[str, str]
+    by_name: dict[str, str]
+
+
+@dataclass(frozen=True, slots=True)
+class _Mention:
+    symbol: str
+    # Whether this mention could be enough without another of the same asset.
+    is_decisive: bool
+    is_name: bool = False
+
+
+def find_symbol(lines: list[list[Label]], assets: Sequence[Asset], image_height: int) -> Title | None:
+    """Return the asset that is named most prominently: large, near the top and first in its line."""
+    index = _build_index(tuple(assets))
+    found: defaultdict[str, list[tuple[float, _Mention, list[Label]]]] = defaultdict(list)
+    for line in lines:
+        for position, label in enumerate(line):
+            prominence = label.box.height**0.5 * (1.05 - label.box.top / image_height) ** 3
+            following = " ".join(other.text for other in line[position : position + 2])
+            for order, mention in enumerate(_find_mentions(label, following, index)):
+                found[mention.symbol].append(
+                    (prominence / (1 + 0.15 * position + 0.5 * order), mention, line)
+                )
+
+    ranked = []
+    for symbol, entries in found.items():
+        is_corroborated = len({mention.is_name for _, mention, _ in entries}) == 2
+        if is_corroborated or any(mention.is_decisive for _, mention, _ in entries):
+            score, _, line = max(entries, key=lambda entry: entry[0])
+            ranked.append((score * (2 if is_corroborated else 1), Title(symbol, line)))
+    ranked.sort(key=lambda entry: -entry[0])
+    if not ranked or (len(ranked) > 1 and ranked[0][0] < _MIN_LEAD * ranked[1][0]):
+        return None
+    return ranked[0][1]
+
+
+def _find_mentions(label: Label, text_with_next: str, index: _AssetIndex) -> Iterator[_Mention]:
+    """Yield the assets in `label`. `text_with_next` adds the next label, for a pair printed in two sizes."""
+    pair = _PAIR_PATTERN.search(label.text) or _PAIR_PATTERN.match(text_with_next)
+    if pair:
+        # The base of an unlisted pair must not be taken for the stock with the same ticker.
+        if symbol := _find_ticker(pair[1] + pair[2], index):
+            yield _Mention(symbol, is_decisive=True)
+        return
+    if label.confidence < _MIN_CONFIDENCE:
+        return
+    first_part = next(filter(_normalize_name, _TITLE_SEPARATOR_PATTERN.split(label.text)), "")
+    for name in dict.fromkeys(map(_normalize_name, (label.text, first_part, *_list_name_parts(label.text)))):
+        if name in index.by_name:
+            yield _Mention(index.by_name[name], name not in _VENUE_NAMES, is_name=True)
+    for match in _TICKER_PATTERN.finditer(label.text):
+        if symbol := _find_ticker(match[0], index):
+            yield _Mention(symbol, _is_decisive_ticker(match, label))
+
+
+def _list_name_parts(text: str) -> list[str]:
+    """Return the readings of `text` as a name that has digits, follows a ticker or follows an icon."""
+    return [
+        re.split(r" ?[·•|(,«»*°+]| [-–—]", text)[0],
+        *re.findall(r"^(?:[A-Z.]{1,5}|\W+\w?) +([^·•|(,«»*°+-]+)", text),
+    ]
+
+
+def _is_decisive_ticker(match: re.Match[str], label: Label) -> bool:
+    ticker, before, after = match[0], label.text[: match.start()], label.text[match.end() :]
+    # "F · 1D" and "MA, Daily" are titles, whereas "C 187.20" and "MA 20" are legend entries.
+    next_word = re.match(r"\W+(\w+)", after)
+    if not before and next_word and parse_timeframe(next_word[1]) and not parse_timeframe(ticker):
+        return True
+    is_in_sentence = re.search(r"[A-Za-z]{3} $", before) is not None
+    min_confidence = 80 if len(ticker) == 2 else _MIN_CONFIDENCE
+    return (
+        len(ticker) > 1
+        and label.confidence >= min_confidence
+        and ticker not in _INTERFACE_WORDS
+        and not is_in_sentence
+        and parse_timeframe(ticker) is None
+    )
+
+
+def _find_ticker(token: str, index: _AssetIndex) -> str | None:
+    ticker = _normalize_ticker(token)
+    # In a short token, a digit is more likely a digit than a misread letter: "S1" and "R2" are pivots.
+    corrected = ticker.translate(_LETTER_CONFUSIONS) if len(ticker) >= 4 else ticker
+    return index.by_ticker.get(ticker) or index.by_ticker.get(corrected)
+
+
+def _normalize_ticker(ticker: str) -> str:
+    return re.sub(r"[./-]", "", ticker).replace("l", "I")
+
+
+def _normalize_name(name: str) -> str:
+    return re.sub(r"[^a-z0-9]", "", _NAME_SUFFIX_PATTERN.sub("", name.lower()))
+
+
+@lru_cache(maxsize=4)
+def _build_index(assets: tuple[Asset, ...]) -> _AssetIndex:
+    by_ticker: dict[str, str] = {}
+    by_name: dict[str, str] = {}
+    for asset in assets:
+        for alias in asset.aliases:
+            if alias.isupper():
+                by_ticker[_normalize_ticker(alias)] = asset.symbol
+        names = [asset.name, *(alias for alias in asset.aliases if not alias.isupper())]
+        if asset.asset_class is AssetClass.CRYPTO and asset.symbol.endswith(("USD", "USDT")):
+            # Dollar pairs of one coin differ by far less than a chart's resolution.
+            base = asset.symbol.removesuffix("T").removesuffix("USD")
+            by_ticker |= dict.fromkeys((f"{base}USD", f"{base}USDT", f"{base}USDC"), asset.symbol)
+            names += [f"{asset.name} {quote}" for quote in ("TetherUS", "Tether", "US Dollar", "USD")]
+        for name in map(_normalize_name, names):
+            if len(name) >= 3 and name.upper() != asset.symbol:
+                by_name.setdefault(name, asset.symbol)
+    by_ticker |= {_normalize_ticker(asset.symbol): asset.symbol for asset in assets}
+    return _AssetIndex(by_ticker, by_name)
