@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import type { IconName } from '@/constants/icons';
+import { getTint, Radii, Spacing, TOUCH_TARGET, type Tone } from '@/constants/theme';
+
+type NoticeProps = {
+  action?: { label: string; onPress: () => void };
+  icon?: IconName;
+  message: string;
+  tone?: Tone;
+};
+
+/** An inline message: a failed save, stale data, a hint. */
+export function Notice({ action, icon, message, tone = 'accent' }: NoticeProps) {
+  const isProblem = tone === 'danger' || tone === 'warning';
+  return (
+    <View
+      role="alert"
+      style={[styles.notice, { backgroundColor: getTint(tone, 0.1), borderColor: getTint(tone, 0.35) }]}
+    >
+      <Icon color={tone} name={icon ?? (isProblem ? 'warning' : 'info')} size={18} />
+      <Text style={styles.message} variant="caption">
+        {message}
+      </Text>
+      {action && <TextButton {...action} tone={tone} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { flex: 1, paddingVertical: Spacing.sm },
+  notice: {
+    alignItems: 'center',
+    borderRadius: Radii.tile,
+    borderWidth: 1,
+    flexDirection: 'row',
+    gap: Spacing.sm,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: Spacing.md,
+  },
+});

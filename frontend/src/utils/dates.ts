@@ -1,0 +1,44 @@
+/** Formats instants in the user's time zone, which `useAccount` gives. */
+import { tz } from '@date-fns/tz';
+import { differenceInMinutes, format, parseISO } from 'date-fns';
+
+type Instant = string | number | Date;
+
+/** `pattern` is a date-fns format pattern. */
+export function formatInstant(instant: Instant, pattern: string, timezone: string): string {
+  return format(new Date(instant), pattern, { in: tz(timezone) });
+}
+
+/** Returns the local date as "yyyy-MM-dd". */
+export function getLocalDate(instant: Instant, timezone: string): string {
+  return formatInstant(instant, 'yyyy-MM-dd', timezone);
+}
+
+/** Formats a "yyyy-MM-dd" date as "8 Jan", with the year unless it is the current one. */
+export function formatDate(isoDate: string, { hasWeekday = false } = {}): string {
+  const date = parseISO(isoDate);
+  const isCurrentYear = date.getFullYear() === new Date().getFullYear();
+  return format(date, `${hasWeekday ? 'EEE ' : ''}d MMM${isCurrentYear ? '' : ' yyyy'}`);
+}
+
+export function formatTime(instant: Instant, timezone: string): string {
+  return formatInstant(instant, 'HH:mm', timezone);
+}
+
+export function formatDateTime(instant: Instant, timezone: string): string {
+  return `${formatDate(getLocalDate(instant, timezone))}, ${formatTime(instant, timezone)}`;
+}
+
+/** Returns "just now", "24 min ago" or "3 h ago", and the date after a day. */
+export function formatAge(instant: Instant, timezone: string): string {
+  const minutes = differenceInMinutes(Date.now(), instant);
+  if (minutes < 1) return 'just now';
+  if (minutes < 60) return `${minutes} min ago`;
+  if (minutes < 24 * 60) return `${Math.floor(minutes / 60)} h ago`;
+  return formatDate(getLocalDate(instant, timezone));
+}
+
+/** Returns "New York" for "America/New_York". */
+export function formatTimezone(timezone: string): string {
+  return timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
