@@ -9,6 +9,7 @@ import time
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager, suppress
 from pathlib import Path
+from tempfile import TemporaryDirectory
 
 from app.core.celery_queue import create_celery_client
 from app.core.jobs import Queue
@@ -46,6 +47,7 @@ def kill_process_group(process: subprocess.Popen[bytes]) -> None:
 def _run_module(settings: DevSettings, *arguments: str) -> Iterator[subprocess.Popen[bytes]]:
     environment = os.environ | {
         "DATABASE_URL": settings.database_url,
+        "PUBLIC_URL": settings.public_url,
         "REDIS_URL": settings.redis_url,
         "SIMULATE_MARKET": str(settings.simulate_market),
     }
@@ -59,9 +61,9 @@ def _run_module(settings: DevSettings, *arguments: str) -> Iterator[subprocess.P
 
 
 @contextmanager
-def run_api(settings: DevSettings, process_count: int = 1) -> Iterator[str]:
+def run_api(settings: DevSettings, process_count: int = 1, port: int | None = None) -> Iterator[str]:
     """Yield the base URL of a running API."""
-    port = find_free_port()
+    port = port or find_free_port()
     options = [f"--port={port}", f"--workers={process_count}", "--log-level=warning"]
     with _run_module(settings, "uvicorn", "dev.main:api", *options):
         wait_until(lambda: is_port_open(port), _START_TIMEOUT_SECONDS)
@@ -78,3 +80,14 @@ def run_worker(settings: DevSettings, process_count: int = 2) -> Iterator[subpro
     ):
         wait_until(lambda: celery.control.ping(timeout=0.2), _START_TIMEOUT_SECONDS)
         yield process
+
+
+@contextmanager
+def run_scheduler(settings: DevSettings) -> Iterator[None]:
+    with (
+        TemporaryDirectory() as directory,
+        _run_module(
+            settings, "celery", "--quiet", "--app=dev.worker", "beat", f"--schedule={directory}/state"
+        ),
+    ):
+        yield

@@ -4,25 +4,17 @@ from decimal import Decimal
 from typing import Annotated, Generic, TypeVar
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, Field, PlainSerializer, WithJsonSchema
-from pydantic.alias_generators import to_camel
+from pydantic import AfterValidator, Field, PlainSerializer, WithJsonSchema
+
+from app.engines.json_model import JsonModel
 
 ItemT = TypeVar("ItemT")
 
 _TIMEZONE_NAMES = available_timezones() - {"Factory", "localtime"}
 
 
-class ApiModel(BaseModel):
-    """A JSON body: camelCase on the wire, snake_case in Python."""
-
-    model_config = ConfigDict(
-        alias_generator=to_camel,
-        validate_by_name=True,
-        serialize_by_alias=True,
-        from_attributes=True,
-        allow_inf_nan=False,
-        json_schema_serialization_defaults_required=True,
-    )
+class ApiModel(JsonModel):
+    """A request or response body."""
 
 
 class Page(ApiModel, Generic[ItemT]):

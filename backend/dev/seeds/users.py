@@ -11,7 +11,7 @@ PRO_EMAIL = "pro@example.com"
 NEW_EMAIL = "new@example.com"
 PASSWORD = "evenkeel-dev"
 
-_TIMEZONE = "America/New_York"
+TIMEZONE = "America/New_York"
 
 
 @dataclass(frozen=True)
@@ -25,7 +25,7 @@ class SeedUsers:
 def seed_users(context: Context) -> SeedUsers:
     password_hash = hash_password(PASSWORD)
     free, pro, _new = (
-        create_user(context, email, password_hash, _TIMEZONE) for email in (FREE_EMAIL, PRO_EMAIL, NEW_EMAIL)
+        create_user(context, email, password_hash, TIMEZONE) for email in (FREE_EMAIL, PRO_EMAIL, NEW_EMAIL)
     )
     for user, account_size in ((free, 10_000), (pro, 25_000)):
         accept_disclaimer(context, user)
