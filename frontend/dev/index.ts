@@ -1,0 +1,19 @@
+import { createDeviceServices } from '@/services/deviceServices';
+import { startApp } from '@/startApp';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { fakeAppleSignIn } from './appleSignIn.fake';
+import { createFakeBilling } from './billing.fake';
+import { createBrowserServices } from './browserServices';
+
+// A phone reaches the API on the computer that serves its bundle.
+const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+
+startApp({
+  ...(Platform.OS === 'web' ? createBrowserServices() : createDeviceServices(`http://${host}:8000`)),
+  // The dev server accepts only the stand-ins' Apple tokens and receipts.
+  appleSignIn: fakeAppleSignIn,
+  billing: createFakeBilling(),
+  reportError: console.error,
+});

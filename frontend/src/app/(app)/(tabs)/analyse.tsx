@@ -1,0 +1,3 @@
+import { AnalyseScreen } from '@/features/reports/screens/AnalyseScreen';
+
+export default AnalyseScreen;

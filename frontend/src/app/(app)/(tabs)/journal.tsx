@@ -1,0 +1,3 @@
+import { JournalScreen } from '@/features/journal/screens/JournalScreen';
+
+export default JournalScreen;

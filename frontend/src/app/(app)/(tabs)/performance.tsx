@@ -1,0 +1,3 @@
+import { PerformanceScreen } from '@/features/performance/screens/PerformanceScreen';
+
+export default PerformanceScreen;

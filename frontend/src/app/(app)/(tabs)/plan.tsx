@@ -1,0 +1,3 @@
+import { PlansScreen } from '@/features/plans/screens/PlansScreen';
+
+export default PlansScreen;

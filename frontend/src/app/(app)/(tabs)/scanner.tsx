@@ -1,0 +1,3 @@
+import { ScannerScreen } from '@/features/scanner/screens/ScannerScreen';
+
+export default ScannerScreen;

@@ -1,0 +1,3 @@
+import { NewAlertScreen } from '@/features/alerts/screens/NewAlertScreen';
+
+export default NewAlertScreen;

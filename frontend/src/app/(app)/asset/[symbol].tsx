@@ -1,0 +1,3 @@
+import { AssetScreen } from '@/features/market/screens/AssetScreen';
+
+export default AssetScreen;

@@ -1,0 +1,3 @@
+import { ConnectionsScreen } from '@/features/connections/screens/ConnectionsScreen';
+
+export default ConnectionsScreen;

@@ -1,0 +1,3 @@
+import { ImportScreen } from '@/features/imports/screens/ImportScreen';
+
+export default ImportScreen;

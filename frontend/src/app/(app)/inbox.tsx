@@ -1,0 +1,3 @@
+import { InboxScreen } from '@/features/alerts/screens/InboxScreen';
+
+export default InboxScreen;

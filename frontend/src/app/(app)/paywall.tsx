@@ -1,0 +1,3 @@
+import { PaywallScreen } from '@/features/billing/screens/PaywallScreen';
+
+export default PaywallScreen;

@@ -1,0 +1,3 @@
+import { PlannerScreen } from '@/features/planner/screens/PlannerScreen';
+
+export default PlannerScreen;

@@ -1,0 +1,3 @@
+import { NewPlanScreen } from '@/features/plans/screens/NewPlanScreen';
+
+export default NewPlanScreen;

@@ -1,0 +1,3 @@
+import { NewTradeScreen } from '@/features/journal/screens/NewTradeScreen';
+
+export default NewTradeScreen;

@@ -1,0 +1,3 @@
+import { SignedOutLayout } from '@/features/shell/SignedOutLayout';
+
+export default SignedOutLayout;

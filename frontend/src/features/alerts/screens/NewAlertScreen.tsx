@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function NewAlertScreen() {
+  return <Screen title="New alert">{null}</Screen>;
+}

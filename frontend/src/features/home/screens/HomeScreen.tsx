@@ -1,0 +1,9 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function HomeScreen() {
+  return (
+    <Screen isTab title="Home">
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function NewPlanScreen() {
+  return <Screen title="New plan">{null}</Screen>;
+}

@@ -1,0 +1,9 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function ScannerScreen() {
+  return (
+    <Screen isTab title="Scanner">
+      {null}
+    </Screen>
+  );
+}

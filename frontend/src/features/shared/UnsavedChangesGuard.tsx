@@ -1,0 +1,29 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useState } from 'react';
+
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+
+type UnsavedChangesGuardProps = { hasChanges: boolean };
+
+/** Asks before the back button or gesture discards a form. After a save, leave once `hasChanges` is false. */
+export function UnsavedChangesGuard({ hasChanges }: UnsavedChangesGuardProps) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+
+  return (
+    <ConfirmSheet
+      cancelLabel="Keep editing"
+      confirmLabel="Discard changes"
+      isVisible={blockedAction !== null}
+      message="What you changed here hasn’t been saved."
+      onClose={() => setBlockedAction(null)}
+      onConfirm={() => {
+        setBlockedAction(null);
+        if (blockedAction) navigation.dispatch(blockedAction);
+      }}
+      title="Discard changes?"
+    />
+  );
+}

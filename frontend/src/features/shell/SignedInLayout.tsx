@@ -1,0 +1,48 @@
+import { Stack } from 'expo-router';
+
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { InboxListener } from '@/features/alerts/components/InboxListener';
+import { DisclaimerScreen } from '@/features/auth/screens/DisclaimerScreen';
+import { PurchaseRecovery } from '@/features/billing/components/PurchaseRecovery';
+import { OutboxSender } from '@/features/journal/components/OutboxSender';
+import { LiveConnection } from '@/features/live/components/LiveConnection';
+import { QueryView } from '@/features/shared/QueryView';
+import { AccountContext } from '@/hooks/useAccount';
+import { useGetAccountQuery } from '@/services/api/generated';
+import { selectAccount } from '@/store/account';
+import { useAppSelector } from '@/store/hooks';
+
+export function SignedInLayout() {
+  const { error, refetch } = useGetAccountQuery();
+  const account = useAppSelector(selectAccount);
+
+  if (!account) {
+    return (
+      <Screen isTab title="Evenkeel">
+        <QueryView
+          query={{ error, refetch }}
+          skeleton={
+            <>
+              <Skeleton height={120} />
+              <SkeletonRows />
+            </>
+          }
+        >
+          {() => null}
+        </QueryView>
+      </Screen>
+    );
+  }
+  if (!account.disclaimerAccepted) return <DisclaimerScreen />;
+  return (
+    <AccountContext value={account}>
+      <Stack screenOptions={{ headerShown: false }} />
+      <InboxListener />
+      <LiveConnection />
+      <OutboxSender />
+      <PurchaseRecovery />
+    </AccountContext>
+  );
+}

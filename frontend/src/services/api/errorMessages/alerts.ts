@@ -1,0 +1,3 @@
+import type { ErrorMessages } from '@/services/api/errorMessages/general';
+
+export const ALERT_ERROR_MESSAGES: ErrorMessages = {};

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const journalSlice = createSlice({ initialState: {}, name: 'journal', reducers: {} });
