@@ -1,0 +1,119 @@
+"""Parameter types. Each field is declared once, for validation and for the editor's form."""
+
+from dataclasses import dataclass
+from datetime import time
+from decimal import Decimal
+from enum import StrEnum
+from typing import Annotated, Any, Literal
+from zoneinfo import ZoneInfo, available_timezones
+
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    ConfigDict,
+    Field,
+    PlainSerializer,
+    ValidationInfo,
+    field_validator,
+)
+from pydantic.alias_generators import to_camel
+from pydantic_core import PydanticCustomError
+
+MAX_PERCENT = 100
+MAX_AMOUNT = 1_000_000_000
+
+
+class ControlKind(StrEnum):
+    NUMBER = "number"
+    INTEGER = "integer"
+    # A number whose sibling parameter `unit` says whether it is a percent or an amount.
+    LIMIT = "limit"
+    CHOICE = "choice"
+    TIME = "time"
+    TIMEZONE = "timezone"
+    WEEKDAYS = "weekdays"
+
+
+@dataclass(frozen=True)
+class Control:
+    """Field metadata that tells the editor how to show a parameter."""
+
+    kind: ControlKind
+    label: str
+    step: float | None = None
+    suffix: str = ""
+    # Pairs of a value and its label.
+    options: tuple[tuple[str, str], ...] = ()
+
+
+def reject_value(message: str) -> PydanticCustomError:
+    """Return a validation error whose `message` the editor shows beside the field."""
+    return PydanticCustomError("rule_parameter", "{message}", {"message": message})
+
+
+def _validate_zone(zone: ZoneInfo) -> ZoneInfo:
+    if zone.key not in _TIMEZONE_NAMES:
+        raise reject_value("Choose a time zone from the list.")
+    return zone
+
+
+def _validate_clock_time(value: time) -> time:
+    if value.tzinfo is not None or value.second or value.microsecond:
+        raise reject_value("Enter hours and minutes only.")
+    return value
+
+
+def format_clock_time(value: time) -> str:
+    return value.strftime("%H:%M")
+
+
+_TIMEZONE_NAMES = available_timezones() - {"Factory", "localtime"}
+
+# Compared exactly, so that 1.2 means 1.2; a JSON number on the wire.
+ExactNumber = Annotated[Decimal, Field(decimal_places=4), PlainSerializer(float, when_used="json")]
+ClockTime = Annotated[
+    time, AfterValidator(_validate_clock_time), PlainSerializer(format_clock_time, when_used="json")
+]
+Zone = Annotated[ZoneInfo, AfterValidator(_validate_zone), Control(ControlKind.TIMEZONE, "Time zone")]
+
+
+class Parameters(BaseModel):
+    """The parameters of a rule that has none, and the base of all others."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        validate_default=True,
+        allow_inf_nan=False,
+        extra="forbid",
+        frozen=True,
+    )
+
+    def dump_json_values(self) -> dict[str, Any]:
+        return self.model_dump(mode="json")
+
+
+class LimitParameters(Parameters):
+    """A percent of the account size, or an amount in the base currency."""
+
+    unit: Annotated[
+        Literal["percent", "amount"],
+        Control(ControlKind.CHOICE, "Limit as", options=(("percent", "% of account"), ("amount", "Amount"))),
+    ] = "percent"
+    value: Annotated[
+        ExactNumber, Field(ge=Decimal("0.01"), le=MAX_AMOUNT), Control(ControlKind.LIMIT, "Limit", step=0.25)
+    ]
+
+    @field_validator("value")
+    @classmethod
+    def validate_percent(cls, value: Decimal, info: ValidationInfo) -> Decimal:
+        if info.data.get("unit") == "percent" and value > MAX_PERCENT:
+            raise reject_value(f"Enter at most {MAX_PERCENT}%.")
+        return value
+
+    def resolve_amount(self, account_size: Decimal | None) -> Decimal | None:
+        """Return the limit in the base currency, or None for a percent of an unknown `account_size`."""
+        if self.unit == "amount":
+            return self.value
+        return None if account_size is None else account_size * self.value / 100
