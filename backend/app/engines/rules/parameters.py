@@ -4,20 +4,13 @@ from dataclasses import dataclass
 from datetime import time
 from decimal import Decimal
 from enum import StrEnum
-from typing import Annotated, Any, Literal
+from typing import Annotated, Literal
 from zoneinfo import ZoneInfo, available_timezones
 
-from pydantic import (
-    AfterValidator,
-    BaseModel,
-    ConfigDict,
-    Field,
-    PlainSerializer,
-    ValidationInfo,
-    field_validator,
-)
-from pydantic.alias_generators import to_camel
+from pydantic import AfterValidator, ConfigDict, Field, PlainSerializer, ValidationInfo, field_validator
 from pydantic_core import PydanticCustomError
+
+from app.engines.json_model import JsonModel
 
 MAX_PERCENT = 100
 MAX_AMOUNT = 1_000_000_000
@@ -77,21 +70,10 @@ ClockTime = Annotated[
 Zone = Annotated[ZoneInfo, AfterValidator(_validate_zone), Control(ControlKind.TIMEZONE, "Time zone")]
 
 
-class Parameters(BaseModel):
+class Parameters(JsonModel):
     """The parameters of a rule that has none, and the base of all others."""
 
-    model_config = ConfigDict(
-        alias_generator=to_camel,
-        validate_by_name=True,
-        serialize_by_alias=True,
-        validate_default=True,
-        allow_inf_nan=False,
-        extra="forbid",
-        frozen=True,
-    )
-
-    def dump_json_values(self) -> dict[str, Any]:
-        return self.model_dump(mode="json")
+    model_config = ConfigDict(validate_default=True, extra="forbid", frozen=True)
 
 
 class LimitParameters(Parameters):
