@@ -34,7 +34,9 @@ class LossStreakParameters(Parameters):
 
 class CooldownParameters(Parameters):
     minutes: Annotated[
-        int, Field(ge=1, le=MAX_COOLDOWN // _MINUTE), Control(ControlKind.INTEGER, "Pause", step=5, suffix="min")
+        int,
+        Field(ge=1, le=MAX_COOLDOWN // _MINUTE),
+        Control(ControlKind.INTEGER, "Pause", step=5, suffix="min"),
     ] = 15
 
 
@@ -76,8 +78,6 @@ def check_size_after_loss(_parameters: Parameters, facts: RuleInput) -> Verdict:
 
 def check_averaging_down(_parameters: Parameters, facts: RuleInput) -> Verdict:
     trade = facts.trade
-    if trade.has_averaged_down is None:
-        return leave_open(Reason.NO_FILLS)
     if not trade.has_averaged_down and trade.stage is not Stage.CLOSED:
         return leave_open(Reason.NOT_CLOSED)
     return decide_verdict(not trade.has_averaged_down)

@@ -7,6 +7,7 @@ from enum import Enum, auto
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
+from app.engines.market.sessions import Session
 from app.engines.positions.types import InstrumentKind
 
 
@@ -33,7 +34,11 @@ class TradeFacts:
     entry: Decimal
     opened_at: datetime
     closed_at: datetime | None = None
+    # The symbol under which its market data is stored; None for an asset that is not listed.
+    asset_symbol: str | None = None
     has_time_of_day: bool = True
+    # False where the source states only the close, which `opened_at` then repeats.
+    has_entry_date: bool = True
     is_loss: bool = False
     # Every exit in time order. The last one of a closed trade is at `closed_at`.
     realizations: tuple[Realization, ...] = ()
@@ -47,8 +52,7 @@ class TradeFacts:
     risk: Decimal | None = None
     r_multiple: Decimal | None = None
     has_widened_stop: bool = False
-    # None where the source lists no fills.
-    has_averaged_down: bool | None = False
+    has_averaged_down: bool = False
     planned_at: datetime | None = None
 
 
@@ -86,11 +90,6 @@ class HistoryFacts:
     loss_steps: list[LossStep]
 
 
-class SessionBounds(NamedTuple):
-    opens_at: datetime
-    closes_at: datetime
-
-
 @dataclass(frozen=True, slots=True)
 class MarketFacts:
     """Market data around the entry. Only the rules that declare a `MarketNeed` receive it."""
@@ -98,8 +97,8 @@ class MarketFacts:
     # False when the asset has no such data by nature: a session for crypto, earnings for forex.
     is_applicable: bool = True
     atr: float | None = None
-    # The session of the entry's day; None on a day without one.
-    session: SessionBounds | None = None
+    # The session in which the trade was entered; None outside one.
+    session: Session | None = None
     # The time zone of the asset's exchange; None for an unknown asset.
     exchange_zone: ZoneInfo | None = None
     # The first earnings date on or after the day of entry.

@@ -35,7 +35,9 @@ class WindowParameters(Parameters):
 class WeekdayParameters(Parameters):
     # 1 is Monday and 7 is Sunday.
     days: Annotated[
-        tuple[Annotated[int, Field(ge=1, le=7)], ...], Field(max_length=7), Control(ControlKind.WEEKDAYS, "Days")
+        tuple[Annotated[int, Field(ge=1, le=7)], ...],
+        Field(max_length=7),
+        Control(ControlKind.WEEKDAYS, "Days"),
     ] = (1, 2, 3, 4, 5)
 
     @field_validator("days")
@@ -83,6 +85,8 @@ def check_trading_window(parameters: WindowParameters, facts: RuleInput) -> Verd
 
 
 def check_trading_days(parameters: WeekdayParameters, facts: RuleInput) -> Verdict:
+    if not facts.trade.has_entry_date:
+        return leave_open(Reason.NO_ENTRY_DATE)
     weekday = get_local_date(facts.trade.opened_at, facts.zone).isoweekday()
     return decide_verdict(weekday in parameters.days, weekday)
 
@@ -95,14 +99,16 @@ def check_session_buffer(parameters: SessionBufferParameters, facts: RuleInput) 
         return leave_open(Reason.NO_TIME_OF_DAY)
     if market.exchange_zone is None:
         return leave_open(Reason.NO_SESSION)
-    if market.session is None or not market.session.opens_at <= opened_at <= market.session.closes_at:
+    if market.session is None:
         return Verdict(RuleState.FOLLOWED, reason=Reason.OUTSIDE_SESSION)
-    after_open = (opened_at - market.session.opens_at) // _MINUTE
-    before_close = (market.session.closes_at - opened_at) // _MINUTE
+    after_open = (opened_at - market.session.open) // _MINUTE
+    before_close = (market.session.close - opened_at) // _MINUTE
     if after_open < parameters.minutes_after_open:
         return Verdict(RuleState.BROKEN, after_open, parameters.minutes_after_open, Reason.NEAR_SESSION_OPEN)
     if before_close < parameters.minutes_before_close:
-        return Verdict(RuleState.BROKEN, before_close, parameters.minutes_before_close, Reason.NEAR_SESSION_CLOSE)
+        return Verdict(
+            RuleState.BROKEN, before_close, parameters.minutes_before_close, Reason.NEAR_SESSION_CLOSE
+        )
     return Verdict(RuleState.FOLLOWED, after_open, parameters.minutes_after_open)
 
 
@@ -123,6 +129,8 @@ def check_weekend_hold(_parameters: Parameters, facts: RuleInput) -> Verdict:
     trade = facts.trade
     if trade.closed_at is None:
         return leave_open(Reason.NOT_CLOSED)
+    if not trade.has_entry_date:
+        return leave_open(Reason.NO_ENTRY_DATE)
     # The midnight that starts Sunday lies inside every market's weekend closure, in every time zone.
     sunday = get_monday(get_local_date(trade.opened_at, facts.zone) + _DAY) + timedelta(days=6)
     return decide_verdict(trade.closed_at <= get_day_start(sunday, facts.zone))
@@ -132,6 +140,8 @@ def check_earnings_blackout(parameters: EarningsParameters, facts: RuleInput) ->
     market, trade = facts.market, facts.trade
     if not market.is_applicable:
         return None
+    if not trade.has_entry_date:
+        return leave_open(Reason.NO_ENTRY_DATE)
     if market.next_earnings_date is None or market.exchange_zone is None:
         return leave_open(Reason.NO_EARNINGS_DATE)
     zone = market.exchange_zone if trade.has_time_of_day else facts.zone

@@ -138,7 +138,9 @@ RISK_RULES = (
         evidence="{measured} open with this one; the limit is {limit}",
         is_account_wide=True,
     ),
-    _define_loss_limit("dailyLossLimit", "Daily loss limit", "Stop for the day after losing {value}", 3, "Day’s loss"),
+    _define_loss_limit(
+        "dailyLossLimit", "Daily loss limit", "Stop for the day after losing {value}", 3, "Day’s loss"
+    ),
     _define_loss_limit(
         "weeklyLossLimit", "Weekly loss limit", "Stop for the week after losing {value}", 6, "Week’s loss"
     ),

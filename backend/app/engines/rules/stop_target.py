@@ -33,17 +33,25 @@ _Multiple = Annotated[ExactNumber, Field(ge=Decimal("0.1"), le=100)]
 
 
 class RewardRiskParameters(Parameters):
-    ratio: Annotated[_Multiple, Control(ControlKind.NUMBER, "Reward to risk", step=0.25, suffix="×")] = Decimal(2)
+    ratio: Annotated[_Multiple, Control(ControlKind.NUMBER, "Reward to risk", step=0.25, suffix="×")] = (
+        Decimal(2)
+    )
 
 
 class StopDistanceParameters(Parameters):
-    min_atr: Annotated[_Multiple, Control(ControlKind.NUMBER, "At least", step=0.25, suffix="ATR")] = Decimal("0.5")
-    max_atr: Annotated[_Multiple, Control(ControlKind.NUMBER, "At most", step=0.25, suffix="ATR")] = Decimal(3)
+    min_atr: Annotated[_Multiple, Control(ControlKind.NUMBER, "At least", step=0.25, suffix="ATR")] = Decimal(
+        "0.5"
+    )
+    max_atr: Annotated[_Multiple, Control(ControlKind.NUMBER, "At most", step=0.25, suffix="ATR")] = Decimal(
+        3
+    )
     timeframe: Annotated[
         Timeframe,
         Control(ControlKind.CHOICE, "Timeframe", options=tuple((value, value) for value in Timeframe)),
     ] = Timeframe.ONE_HOUR
-    period: Annotated[int, Field(ge=2, le=100), Control(ControlKind.INTEGER, "ATR period", step=1, suffix="bars")] = 14
+    period: Annotated[
+        int, Field(ge=2, le=100), Control(ControlKind.INTEGER, "ATR period", step=1, suffix="bars")
+    ] = 14
 
     @field_validator("max_atr")
     @classmethod
@@ -54,7 +62,9 @@ class StopDistanceParameters(Parameters):
 
 
 class LossMultipleParameters(Parameters):
-    multiple: Annotated[_Multiple, Control(ControlKind.NUMBER, "Largest loss", step=0.1, suffix="R")] = Decimal("1.2")
+    multiple: Annotated[_Multiple, Control(ControlKind.NUMBER, "Largest loss", step=0.1, suffix="R")] = (
+        Decimal("1.2")
+    )
 
 
 def explain_missing_initial_stop(trade: TradeFacts) -> Verdict:

@@ -3,7 +3,13 @@
 from dataclasses import dataclass
 from enum import StrEnum
 
-from app.engines.indicators.condition import Comparison, Condition, IndicatorOperand, NumberOperand, PriceOperand
+from app.engines.indicators.condition import (
+    Comparison,
+    Condition,
+    IndicatorOperand,
+    NumberOperand,
+    PriceOperand,
+)
 from app.engines.indicators.definitions import IndicatorKey
 from app.engines.indicators.mirror import mirror_condition
 from app.engines.market.types import Timeframe
@@ -65,7 +71,10 @@ TEMPLATES = {
     ),
     TemplateKey.BREAKOUT: Template(
         "Breakout",
-        {Side.LONG: "Enter as price clears its recent high", Side.SHORT: "Enter as price loses its recent low"},
+        {
+            Side.LONG: "Enter as price clears its recent high",
+            Side.SHORT: "Enter as price loses its recent low",
+        },
         (
             _build_close_above(Timeframe.ONE_DAY, _build_line(IndicatorKey.EMA, 50)),
             _build_close_above(Timeframe.ONE_HOUR, _build_line(IndicatorKey.DONCHIAN_CHANNELS, 20, "upper")),
@@ -74,7 +83,10 @@ TEMPLATES = {
     ),
     TemplateKey.TREND_REVERSAL: Template(
         "Trend reversal",
-        {Side.LONG: "Catch the turn after a stretched fall", Side.SHORT: "Catch the turn after a stretched rise"},
+        {
+            Side.LONG: "Catch the turn after a stretched fall",
+            Side.SHORT: "Catch the turn after a stretched rise",
+        },
         (
             Condition(
                 timeframe=Timeframe.ONE_HOUR,

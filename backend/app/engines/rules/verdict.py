@@ -17,12 +17,13 @@ class Reason(StrEnum):
     NO_ACCOUNT_SIZE = "noAccountSize"
     NO_EXCHANGE_RATE = "noExchangeRate"
     NO_TIME_OF_DAY = "noTimeOfDay"
+    NO_ENTRY_DATE = "noEntryDate"
     NO_STOP = "noStop"
     NO_INITIAL_STOP = "noInitialStop"
     NO_TARGET = "noTarget"
     NOT_REPORTED = "notReported"
-    NO_FILLS = "noFills"
     NO_BARS = "noBars"
+    NO_VOLUME = "noVolume"
     NO_SESSION = "noSession"
     NO_EARNINGS_DATE = "noEarningsDate"
     NOT_CLOSED = "notClosed"
@@ -59,3 +60,7 @@ def check_at_most(measured: Number, limit: Number) -> Verdict:
 
 def check_at_least(measured: Number, limit: Number) -> Verdict:
     return decide_verdict(measured >= limit, measured, limit)
+
+
+def convert_to_float(value: Number | None) -> float | None:
+    return None if value is None else float(value)

@@ -18,12 +18,13 @@ REASON_TEXTS = {
     Reason.NO_ACCOUNT_SIZE: "Set your account size to check this",
     Reason.NO_EXCHANGE_RATE: "No exchange rate to your currency",
     Reason.NO_TIME_OF_DAY: "The time of day is not known",
+    Reason.NO_ENTRY_DATE: "Your broker does not say when it opened",
     Reason.NO_STOP: "Add the stop to check this",
     Reason.NO_INITIAL_STOP: "Add the initial stop to check this",
     Reason.NO_TARGET: "Add the target to check this",
     Reason.NOT_REPORTED: "Your broker does not report it; add it to check this",
-    Reason.NO_FILLS: "Your broker does not list this trade’s orders",
     Reason.NO_BARS: "Not enough price history at the entry",
+    Reason.NO_VOLUME: "This market reports no volume",
     Reason.NO_SESSION: "This market’s hours are not known",
     Reason.NO_EARNINGS_DATE: "The earnings date is not known",
     Reason.NOT_CLOSED: "Checked when the trade closes",
@@ -39,6 +40,12 @@ REASON_TEXTS = {
 
 def _format_number(value: Number, decimal_places: int) -> str:
     return f"{value:,.{decimal_places}f}".rstrip("0").rstrip(".").replace("-", "−")
+
+
+def _format_line_value(value: float) -> str:
+    if abs(value) >= 10:
+        return _format_number(value, 2)
+    return _format_number(value, 5 if abs(value) >= 0.01 else _MAX_DECIMAL_PLACES)
 
 
 def _format_money(amount: Number, currency: str, decimal_places: int) -> str:
@@ -103,6 +110,15 @@ def describe_rule(definition: RuleDefinition[Parameters], parameters: Parameters
         case _:
             texts = {name: _format_parameter(value) for name, value in parameters}
     return definition.sentence.format_map(texts)
+
+
+def describe_condition_verdict(verdict: Verdict) -> str:
+    if verdict.reason is not None:
+        return REASON_TEXTS[verdict.reason]
+    measured, limit = (
+        _format_line_value(float(value)) for value in (verdict.measured, verdict.limit) if value is not None
+    )
+    return f"{measured} against {limit} on the last closed bar"
 
 
 def _choose_decimal_places(verdict: Verdict) -> int:

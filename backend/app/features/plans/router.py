@@ -47,7 +47,9 @@ def get_plan(context: RequestContext, user: CurrentUser, plan_id: UUID) -> Tradi
 
 
 @router.patch("/plans/{plan_id}", tags=["plans", "performance", "scan", "trades"])
-def update_plan(context: RequestContext, user: CurrentUser, plan_id: UUID, changes: PlanUpdate) -> TradingPlan:
+def update_plan(
+    context: RequestContext, user: CurrentUser, plan_id: UUID, changes: PlanUpdate
+) -> TradingPlan:
     return service.describe_plan(service.update_plan(context, user, plan_id, changes), user)
 
 

@@ -71,7 +71,9 @@ def _save_rules(context: Context, plan: Plan, drafts: Sequence[RuleDraft]) -> No
     rules = serialize_drafts(drafts)
     if not plan.versions or rules != plan.current_version.rules:
         number = len(plan.versions) + 1
-        plan.versions.append(PlanVersion(user_id=plan.user_id, number=number, rules=rules, created_at=context.now))
+        plan.versions.append(
+            PlanVersion(user_id=plan.user_id, number=number, rules=rules, created_at=context.now)
+        )
 
 
 def _set_scanner_use(context: Context, plan: Plan, is_scanner_plan: bool) -> None:

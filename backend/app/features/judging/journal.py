@@ -1,0 +1,185 @@
+"""Loads trades as the rule engine's facts, with the state of the account at each entry."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Row, case, select
+
+from app.core.runtime import Context
+from app.engines.calendar_periods import get_day_start, get_local_date, get_monday
+from app.engines.positions.money import divide
+from app.engines.positions.types import ZERO, Side
+from app.engines.rules.discipline import MAX_COOLDOWN
+from app.engines.rules.facts import HistoryFacts, Realization, Stage, TradeFacts
+from app.engines.rules.history import BEGINNING_OF_TIME, replay_history
+from app.features.accounts.models import User
+from app.features.judging.models import TradeJudgement
+from app.features.trades.models import LEGS_ADAPTER, Trade, TradeStatus
+
+_STAGES = {TradeStatus.PLANNED: Stage.PLANNED, TradeStatus.OPEN: Stage.OPEN, TradeStatus.CLOSED: Stage.CLOSED}
+
+_COLUMNS = (
+    Trade.id,
+    Trade.setup_plan_id,
+    Trade.side,
+    Trade.symbol,
+    Trade.asset_symbol,
+    Trade.kind,
+    Trade.status,
+    Trade.peak_qty,
+    Trade.peak_value,
+    Trade.entry,
+    Trade.opened_at,
+    Trade.closed_at,
+    Trade.has_time_of_day,
+    Trade.has_open_time,
+    Trade.pnl,
+    Trade.base_pnl,
+    Trade.base_rate,
+    Trade.reports_stops,
+    (Trade.stop.is_not(None) | Trade.initial_stop.is_not(None) | Trade.has_widened_stop).label("has_stop"),
+    Trade.initial_stop,
+    Trade.initial_risk,
+    # Funding accrues after the entry, so it is no part of the risk that was taken.
+    (Trade.initial_risk + Trade.fees - Trade.funding).label("risk"),
+    Trade.target,
+    Trade.has_widened_stop,
+    Trade.has_averaged_down,
+    Trade.planned_at,
+    case((Trade.has_partial_exits, Trade.legs)).label("legs"),
+)
+
+
+@dataclass(slots=True)
+class JournalTrade:
+    id: UUID
+    setup_plan_id: UUID | None
+    side: Side
+    is_win: bool
+    base_pnl: Decimal | None
+    facts: TradeFacts
+    history: HistoryFacts
+
+
+def _convert_to_base(amount: Decimal | None, base_rate: Decimal | None) -> Decimal | None:
+    return None if amount is None or base_rate is None else amount * base_rate
+
+
+def _list_realizations(row: Row[Any]) -> tuple[Realization, ...]:
+    if row.legs is None:
+        return () if row.closed_at is None else (Realization(row.closed_at, row.base_pnl),)
+    return tuple(
+        Realization(leg.executed_at, _convert_to_base(leg.pnl, row.base_rate))
+        for leg in LEGS_ADAPTER.validate_python(row.legs)
+        if not leg.is_entry
+    )
+
+
+def _build_facts(row: Row[Any]) -> TradeFacts:
+    return TradeFacts(
+        symbol=row.symbol,
+        asset_symbol=row.asset_symbol,
+        kind=row.kind,
+        stage=_STAGES[row.status],
+        qty=row.peak_qty,
+        entry=row.entry,
+        opened_at=row.opened_at,
+        closed_at=row.closed_at,
+        has_time_of_day=row.has_time_of_day and row.has_open_time,
+        has_entry_date=row.has_open_time,
+        is_loss=row.pnl is not None and row.pnl < 0,
+        realizations=_list_realizations(row),
+        position_value=_convert_to_base(row.peak_value, row.base_rate),
+        reports_stops=row.reports_stops,
+        has_stop=row.has_stop,
+        initial_stop=row.initial_stop,
+        target=row.target,
+        risk=_convert_to_base(row.risk, row.base_rate),
+        r_multiple=divide(row.pnl, row.initial_risk) if row.pnl is not None and row.initial_risk else None,
+        has_widened_stop=row.has_widened_stop,
+        has_averaged_down=row.has_averaged_down,
+        planned_at=row.planned_at,
+    )
+
+
+def _select_rows(context: Context, user: User, *criteria: ColumnElement[bool]) -> Sequence[Row[Any]]:
+    query = select(*_COLUMNS).where(Trade.user_id == user.id, *criteria)
+    return context.session.connection().execute(query).all()
+
+
+def _find_checkpoint(context: Context, user: User, since: datetime) -> tuple[datetime, Decimal | None]:
+    """Return an instant and its drawdown, from which a replay gives complete counters for `since`."""
+    if since == BEGINNING_OF_TIME:
+        return BEGINNING_OF_TIME, ZERO
+    week_start = get_day_start(get_monday(get_local_date(since, user.zone)), user.zone)
+    checkpoint = context.session.execute(
+        select(TradeJudgement.opened_at, TradeJudgement.drawdown_checkpoint)
+        .where(TradeJudgement.user_id == user.id, TradeJudgement.opened_at < week_start - MAX_COOLDOWN)
+        .order_by(TradeJudgement.opened_at.desc())
+        .limit(1)
+    ).first()
+    return (BEGINNING_OF_TIME, ZERO) if checkpoint is None else (checkpoint[0], checkpoint[1])
+
+
+def _select_active_rows(context: Context, user: User, start: datetime) -> list[Row[Any]]:
+    """Return the trades that were not closed before `start`, in the order of their entries."""
+    rows = [
+        *_select_rows(context, user, Trade.closed_at >= start),
+        *_select_rows(context, user, Trade.closed_at.is_(None)),
+    ]
+    # Entries of one instant get the same order in every replay.
+    return sorted(rows, key=lambda row: (row.opened_at, row.symbol, row.id.int))
+
+
+def load_trades(context: Context, user: User, since: datetime = BEGINNING_OF_TIME) -> list[JournalTrade]:
+    """Return the trades entered at or after `since`. The cost does not depend on earlier weeks."""
+    start, drawdown = _find_checkpoint(context, user, since)
+    rows = _select_active_rows(context, user, start)
+    facts = [_build_facts(row) for row in rows]
+    histories = replay_history(facts, user.zone, start, drawdown)
+    return [
+        JournalTrade(
+            row.id,
+            row.setup_plan_id,
+            row.side,
+            row.pnl is not None and row.pnl > 0,
+            row.base_pnl,
+            facts[index],
+            histories[index],
+        )
+        for index, row in enumerate(rows)
+        if facts[index].opened_at >= since
+    ]
+
+
+def load_history(context: Context, user: User, trade: TradeFacts) -> HistoryFacts:
+    """Return the state of the account that `trade`, which is not in the journal, would be entered in."""
+    start, drawdown = _find_checkpoint(context, user, trade.opened_at)
+    facts = [_build_facts(row) for row in _select_active_rows(context, user, start)]
+    return replay_history([*facts, trade], user.zone, start, drawdown)[len(facts)]
+
+
+def find_first_affected_entry(context: Context, user: User, changed_at: datetime) -> datetime:
+    """Return the earliest entry of the trades whose results a change at `changed_at` can affect.
+
+    A trade entered earlier is affected if it exits later, because that exit is held against the loss limits.
+    """
+    query = select(Trade.opened_at).where(Trade.user_id == user.id, Trade.closed_at >= changed_at)
+    partly_closed_rows = _select_rows(
+        context, user, Trade.closed_at.is_(None), Trade.has_partial_exits.is_(True)
+    )
+    return min(
+        [
+            changed_at,
+            *context.session.scalars(query),
+            *(
+                row.opened_at
+                for row in partly_closed_rows
+                if any(realized_at >= changed_at for realized_at, _pnl in _list_realizations(row))
+            ),
+        ]
+    )

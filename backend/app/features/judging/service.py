@@ -1,0 +1,139 @@
+"""Judges journal trades and stores the results."""
+
+from collections import defaultdict
+from collections.abc import Iterator, Mapping, Sequence
+from dataclasses import replace
+from datetime import datetime, timedelta
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+
+from app.core.locks import acquire_lock
+from app.core.runtime import Context
+from app.engines.rules.facts import RuleInput, Stage
+from app.engines.rules.history import BEGINNING_OF_TIME
+from app.engines.rules.verdict import RuleState
+from app.features.accounts.models import User
+from app.features.judging.evaluation import TradeVerdicts, evaluate_rules
+from app.features.judging.events import TRADES_JUDGED, BrokenRule, JudgingOutcome
+from app.features.judging.journal import find_first_affected_entry, load_trades
+from app.features.judging.models import TradeJudgement
+from app.features.judging.results import describe_result, parse_verdicts
+from app.features.judging.store import (
+    Judgement,
+    PreviousJudgement,
+    load_previous_judgements,
+    replace_judgements,
+)
+from app.features.judging.versions import VersionSelector
+from app.features.plans.rules import EnabledRules, get_enabled_rules
+from app.features.plans.service import list_plans_with_deleted
+
+# A rule broken longer ago than this is history, not news.
+_ANNOUNCEMENT_PERIOD = timedelta(days=1)
+
+
+def _select_account_size(user: User, previous: PreviousJudgement | None) -> Decimal | None:
+    if previous is None or previous.account_size is None or previous.currency != user.base_currency:
+        return user.account_size
+    return previous.account_size
+
+
+def _keep_condition_verdicts(judgement: Judgement) -> None:
+    """Carry over the entry conditions that were judged before a downgrade, while they still hold."""
+    previous = judgement.previous
+    if (
+        previous is not None
+        and previous.condition_verdicts
+        and previous.plan_version_id == judgement.plan_version_id
+        and previous.opened_at == judgement.trade.facts.opened_at
+    ):
+        judgement.verdicts.conditions.update(parse_verdicts(previous.condition_verdicts))
+
+
+def _evaluate_group(
+    context: Context, user: User, rules: EnabledRules, is_by_setup: bool, judgements: Sequence[Judgement]
+) -> None:
+    checks_conditions = is_by_setup and user.limits.has_entry_condition_checks
+    zone = user.zone
+    inputs = [RuleInput(item.trade.facts, item.trade.history, item.account_size, zone) for item in judgements]
+    all_verdicts = evaluate_rules(
+        context, rules if checks_conditions else replace(rules, conditions={}), inputs
+    )
+    for judgement, verdicts in zip(judgements, all_verdicts, strict=True):
+        judgement.verdicts = verdicts
+        if is_by_setup and not checks_conditions:
+            _keep_condition_verdicts(judgement)
+
+
+def _find_new_breaches(
+    context: Context,
+    user: User,
+    judgements: Sequence[Judgement],
+    rules_by_version: Mapping[UUID, EnabledRules],
+) -> Iterator[BrokenRule]:
+    earliest_close = context.now - _ANNOUNCEMENT_PERIOD
+    for judgement in judgements:
+        facts = judgement.trade.facts
+        is_recent = facts.stage is Stage.OPEN or (
+            facts.closed_at is not None and facts.closed_at >= earliest_close
+        )
+        if judgement.plan_version_id is None or not is_recent:
+            continue
+        rules = rules_by_version[judgement.plan_version_id]
+        for rule_id, verdict in judgement.verdicts.merge_verdicts().items():
+            if verdict.state is RuleState.BROKEN:
+                result = describe_result(rules, rule_id, verdict, user.base_currency)
+                if judgement.previous is None or result.key not in judgement.previous.broken_keys:
+                    yield BrokenRule(judgement.trade.id, facts.symbol, result)
+
+
+def judge_trades(context: Context, user: User, changed_at: datetime = BEGINNING_OF_TIME) -> list[BrokenRule]:
+    """Judge every trade that a change at `changed_at` can affect, and return the recent new breaches."""
+    acquire_lock(context, "judging", user.id)
+    plans = list_plans_with_deleted(context, user)
+    if not plans:
+        return []
+    since = find_first_affected_entry(context, user, changed_at)
+    previous_judgements = load_previous_judgements(context, user, since)
+    selector = VersionSelector(plans)
+
+    judgements: list[Judgement] = []
+    groups: defaultdict[tuple[UUID, bool], list[Judgement]] = defaultdict(list)
+    rules_by_version: dict[UUID, EnabledRules] = {}
+    for trade in load_trades(context, user, since):
+        previous = previous_judgements.get(trade.id)
+        version = selector.select_version(trade, previous)
+        version_id = None if version is None else version.id
+        judgement = Judgement(
+            trade, previous, version_id, _select_account_size(user, previous), TradeVerdicts({}, {})
+        )
+        judgements.append(judgement)
+        if version is not None:
+            groups[version.id, trade.setup_plan_id is not None].append(judgement)
+            if version.id not in rules_by_version:
+                rules_by_version[version.id] = get_enabled_rules(version)
+
+    for (group_version_id, is_by_setup), group in groups.items():
+        _evaluate_group(context, user, rules_by_version[group_version_id], is_by_setup, group)
+    replace_judgements(context, user, since, judgements)
+    return list(_find_new_breaches(context, user, judgements, rules_by_version))
+
+
+def judge_changed_trades(context: Context, user: User, changed_at: datetime) -> None:
+    TRADES_JUDGED.emit(context, JudgingOutcome(user, judge_trades(context, user, changed_at)))
+
+
+def _judge_from_first_match(context: Context, user: User, criterion: ColumnElement[bool]) -> None:
+    query = select(func.min(TradeJudgement.opened_at)).where(TradeJudgement.user_id == user.id, criterion)
+    if (first_entry := context.session.scalar(query)) is not None:
+        judge_trades(context, user, first_entry)
+
+
+def judge_trades_without_account_size(context: Context, user: User) -> None:
+    _judge_from_first_match(context, user, TradeJudgement.account_size.is_(None))
+
+
+def judge_trades_with_setup(context: Context, user: User) -> None:
+    _judge_from_first_match(context, user, TradeJudgement.is_by_setup.is_(True))
