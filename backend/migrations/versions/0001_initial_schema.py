@@ -155,6 +155,38 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "reference", name=op.f("uq_credit_entries_user_id_reference")),
     )
     op.create_table(
+        "plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "template",
+            sa.Enum(
+                "trendFollowing",
+                "breakout",
+                "trendReversal",
+                name="templatekey",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "direction", sa.Enum("long", "short", name="side", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("is_scanner_plan", sa.Boolean(), nullable=False),
+        sa.Column("is_default", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_plans_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plans")),
+    )
+    op.create_index(op.f("ix_plans_user_id"), "plans", ["user_id"], unique=False)
+    op.create_index(
+        "uq_plans_default", "plans", ["user_id"], unique=True, postgresql_where=sa.text("is_default")
+    )
+    op.create_table(
         "activity_records",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -203,6 +235,24 @@ def upgrade() -> None:
         ["user_id", "occurred_at"],
         unique=False,
     )
+    op.create_table(
+        "plan_versions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("rules", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["plans.id"], name=op.f("fk_plan_versions_plan_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_plan_versions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plan_versions")),
+        sa.UniqueConstraint("plan_id", "number", name=op.f("uq_plan_versions_plan_id_number")),
+    )
+    op.create_index(op.f("ix_plan_versions_user_id"), "plan_versions", ["user_id"], unique=False)
     op.create_table(
         "trades",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -347,9 +397,40 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_trades_user_id_tag_listed_at"), "trades", ["user_id", "tag", "listed_at"], unique=False
     )
+    op.create_table(
+        "trade_judgements",
+        sa.Column("trade_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("followed_count", sa.SmallInteger(), nullable=False),
+        sa.Column("broken_count", sa.SmallInteger(), nullable=False),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("plan_version_id", sa.Uuid(), nullable=True),
+        sa.Column("is_by_setup", sa.Boolean(), nullable=False),
+        sa.Column("broken_keys", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("account_size", sa.Numeric(), nullable=True),
+        sa.Column("drawdown_checkpoint", sa.Numeric(), nullable=True),
+        sa.Column("condition_verdicts", sa.JSON(), nullable=False),
+        sa.Column("rule_verdicts", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["trade_id"], ["trades.id"], name=op.f("fk_trade_judgements_trade_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_trade_judgements_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("trade_id", name=op.f("pk_trade_judgements")),
+    )
+    op.create_index(
+        op.f("ix_trade_judgements_user_id_opened_at"),
+        "trade_judgements",
+        ["user_id", "opened_at"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_trade_judgements_user_id_opened_at"), table_name="trade_judgements")
+    op.drop_table("trade_judgements")
     op.drop_index(op.f("ix_trades_user_id_tag_listed_at"), table_name="trades")
     op.drop_index(op.f("ix_trades_user_id_opened_at"), table_name="trades")
     op.drop_index(op.f("ix_trades_user_id_listed_at_id"), table_name="trades")
@@ -368,10 +449,15 @@ def downgrade() -> None:
     op.drop_index("ix_trades_manual", table_name="trades", postgresql_where=sa.text("connection_id IS NULL"))
     op.drop_index(op.f("ix_trades_connection_id_book_opened_at"), table_name="trades")
     op.drop_table("trades")
+    op.drop_index(op.f("ix_plan_versions_user_id"), table_name="plan_versions")
+    op.drop_table("plan_versions")
     op.drop_index(op.f("ix_activity_records_user_id_occurred_at"), table_name="activity_records")
     op.drop_index(op.f("ix_activity_records_connection_id_key"), table_name="activity_records")
     op.drop_index(op.f("ix_activity_records_connection_id_book_occurred_at"), table_name="activity_records")
     op.drop_table("activity_records")
+    op.drop_index("uq_plans_default", table_name="plans", postgresql_where=sa.text("is_default"))
+    op.drop_index(op.f("ix_plans_user_id"), table_name="plans")
+    op.drop_table("plans")
     op.drop_table("credit_entries")
     op.drop_table("connections")
     op.drop_table("users")

@@ -67,6 +67,9 @@ class EarningsParameters(Parameters):
         int, Field(ge=0, le=30), Control(ControlKind.INTEGER, "Days before earnings", step=1)
     ] = 1
 
+    def is_blackout(self, days_until_earnings: int) -> bool:
+        return days_until_earnings <= self.days_before
+
 
 def _count_minutes_after_midnight(clock_time: time) -> int:
     return clock_time.hour * 60 + clock_time.minute
@@ -146,7 +149,7 @@ def check_earnings_blackout(parameters: EarningsParameters, facts: RuleInput) ->
         return leave_open(Reason.NO_EARNINGS_DATE)
     zone = market.exchange_zone if trade.has_time_of_day else facts.zone
     days_until = (market.next_earnings_date - get_local_date(trade.opened_at, zone)).days
-    if days_until <= parameters.days_before:
+    if parameters.is_blackout(days_until):
         return Verdict(RuleState.BROKEN, days_until, parameters.days_before)
     if trade.closed_at is not None and get_local_date(trade.closed_at, zone) > market.next_earnings_date:
         return Verdict(RuleState.BROKEN, days_until, parameters.days_before, Reason.HELD_ACROSS_EARNINGS)

@@ -72,7 +72,7 @@ def _check_rules(
 def check_hypothetical_trade(
     context: Context, user: User, trade: HypotheticalTrade, setup: Plan | None
 ) -> list[RuleResult]:
-    """Check `trade` against all rules of `setup`, or without one against the default plan's optional rules."""
+    """Check `trade` against all rules of `setup`, or else the default plan's optional rules."""
     plan = setup or find_default_plan(context, user)
     if plan is None:
         return []

@@ -92,7 +92,7 @@ class MarketReader:
                 yield asset, indexes
 
     def _iterate_histories(self, timeframe: Timeframe) -> Iterator[tuple[list[int], TimeArray, BarHistory]]:
-        """Yield, for each asset, the indexes of its trades with a time of day, their entry times and its bars."""
+        """Yield the indexes of each asset's trades that have a time of day, their entry times and bars."""
         for asset, asset_indexes in self._iterate_assets():
             indexes = [index for index in asset_indexes if self._trades[index].has_time_of_day]
             if not indexes:

@@ -1,5 +1,17 @@
 import { baseApi as api } from './baseApi';
-export const addTagTypes = ['account', 'performance', 'plans', 'trades', 'auth', 'health', 'market'] as const;
+export const addTagTypes = [
+  'account',
+  'performance',
+  'plans',
+  'trades',
+  'auth',
+  'health',
+  'ruleTest',
+  'market',
+  'ruleCatalog',
+  'ruleSentence',
+  'scan',
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -29,6 +41,14 @@ const injectedRtkApi = api
       checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ['health'],
+      }),
+      runRuleTest: build.mutation<RunRuleTestApiResponse, RunRuleTestApiArg>({
+        query: (queryArg) => ({ url: `/rules/test`, method: 'POST', body: queryArg.ruleTestRequest }),
+        invalidatesTags: ['ruleTest'],
+      }),
+      getPlanUsage: build.query<GetPlanUsageApiResponse, GetPlanUsageApiArg>({
+        query: () => ({ url: `/rules/usage` }),
+        providesTags: ['plans', 'trades'],
       }),
       listLevels: build.query<ListLevelsApiResponse, ListLevelsApiArg>({
         query: (queryArg) => ({
@@ -87,6 +107,41 @@ const injectedRtkApi = api
         }),
         providesTags: ['market'],
       }),
+      getRuleCatalog: build.query<GetRuleCatalogApiResponse, GetRuleCatalogApiArg>({
+        query: () => ({ url: `/rules/catalog` }),
+        providesTags: ['ruleCatalog'],
+      }),
+      getRuleSentence: build.mutation<GetRuleSentenceApiResponse, GetRuleSentenceApiArg>({
+        query: (queryArg) => ({ url: `/rules/sentence`, method: 'POST', body: queryArg.ruleSentenceRequest }),
+        invalidatesTags: ['ruleSentence'],
+      }),
+      listPlans: build.query<ListPlansApiResponse, ListPlansApiArg>({
+        query: () => ({ url: `/plans` }),
+        providesTags: ['plans'],
+      }),
+      createPlan: build.mutation<CreatePlanApiResponse, CreatePlanApiArg>({
+        query: (queryArg) => ({ url: `/plans`, method: 'POST', body: queryArg.planCreate }),
+        invalidatesTags: ['plans', 'performance', 'scan', 'trades'],
+      }),
+      getPlan: build.query<GetPlanApiResponse, GetPlanApiArg>({
+        query: (queryArg) => ({ url: `/plans/${encodeURIComponent(String(queryArg.planId))}` }),
+        providesTags: ['plans'],
+      }),
+      updatePlan: build.mutation<UpdatePlanApiResponse, UpdatePlanApiArg>({
+        query: (queryArg) => ({
+          url: `/plans/${encodeURIComponent(String(queryArg.planId))}`,
+          method: 'PATCH',
+          body: queryArg.planUpdate,
+        }),
+        invalidatesTags: ['plans', 'performance', 'scan', 'trades'],
+      }),
+      deletePlan: build.mutation<DeletePlanApiResponse, DeletePlanApiArg>({
+        query: (queryArg) => ({
+          url: `/plans/${encodeURIComponent(String(queryArg.planId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['plans', 'scan'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -109,6 +164,12 @@ export type SignInApiArg = {
 };
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
+export type RunRuleTestApiResponse = /** status 200 Successful Response */ RuleTest;
+export type RunRuleTestApiArg = {
+  ruleTestRequest: RuleTestRequest;
+};
+export type GetPlanUsageApiResponse = /** status 200 Successful Response */ PlanUsage;
+export type GetPlanUsageApiArg = void;
 export type ListLevelsApiResponse = /** status 200 Successful Response */ PagePriceLevel;
 export type ListLevelsApiArg = {
   symbol: string;
@@ -141,6 +202,31 @@ export type ListNewsApiArg = {
   symbols?: string | null;
   cursor?: string | null;
   limit?: number;
+};
+export type GetRuleCatalogApiResponse = /** status 200 Successful Response */ RuleCatalog;
+export type GetRuleCatalogApiArg = void;
+export type GetRuleSentenceApiResponse = /** status 200 Successful Response */ RuleSentence;
+export type GetRuleSentenceApiArg = {
+  ruleSentenceRequest: RuleSentenceRequest;
+};
+export type ListPlansApiResponse = /** status 200 Successful Response */ PageTradingPlan;
+export type ListPlansApiArg = void;
+export type CreatePlanApiResponse = /** status 201 Successful Response */ TradingPlan;
+export type CreatePlanApiArg = {
+  planCreate: PlanCreate;
+};
+export type GetPlanApiResponse = /** status 200 Successful Response */ TradingPlan;
+export type GetPlanApiArg = {
+  planId: string;
+};
+export type UpdatePlanApiResponse = /** status 200 Successful Response */ TradingPlan;
+export type UpdatePlanApiArg = {
+  planId: string;
+  planUpdate: PlanUpdate;
+};
+export type DeletePlanApiResponse = unknown;
+export type DeletePlanApiArg = {
+  planId: string;
 };
 export type Tier = 'free' | 'pro';
 export type TierLimits = {
@@ -196,6 +282,7 @@ export type ErrorResponse = {
     | 'proRequired'
     | 'rateLimited'
     | 'serviceUnavailable'
+    | 'tooManyPlans'
     | 'unauthorized';
   message: string;
   fields: {
@@ -219,6 +306,144 @@ export type Credentials = {
   email: string;
   password: string;
 };
+export type RuleTestGroup = {
+  count: number;
+  pnl: string;
+  winRate: number | null;
+};
+export type Reason =
+  | 'noAccountSize'
+  | 'noExchangeRate'
+  | 'noTimeOfDay'
+  | 'noEntryDate'
+  | 'noStop'
+  | 'noInitialStop'
+  | 'noTarget'
+  | 'notReported'
+  | 'noBars'
+  | 'noVolume'
+  | 'noSession'
+  | 'noEarningsDate'
+  | 'notClosed'
+  | 'limitReachedAtEntry'
+  | 'stopExceedsLimit'
+  | 'noPrecedingLoss'
+  | 'outsideSession'
+  | 'nearSessionOpen'
+  | 'nearSessionClose'
+  | 'heldAcrossEarnings';
+export type RuleTest = {
+  /** The closed trades that the rule applies to. */
+  tradeCount: number;
+  followed: RuleTestGroup;
+  broken: RuleTestGroup;
+  open: RuleTestGroup;
+  /** The most frequent one. */
+  openReason: Reason | null;
+  openDetail: string | null;
+  currency: string;
+  /** Trades left out of `pnl` for lack of an exchange rate. */
+  unconvertedCount: number;
+  /** Older trades that the user's tier leaves out. */
+  hiddenTradeCount: number;
+};
+export type Timeframe = '5m' | '15m' | '1h' | '1d';
+export type IndicatorKey =
+  | 'sma'
+  | 'ema'
+  | 'vwap'
+  | 'macd'
+  | 'adx'
+  | 'supertrend'
+  | 'parabolicSar'
+  | 'ichimoku'
+  | 'rsi'
+  | 'stochastic'
+  | 'stochasticRsi'
+  | 'cci'
+  | 'rateOfChange'
+  | 'atrPercent'
+  | 'bollingerBands'
+  | 'keltnerChannels'
+  | 'donchianChannels'
+  | 'relativeVolume'
+  | 'mfi';
+export type IndicatorOperand = {
+  kind?: 'indicator';
+  indicator: IndicatorKey;
+  line?: string;
+  params?: {
+    [key: string]: number;
+  };
+};
+export type PriceOperand = {
+  kind?: 'price';
+};
+export type Comparison = 'above' | 'below' | 'crossesAbove' | 'crossesBelow';
+export type NumberOperand = {
+  kind?: 'number';
+  value: number;
+};
+export type Condition = {
+  timeframe: Timeframe;
+  left:
+    | ({
+        kind: 'indicator';
+      } & IndicatorOperand)
+    | ({
+        kind: 'price';
+      } & PriceOperand);
+  comparison: Comparison;
+  right:
+    | ({
+        kind: 'indicator';
+      } & IndicatorOperand)
+    | ({
+        kind: 'number';
+      } & NumberOperand)
+    | ({
+        kind: 'price';
+      } & PriceOperand);
+  withinBars?: number;
+};
+export type ConditionDraft = {
+  key: 'entryCondition';
+  enabled?: boolean;
+  params: Condition;
+};
+export type OptionalRuleDraft = {
+  key: string;
+  enabled?: boolean;
+  params?: {
+    [key: string]: number | string | number[];
+  };
+};
+export type Side = 'long' | 'short';
+export type RuleTestRequest = {
+  rule: ConditionDraft | OptionalRuleDraft;
+  /** Limits an entry condition to trades of one side. */
+  direction?: Side | null;
+};
+export type Measure = 'money' | 'number' | 'minutes' | 'days' | 'clockTime' | 'weekday';
+export type LimitUsage = {
+  key: string;
+  title: string;
+  measure: Measure;
+  used: number;
+  limit: number;
+  /** `used` divided by `limit`; it can exceed 1. */
+  fraction: number;
+  /** Such as "$120 of $750". */
+  detail: string;
+  /** None for a limit that does not reset. */
+  periodStart: string | null;
+};
+export type PlanUsage = {
+  planId: string | null;
+  limits: LimitUsage[];
+  /** Whether a percent limit is left out for lack of it. */
+  needsAccountSize: boolean;
+};
 export type LevelKind = 'support' | 'resistance';
 export type PriceLevel = {
   price: number;
@@ -233,7 +458,6 @@ export type PagePriceLevel = {
   items: PriceLevel[];
   nextCursor: string | null;
 };
-export type Timeframe = '5m' | '15m' | '1h' | '1d';
 export type AssetClass = 'stock' | 'crypto' | 'etf' | 'index' | 'commodity' | 'forex';
 export type AssetSummary = {
   symbol: string;
@@ -301,6 +525,169 @@ export type PageNewsItem = {
   items: NewsItem[];
   nextCursor: string | null;
 };
+export type Topic = 'entry' | 'risk' | 'stopTarget' | 'discipline' | 'hours';
+export type ControlKind = 'number' | 'integer' | 'limit' | 'choice' | 'time' | 'timezone' | 'weekdays';
+export type CatalogOption = {
+  value: string;
+  label: string;
+};
+export type CatalogParameter = {
+  key: string;
+  label: string;
+  kind: ControlKind;
+  default: number | string | number[];
+  minimum: number | null;
+  maximum: number | null;
+  step: number | null;
+  suffix: string;
+  options: CatalogOption[];
+};
+export type CatalogRule = {
+  key: string;
+  topic: Topic;
+  title: string;
+  parameters: CatalogParameter[];
+};
+export type IndicatorScale =
+  | 'price'
+  | 'priceDifference'
+  | 'oscillator'
+  | 'trendStrength'
+  | 'deviation'
+  | 'changePercent'
+  | 'rangePercent'
+  | 'volumeRatio';
+export type CatalogIndicatorLine = {
+  key: string;
+  label: string;
+};
+export type CatalogIndicatorParameter = {
+  key: string;
+  label: string;
+  default: number;
+  minimum: number;
+  maximum: number;
+  isInteger: boolean;
+  lessThanKey: string | null;
+};
+export type CatalogIndicator = {
+  key: IndicatorKey;
+  label: string;
+  description: string;
+  scale: IndicatorScale;
+  minimumValue: number;
+  maximumValue: number;
+  needsVolume: boolean;
+  lines: CatalogIndicatorLine[];
+  parameters: CatalogIndicatorParameter[];
+};
+export type TemplateKey = 'trendFollowing' | 'breakout' | 'trendReversal';
+export type IndicatorOperand2 = {
+  kind: 'indicator';
+  indicator: IndicatorKey;
+  line: string;
+  params: {
+    [key: string]: number;
+  };
+};
+export type PriceOperand2 = {
+  kind: 'price';
+};
+export type NumberOperand2 = {
+  kind: 'number';
+  value: number;
+};
+export type Condition2 = {
+  timeframe: Timeframe;
+  left:
+    | ({
+        kind: 'indicator';
+      } & IndicatorOperand2)
+    | ({
+        kind: 'price';
+      } & PriceOperand2);
+  comparison: Comparison;
+  right:
+    | ({
+        kind: 'indicator';
+      } & IndicatorOperand2)
+    | ({
+        kind: 'number';
+      } & NumberOperand2)
+    | ({
+        kind: 'price';
+      } & PriceOperand2);
+  withinBars: number;
+};
+export type ConditionRule = {
+  id: string;
+  topic: 'entry';
+  key: 'entryCondition';
+  enabled: boolean;
+  params: Condition2;
+  sentence: string;
+};
+export type OptionalRule = {
+  id: string;
+  topic: 'risk' | 'stopTarget' | 'discipline' | 'hours';
+  key: string;
+  enabled: boolean;
+  params: {
+    [key: string]: number | string | number[];
+  };
+  title: string;
+  sentence: string;
+};
+export type CatalogTemplate = {
+  template: TemplateKey;
+  direction: Side;
+  name: string;
+  description: string;
+  rules: (ConditionRule | OptionalRule)[];
+};
+export type RuleCatalog = {
+  rules: CatalogRule[];
+  indicators: CatalogIndicator[];
+  templates: CatalogTemplate[];
+  maxConditionCount: number;
+  maxNameLength: number;
+};
+export type RuleSentence = {
+  sentence: string;
+};
+export type RuleSentenceRequest = {
+  rule: ConditionDraft | OptionalRuleDraft;
+};
+export type TradingPlan = {
+  id: string;
+  name: string;
+  template: TemplateKey;
+  direction: Side;
+  isScannerPlan: boolean;
+  isDefault: boolean;
+  version: number;
+  updatedAt: string;
+  /** The entry conditions, then all 24 optional rules. */
+  rules: (ConditionRule | OptionalRule)[];
+};
+export type PageTradingPlan = {
+  items: TradingPlan[];
+  nextCursor: string | null;
+};
+export type PlanCreate = {
+  name: string;
+  template: TemplateKey;
+  direction: Side;
+  isScannerPlan?: boolean;
+  /** Defaults to the template's. An optional rule that is not listed is off. */
+  rules?: (ConditionDraft | OptionalRuleDraft)[] | null;
+};
+export type PlanUpdate = {
+  name?: string | null;
+  isScannerPlan?: boolean | null;
+  isDefault?: true | null;
+  rules?: (ConditionDraft | OptionalRuleDraft)[] | null;
+};
 export const {
   useGetAccountQuery,
   useLazyGetAccountQuery,
@@ -310,6 +697,9 @@ export const {
   useSignInMutation,
   useCheckHealthQuery,
   useLazyCheckHealthQuery,
+  useRunRuleTestMutation,
+  useGetPlanUsageQuery,
+  useLazyGetPlanUsageQuery,
   useListLevelsQuery,
   useLazyListLevelsQuery,
   useSearchAssetsQuery,
@@ -322,4 +712,14 @@ export const {
   useLazyListBarsQuery,
   useListNewsQuery,
   useLazyListNewsQuery,
+  useGetRuleCatalogQuery,
+  useLazyGetRuleCatalogQuery,
+  useGetRuleSentenceMutation,
+  useListPlansQuery,
+  useLazyListPlansQuery,
+  useCreatePlanMutation,
+  useGetPlanQuery,
+  useLazyGetPlanQuery,
+  useUpdatePlanMutation,
+  useDeletePlanMutation,
 } = injectedRtkApi;
