@@ -39,7 +39,9 @@ def get_schedule(calendar: str) -> Schedule:
         return _build_24_hour_schedule("UTC", pd.date_range(_FIRST_DATE, _LAST_DATE))
     if calendar == FOREX_CALENDAR:
         days = pd.date_range(_FIRST_DATE, _LAST_DATE)
-        return _build_24_hour_schedule("America/New_York", days[days.day_of_week < 5] + pd.Timedelta(hours=17))
+        return _build_24_hour_schedule(
+            "America/New_York", days[days.day_of_week < 5] + pd.Timedelta(hours=17)
+        )
     exchange = exchange_calendars.get_calendar(calendar, start=_FIRST_DATE, end=_LAST_DATE)
     sessions = exchange.schedule
     return Schedule(

@@ -1,7 +1,7 @@
 """Assets, timeframes and bar series."""
 
 from dataclasses import dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 from enum import StrEnum
 
 import numpy as np
@@ -120,6 +120,22 @@ class Tick:
     symbol: str
     price: float
     time: datetime
+
+
+@dataclass(frozen=True, slots=True)
+class HeadlineRecord:
+    # None for news about the whole market.
+    symbol: str | None
+    published_at: datetime
+    title: str
+    source: str
+    url: str | None
+
+
+@dataclass(frozen=True, slots=True)
+class EarningsRecord:
+    symbol: str
+    date: date
 
 
 def convert_to_datetime(unix_time: float | np.int64) -> datetime:

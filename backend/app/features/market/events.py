@@ -1,6 +1,8 @@
 from app.core.events import Event
-from app.engines.market.types import BarBatch
+from app.engines.market.types import BarBatch, Tick
 
 # The closed bars that one write added or corrected. They may be years old, and no batch is empty.
 # Operator commands emit it too and have no providers, so a handler that needs one enqueues a job.
 BARS_STORED: Event[list[BarBatch]] = Event()
+# The latest price of each asset that trades now. Ticks are kept in Redis only.
+TICKS_STORED: Event[list[Tick]] = Event()

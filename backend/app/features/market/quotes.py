@@ -11,6 +11,7 @@ from sqlalchemy import select, true
 from app.core.runtime import Context
 from app.engines.market.sessions import is_market_open, is_stale
 from app.engines.market.types import Asset, Tick, Timeframe
+from app.features.market.events import TICKS_STORED
 from app.features.market.models import Bar, SeriesState
 from app.features.market.schemas import Quote
 
@@ -31,9 +32,10 @@ def _build_ticks_key(context: Context, is_simulated: bool) -> str:
     return context.runtime.build_redis_key("ticks", "simulated" if is_simulated else "real")
 
 
-def store_ticks(context: Context, ticks: Sequence[Tick], *, is_simulated: bool) -> None:
+def store_ticks(context: Context, ticks: list[Tick], *, is_simulated: bool) -> None:
     entries = {tick.symbol: _TICK_ADAPTER.dump_json(tick) for tick in ticks}
     context.runtime.redis.hset(_build_ticks_key(context, is_simulated), mapping=entries)
+    TICKS_STORED.emit(context, ticks)
 
 
 def _read_ticks(context: Context, symbols: list[str], is_simulated: bool) -> dict[str, Tick]:
