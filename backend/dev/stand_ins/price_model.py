@@ -1,8 +1,8 @@
 """Simulated prices as a pure function of the asset and the time.
 
-Session closes are a sum of smoothed noise on scales of 1 to 128 sessions, which gives trends and ranges around
-a reference price. A Brownian bridge joins each session's open and close in 5-minute steps, and every longer
-bar is rolled up from those steps.
+Session closes are a sum of smoothed noise on scales of 1 to 128 sessions, which gives trends and ranges
+around a reference price. A Brownian bridge joins each session's open and close in 5-minute steps, and every
+longer bar is rolled up from those steps.
 """
 
 import csv
@@ -26,7 +26,7 @@ _DAILY_VOLATILITIES = {
     AssetClass.ETF: 0.009,
     AssetClass.INDEX: 0.009,
     AssetClass.COMMODITY: 0.012,
-    AssetClass.CRYPTO: 0.026,
+    AssetClass.CRYPTO: 0.021,
     AssetClass.FOREX: 0.0042,
 }
 _DAILY_TURNOVERS = {AssetClass.STOCK: 1.5e9, AssetClass.ETF: 2e9, AssetClass.CRYPTO: 4e8}

@@ -187,6 +187,16 @@ def upgrade() -> None:
         "uq_plans_default", "plans", ["user_id"], unique=True, postgresql_where=sa.text("is_default")
     )
     op.create_table(
+        "watch_items",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("symbol", sa.Text(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_watch_items_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "symbol", name=op.f("pk_watch_items")),
+    )
+    op.create_table(
         "activity_records",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -455,6 +465,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_activity_records_connection_id_key"), table_name="activity_records")
     op.drop_index(op.f("ix_activity_records_connection_id_book_occurred_at"), table_name="activity_records")
     op.drop_table("activity_records")
+    op.drop_table("watch_items")
     op.drop_index("uq_plans_default", table_name="plans", postgresql_where=sa.text("is_default"))
     op.drop_index(op.f("ix_plans_user_id"), table_name="plans")
     op.drop_table("plans")

@@ -85,14 +85,25 @@ def list_bar_times(calendar: str, timeframe: Timeframe, start: int, end: int) ->
     return np.asarray(times[is_listed], np.int64)
 
 
-@lru_cache(maxsize=256)
-def _get_stale_cutoff(calendar: str, timeframe: Timeframe, minute: int) -> int:
-    times = list_bar_times(calendar, timeframe, minute * 60 - _MAX_CLOSURE_SECONDS, minute * 60)
-    recent_closes = get_bar_close_times(calendar, timeframe, times[-_STALE_MISSING_BAR_COUNT:])
-    return int(recent_closes.min(initial=minute * 60))
+@lru_cache(maxsize=1024)
+def has_scheduled_bar(calendar: str, timeframe: Timeframe, start: datetime, end: datetime) -> bool:
+    """Return whether a scheduled bar opens at or after `start` and closes by `end`."""
+    return list_bar_times(calendar, timeframe, int(start.timestamp()), int(end.timestamp())).size > 0
+
+
+def get_stale_times(calendar: str, timeframe: Timeframe, bar_times: TimeArray) -> TimeArray:
+    """Return when each of `bar_times` becomes stale: at the close of the second scheduled bar after it."""
+    end = int(bar_times.max()) + _MAX_CLOSURE_SECONDS
+    scheduled = list_bar_times(calendar, timeframe, int(bar_times.min()), end)
+    closes = np.append(get_bar_close_times(calendar, timeframe, scheduled), end)
+    next_indexes = np.searchsorted(closes, bar_times + timeframe.seconds, side="right")
+    return closes[np.minimum(next_indexes + _STALE_MISSING_BAR_COUNT - 1, len(closes) - 1)]
+
+
+@lru_cache(maxsize=4096)
+def _get_stale_time(calendar: str, timeframe: Timeframe, bar_time: int) -> int:
+    return int(get_stale_times(calendar, timeframe, np.array([bar_time]))[0])
 
 
 def is_stale(calendar: str, timeframe: Timeframe, last_bar_time: int, now: datetime) -> bool:
-    """Return whether two or more scheduled bars have closed since the bar that opened at `last_bar_time`."""
-    cutoff = _get_stale_cutoff(calendar, timeframe, int(now.timestamp()) // 60)
-    return bool(last_bar_time + timeframe.seconds < cutoff)
+    return now.timestamp() >= _get_stale_time(calendar, timeframe, last_bar_time)

@@ -1,14 +1,12 @@
 """Copies new data from the market feed into the store. No transaction is open during a fetch."""
 
 import logging
-from datetime import datetime
-from functools import cache, partial
 
 from sqlalchemy import select
 
 from app.core.runtime import Runtime
 from app.data.assets import list_assets
-from app.engines.market.sessions import list_bar_times
+from app.engines.market.sessions import has_scheduled_bar
 from app.engines.market.types import Asset, BarBatch, Timeframe
 from app.features.market.bar_store import list_symbols, store_bars
 from app.features.market.models import SeriesState
@@ -31,13 +29,6 @@ def _list_feed_assets(runtime: Runtime, feed: MarketFeed) -> list[Asset]:
     return [asset for asset in assets if asset.symbol not in real_symbols]
 
 
-def _has_new_bar(timeframe: Timeframe, now: datetime, calendar: str, since: datetime | None) -> bool:
-    return (
-        since is None
-        or list_bar_times(calendar, timeframe, int(since.timestamp()), int(now.timestamp())).size > 0
-    )
-
-
 def _fetch_new_bars(
     runtime: Runtime, feed: MarketFeed, assets: list[Asset], timeframe: Timeframe
 ) -> list[BarBatch]:
@@ -45,12 +36,11 @@ def _fetch_new_bars(
         rows = context.session.execute(
             select(SeriesState.symbol, SeriesState.last_close_time).where(SeriesState.timeframe == timeframe)
         )
-        last_close_times = {symbol: close_time for symbol, close_time in rows}
-    has_new_bar = cache(partial(_has_new_bar, timeframe, context.now))
+        last_close_times = {row.symbol: row.last_close_time for row in rows}
     batches, failure_count = [], 0
     for asset in assets:
         since = last_close_times.get(asset.symbol)
-        if not has_new_bar(asset.calendar, since):
+        if since is not None and not has_scheduled_bar(asset.calendar, timeframe, since, context.now):
             continue
         try:
             batches.append(BarBatch(asset, timeframe, feed.fetch_bars(asset, timeframe, since, context.now)))

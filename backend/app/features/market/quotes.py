@@ -9,7 +9,7 @@ from pydantic import TypeAdapter
 from sqlalchemy import select, true
 
 from app.core.runtime import Context
-from app.engines.market.sessions import is_market_open, is_stale
+from app.engines.market.sessions import has_scheduled_bar, is_market_open, is_stale
 from app.engines.market.types import Asset, Tick, Timeframe
 from app.features.market.events import TICKS_STORED
 from app.features.market.models import Bar, SeriesState
@@ -72,9 +72,9 @@ def _find_previous_close(asset: Asset, bars: list[_RecentBar], as_of: datetime) 
     if not daily_bars:
         return None
     previous = daily_bars[-1]
-    if is_stale(asset.calendar, Timeframe.ONE_DAY, int(previous.time.timestamp()), as_of):
-        return None
-    return previous.close
+    before_quote = as_of - timedelta(seconds=1)
+    is_day_missing = has_scheduled_bar(asset.calendar, Timeframe.ONE_DAY, previous.close_time, before_quote)
+    return None if is_day_missing else previous.close
 
 
 def _build_quote(

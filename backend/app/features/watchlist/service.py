@@ -63,7 +63,7 @@ def unwatch_asset(context: Context, user: User, asset: Asset) -> None:
 
 
 def reorder_items(context: Context, user: User, symbols: Sequence[str]) -> None:
-    """Put `symbols` first, in that order. Other items keep their order, so a concurrent edit loses nothing."""
+    """Put `symbols` first, in that order. The rest keep their order, so a concurrent edit is kept."""
     acquire_lock(context, "watchlist", user.id)
     ranks = {symbol: rank for rank, symbol in enumerate(symbols)}
     items = sorted(_list_items(context, user), key=lambda item: ranks.get(item.symbol, len(symbols)))

@@ -21,7 +21,7 @@ class MarketFeed(Protocol):
     def fetch_bars(
         self, asset: Asset, timeframe: Timeframe, since: datetime | None, now: datetime
     ) -> BarSeries:
-        """Return the bars that opened at or after `since` and had closed by `now`; recent history for None."""
+        """Return the bars from `since` that had closed by `now`, or recent history if `since` is None."""
 
     def fetch_ticks(self, assets: Sequence[Asset], now: datetime) -> list[Tick]:
         """Return the latest price of those `assets` that trade now."""

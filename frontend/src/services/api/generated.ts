@@ -11,6 +11,7 @@ export const addTagTypes = [
   'ruleCatalog',
   'ruleSentence',
   'scan',
+  'watchlist',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -142,6 +143,25 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['plans', 'scan'],
       }),
+      getWatchlist: build.query<GetWatchlistApiResponse, GetWatchlistApiArg>({
+        query: () => ({ url: `/watchlist` }),
+        providesTags: ['watchlist'],
+      }),
+      watchAsset: build.mutation<WatchAssetApiResponse, WatchAssetApiArg>({
+        query: (queryArg) => ({ url: `/watchlist`, method: 'POST', body: queryArg.watchlistAddition }),
+        invalidatesTags: ['watchlist'],
+      }),
+      reorderWatchlist: build.mutation<ReorderWatchlistApiResponse, ReorderWatchlistApiArg>({
+        query: (queryArg) => ({ url: `/watchlist`, method: 'PATCH', body: queryArg.watchlistOrder }),
+        invalidatesTags: ['watchlist'],
+      }),
+      unwatchAsset: build.mutation<UnwatchAssetApiResponse, UnwatchAssetApiArg>({
+        query: (queryArg) => ({
+          url: `/watchlist/${encodeURIComponent(String(queryArg['symbol']))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['watchlist'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -228,6 +248,20 @@ export type DeletePlanApiResponse = unknown;
 export type DeletePlanApiArg = {
   planId: string;
 };
+export type GetWatchlistApiResponse = /** status 200 Successful Response */ Watchlist;
+export type GetWatchlistApiArg = void;
+export type WatchAssetApiResponse = /** status 200 Successful Response */ Watchlist;
+export type WatchAssetApiArg = {
+  watchlistAddition: WatchlistAddition;
+};
+export type ReorderWatchlistApiResponse = /** status 200 Successful Response */ Watchlist;
+export type ReorderWatchlistApiArg = {
+  watchlistOrder: WatchlistOrder;
+};
+export type UnwatchAssetApiResponse = /** status 200 Successful Response */ Watchlist;
+export type UnwatchAssetApiArg = {
+  symbol: string;
+};
 export type Tier = 'free' | 'pro';
 export type TierLimits = {
   weeklyReportCount: number;
@@ -283,7 +317,8 @@ export type ErrorResponse = {
     | 'rateLimited'
     | 'serviceUnavailable'
     | 'tooManyPlans'
-    | 'unauthorized';
+    | 'unauthorized'
+    | 'watchlistFull';
   message: string;
   fields: {
     [key: string]: string;
@@ -688,6 +723,23 @@ export type PlanUpdate = {
   isDefault?: true | null;
   rules?: (ConditionDraft | OptionalRuleDraft)[] | null;
 };
+export type WatchedAsset = {
+  asset: AssetSummary;
+  quote: Quote | null;
+  sparkline: number[];
+};
+export type Watchlist = {
+  items: WatchedAsset[];
+  nextCursor: string | null;
+  maxItemCount: number | null;
+  hiddenItemCount: number;
+};
+export type WatchlistAddition = {
+  symbol: string;
+};
+export type WatchlistOrder = {
+  symbols: string[];
+};
 export const {
   useGetAccountQuery,
   useLazyGetAccountQuery,
@@ -722,4 +774,9 @@ export const {
   useLazyGetPlanQuery,
   useUpdatePlanMutation,
   useDeletePlanMutation,
+  useGetWatchlistQuery,
+  useLazyGetWatchlistQuery,
+  useWatchAssetMutation,
+  useReorderWatchlistMutation,
+  useUnwatchAssetMutation,
 } = injectedRtkApi;
