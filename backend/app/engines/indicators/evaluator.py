@@ -12,6 +12,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from app.engines.indicators.condition import (
+    MAX_WITHIN_BARS,
     Condition,
     IndicatorOperand,
     LineOperand,
@@ -127,7 +128,7 @@ def _read_condition(
     }
     readings = np.empty(len(bar_counts), READING_DTYPE)
     readings["gap"] = np.select(list(gaps.values()), [DATA_GAPS.index(gap) for gap in gaps], NO_GAP)
-    newest_first = _compare_lines(condition, left, right)[:, ::-1]
+    newest_first = _compare_lines(condition, left, right)[:, : -MAX_MET_BAR_COUNT - 1 : -1]
     readings["met_bar_count"] = np.logical_and.accumulate(newest_first, axis=1).sum(axis=1)
     readings["measured"], readings["limit"] = left[:, -1], right[:, -1]
     readings["stale_time"] = stale_times
@@ -165,22 +166,29 @@ def evaluate_condition(condition: Condition, history: BarHistory, times: TimeArr
     ]
 
 
+def stack_tails(lines: Sequence[FloatArray], column_count: int) -> FloatArray:
+    """Return the last `column_count` values of each line as a row, padded in front with NaN."""
+    samples = np.full((len(lines), column_count), np.nan)
+    for row, line in zip(samples, lines, strict=True):
+        row[max(column_count - len(line), 0) :] = line[-column_count:]
+    return samples
+
+
 def evaluate_latest(
-    condition: Condition, histories: Sequence[BarHistory], stale_times: TimeArray
-) -> Readings:
-    """Evaluate `condition` on the last bar of each of `histories`, which hold closed bars only."""
-    column_count = MAX_MET_BAR_COUNT + _count_read_bars(condition) - 1
+    conditions: Sequence[Condition], histories: Sequence[BarHistory], stale_times: TimeArray
+) -> list[Readings]:
+    """Evaluate each condition on the last bar of each of `histories`, which hold closed bars only."""
+    column_count = MAX_MET_BAR_COUNT + MAX_WITHIN_BARS
+    samples: dict[str, FloatArray] = {}
 
     def sample_bars(operand: LineOperand) -> FloatArray:
-        compute_line = _bind_line(operand)
-        samples = np.full((len(histories), column_count), np.nan)
-        for row, history in zip(samples, histories, strict=True):
-            tail = compute_line(history)[-column_count:]
-            row[column_count - len(tail) :] = tail
-        return samples
+        key = operand.model_dump_json()
+        if key not in samples:
+            samples[key] = stack_tails(list(map(_bind_line(operand), histories)), column_count)
+        return samples[key]
 
     bar_counts = np.array([len(history.bars) for history in histories], np.int64)
-    return _read_condition(condition, sample_bars, bar_counts, stale_times)
+    return [_read_condition(condition, sample_bars, bar_counts, stale_times) for condition in conditions]
 
 
 def sample_line(operand: LineOperand, history: BarHistory, times: TimeArray) -> FloatArray:

@@ -4,6 +4,7 @@ import numpy as np
 
 from app.engines.indicators.condition import Comparison, Condition, NumberOperand, Operand, PriceOperand
 from app.engines.indicators.definitions import INDICATORS, IndicatorScale
+from app.engines.indicators.mirror import mirror_condition
 from app.engines.market.types import Timeframe
 
 _COMPARISON_TEXTS = {
@@ -48,3 +49,10 @@ def describe_condition(condition: Condition) -> str:
     if condition.within_bars == 1:
         return f"{sentence} on the last bar"
     return f"{sentence} within {condition.within_bars} bars"
+
+
+def describe_both_directions(long_condition: Condition) -> str:
+    """Return one sentence for a condition and its mirror, such as "Daily close above/below SMA 200"."""
+    long_words = describe_condition(long_condition).split()
+    short_words = describe_condition(mirror_condition(long_condition)).split()
+    return " ".join("/".join(dict.fromkeys(pair)) for pair in zip(long_words, short_words, strict=True))
