@@ -155,6 +155,17 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "reference", name=op.f("uq_credit_entries_user_id_reference")),
     )
     op.create_table(
+        "last_scans",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("result", sa.Text(), nullable=False),
+        sa.Column("scan_count", sa.Integer(), nullable=False),
+        sa.Column("count_resets_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_last_scans_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_last_scans")),
+    )
+    op.create_table(
         "plans",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -469,6 +480,7 @@ def downgrade() -> None:
     op.drop_index("uq_plans_default", table_name="plans", postgresql_where=sa.text("is_default"))
     op.drop_index(op.f("ix_plans_user_id"), table_name="plans")
     op.drop_table("plans")
+    op.drop_table("last_scans")
     op.drop_table("credit_entries")
     op.drop_table("connections")
     op.drop_table("users")

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.scanner.requests import save_conditions
+from tests.scanner.scans import save_conditions
 from tests.support.market import store_closes
 
 

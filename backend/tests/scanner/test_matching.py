@@ -13,8 +13,17 @@ from app.engines.rules.templates import TEMPLATES
 from app.features.market.bar_store import store_bars
 from benchmarks.scan_baseline import find_matches
 from dev.databases import delete_redis_keys
-from tests.indicators.builders import FIRST_TIME, HOUR, PRICE, build_condition, build_history, build_line, draw_condition, generate_bars
-from tests.scanner.requests import ABOVE_AVERAGE, FALLING, RISING, list_matches, run_scan, save_conditions
+from tests.indicators.builders import (
+    FIRST_TIME,
+    HOUR,
+    PRICE,
+    build_condition,
+    build_history,
+    build_line,
+    draw_condition,
+    generate_bars,
+)
+from tests.scanner.scans import ABOVE_AVERAGE, FALLING, RISING, list_matches, run_scan, save_conditions
 from tests.support.market import build_series, store_earnings_date, store_series
 
 
@@ -32,7 +41,11 @@ def test_most_recently_matched_asset_comes_first(pro_scanner, store_hourly):
     store_hourly("ETHUSDT", [10, 11, 12, 13, 9, 8])
     store_hourly("SOLUSDT", [15, 14, 13, 12, 11, 20])
 
-    assert list_matches(run_scan(pro_scanner)) == [("SOLUSDT", "long"), ("ETHUSDT", "short"), ("BTCUSDT", "long")]
+    assert list_matches(run_scan(pro_scanner)) == [
+        ("SOLUSDT", "long"),
+        ("ETHUSDT", "short"),
+        ("BTCUSDT", "long"),
+    ]
 
 
 def test_funnel_counts_the_survivors_of_each_condition(pro_client, store_hourly):
@@ -62,7 +75,12 @@ def test_unusable_series_are_skipped_by_reason_and_never_matched(pro_client, sto
 
     skipped = {group["reason"]: group["symbols"] for group in result["skipped"]}
     assert len(skipped.pop("missingBars")) == len(list_assets()) - 5
-    assert skipped == {"staleBars": ["MSFT"], "shortHistory": ["NVDA"], "flatPrices": ["KO"], "noVolume": ["EUR/USD"]}
+    assert skipped == {
+        "staleBars": ["MSFT"],
+        "shortHistory": ["NVDA"],
+        "flatPrices": ["KO"],
+        "noVolume": ["EUR/USD"],
+    }
     assert (result["checkedAssetCount"], result["skippedAssetCount"]) == (1, len(list_assets()) - 1)
     assert {match["symbol"] for match in result["matches"]} == {"AAPL"}
 
@@ -159,7 +177,9 @@ def test_matches_equal_the_naive_scan_after_corrections_and_an_emptied_cache(tem
         batches = store_random_market(runtime, assets, template, seed)
         assert_matches_equal_naive_scan()
         for batch in [batch for batch in batches if batch.timeframe is Timeframe.ONE_HOUR][:4]:
-            corrected = build_series(batch.asset.symbol, "1h", batch.series.close[-1:] * factor, runtime.clock.now)
+            corrected = build_series(
+                batch.asset.symbol, "1h", batch.series.close[-1:] * factor, runtime.clock.now
+            )
             store_series(runtime, batch.asset.symbol, "1h", corrected)
         assert_matches_equal_naive_scan()
         delete_redis_keys(runtime.settings)

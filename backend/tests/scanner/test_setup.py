@@ -1,5 +1,5 @@
 from tests.indicators.builders import build_condition, build_line
-from tests.scanner.requests import RISING, build_rules, run_scan, save_conditions
+from tests.scanner.scans import RISING, build_rules, run_scan, save_conditions
 
 
 def list_plans(client):
@@ -19,7 +19,9 @@ def test_scan_before_setup_is_refused(client):
 def test_setup_saves_a_long_plan_and_its_mirror(client):
     client.put("/scan/setup", json={"template": "breakout"})
 
-    assert [(plan["name"], plan["isScannerPlan"], plan["rules"][1]["sentence"]) for plan in list_plans(client)] == [
+    assert [
+        (plan["name"], plan["isScannerPlan"], plan["rules"][1]["sentence"]) for plan in list_plans(client)
+    ] == [
         ("Breakout long", True, "1h close above Donchian 20 high"),
         ("Breakout short", True, "1h close below Donchian 20 low"),
     ]
@@ -30,7 +32,10 @@ def test_rules_written_for_short_are_mirrored_to_long(client):
 
     client.put("/scan/setup", json={"template": "breakout", "direction": "short", "rules": rules})
 
-    assert [plan["rules"][0]["sentence"] for plan in list_plans(client)] == ["1h RSI 14 above 60", "1h RSI 14 below 40"]
+    assert [plan["rules"][0]["sentence"] for plan in list_plans(client)] == [
+        "1h RSI 14 above 60",
+        "1h RSI 14 below 40",
+    ]
 
 
 def test_saving_the_same_template_versions_its_plans(free_scanner):

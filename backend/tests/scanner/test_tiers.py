@@ -3,7 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from app.features.scanner import service
-from tests.scanner.requests import RISING, run_scan
+from tests.scanner.scans import RISING, run_scan
 
 SEVEN_SYMBOLS = ["AAPL", "MSFT", "NVDA", "AMZN", "TSLA", "JPM", "KO"]
 
@@ -14,7 +14,9 @@ def seven_matches(store_hourly):
         store_hourly(symbol, RISING)
 
 
-def test_acceptance_6_free_user_who_scanned_today_gets_the_last_results_and_tomorrow(free_scanner, seven_matches):
+def test_acceptance_6_free_user_who_scanned_today_gets_the_last_results_and_tomorrow(
+    free_scanner, seven_matches
+):
     result = run_scan(free_scanner)
 
     status = free_scanner.get("/scan").json()

@@ -55,7 +55,9 @@ def tabulate_conditions(conditions: Sequence[Condition], histories: Sequence[Bar
     for readings in evaluate_latest(conditions, histories, stale_times):
         table = np.empty(len(histories), CONDITION_DTYPE)
         table[list(READING_DTYPE.fields or ())] = readings
-        table["met_since"] = _map_bar_times(get_bar_close_times, histories, readings["met_bar_count"].tolist())
+        table["met_since"] = _map_bar_times(
+            get_bar_close_times, histories, readings["met_bar_count"].tolist()
+        )
         tables.append(table)
     return tables
 

@@ -28,6 +28,7 @@ from app.features.market.schemas import AssetSummary
 from app.features.market.service import list_earnings_dates
 from app.features.plans.models import Plan
 from app.features.plans.rules import get_enabled_rules
+from app.features.plans.schemas import OptionalRuleDraft
 from app.features.scanner.schemas import (
     FunnelStep,
     ScanCondition,
@@ -43,11 +44,16 @@ _EARNINGS_SENTENCE = "Not just before earnings"
 
 @dataclass(frozen=True)
 class AssetFilter:
-    """The rules of a plan that differ between assets."""
+    """A plan and its enabled rules."""
 
     plan: Plan
     conditions: list[Condition]
-    earnings_blackout: EarningsParameters | None
+    optional_rules: dict[str, OptionalRuleDraft]
+
+    @property
+    def earnings_blackout(self) -> EarningsParameters | None:
+        rule = self.optional_rules.get("earningsBlackout")
+        return cast(EarningsParameters, rule.parameters) if rule else None
 
 
 @dataclass(frozen=True)
@@ -60,9 +66,7 @@ class _Outcome:
 
 def build_asset_filter(plan: Plan) -> AssetFilter:
     rules = get_enabled_rules(plan.current_version)
-    blackout = rules.optional_rules.get("earningsBlackout")
-    parameters = cast(EarningsParameters, blackout.parameters) if blackout else None
-    return AssetFilter(plan, list(rules.conditions.values()), parameters)
+    return AssetFilter(plan, list(rules.conditions.values()), rules.optional_rules)
 
 
 @cache
@@ -72,7 +76,9 @@ def _list_summaries() -> list[AssetSummary]:
 
 def _count_days_to_earnings(context: Context) -> list[int | None]:
     earnings_dates = list_earnings_dates(context)
-    local_dates = {name: get_local_date(name, context.now) for name in {asset.calendar for asset in list_assets()}}
+    local_dates = {
+        name: get_local_date(name, context.now) for name in {asset.calendar for asset in list_assets()}
+    }
     day_counts = []
     for asset in list_assets():
         today = local_dates[asset.calendar]
@@ -86,7 +92,9 @@ def _apply_filters(context: Context, filters: Sequence[AssetFilter], tables: Mar
     earnings_day_counts = _count_days_to_earnings(context) if needs_earnings else []
     outcomes = []
     for asset_filter in filters:
-        screening = screen_assets(list(map(tables.get_table, asset_filter.conditions)), int(context.now.timestamp()))
+        screening = screen_assets(
+            list(map(tables.get_table, asset_filter.conditions)), int(context.now.timestamp())
+        )
         survivors = list(screening.survivors)
         if blackout := asset_filter.earnings_blackout:
             is_clear = [count is None or not blackout.is_blackout(count) for count in earnings_day_counts]
@@ -108,7 +116,9 @@ def _describe_plan(outcome: _Outcome) -> ScannedPlan:
         ScanCondition(
             sentence=describe_condition(condition),
             measured_label=describe_operand(condition.left),
-            limit_label=None if isinstance(condition.right, NumberOperand) else describe_operand(condition.right),
+            limit_label=None
+            if isinstance(condition.right, NumberOperand)
+            else describe_operand(condition.right),
             is_price=condition.left.scale is IndicatorScale.PRICE,
         )
         for condition in outcome.asset_filter.conditions
@@ -169,7 +179,8 @@ def _list_matches(outcomes: Sequence[_Outcome], tables: MarketTables) -> list[Sc
 
 def _check_account_rules(context: Context, user: User, filters: Sequence[AssetFilter]) -> list[RuleResult]:
     """Return each rule once, although both plans usually have it."""
-    results = check_current_rules(context, user, [asset_filter.plan for asset_filter in filters])
+    distinct_plans = {repr(item.optional_rules): item.plan for item in filters}.values()
+    results = (result for plan in distinct_plans for result in check_current_rules(context, user, plan))
     return list({result.sentence: result for result in results}.values())
 
 

@@ -29,7 +29,9 @@ def save_setup(context: Context, user: User, setup: ScannerSetup) -> None:
     """Save a long and a short scanner plan. Those of another template stay as ordinary plans."""
     acquire_lock(context, "scanner", user.id)
     drafts = setup.rules or build_template_drafts(setup.template, setup.direction)
-    current_plans = {(plan.template, plan.direction): plan for plan in plans.list_scanner_plans(context, user)}
+    current_plans = {
+        (plan.template, plan.direction): plan for plan in plans.list_scanner_plans(context, user)
+    }
     for direction in Side:
         rules = drafts if direction is setup.direction else _mirror_drafts(drafts)
         if plan := current_plans.get((setup.template, direction)):
@@ -46,9 +48,11 @@ def save_setup(context: Context, user: User, setup: ScannerSetup) -> None:
 
 
 def _list_filters(context: Context, user: User) -> list[AssetFilter]:
-    """Return the long plan first. A plan without an entry condition is left out: it would match everything."""
+    """Return the long plan first. A plan without an entry condition is left out."""
     scanner_plans = sorted(plans.list_scanner_plans(context, user), key=lambda plan: plan.direction)
-    return [asset_filter for asset_filter in map(build_asset_filter, scanner_plans) if asset_filter.conditions]
+    return [
+        asset_filter for asset_filter in map(build_asset_filter, scanner_plans) if asset_filter.conditions
+    ]
 
 
 def _get_next_scan_time(context: Context, user: User, last_scan: LastScan | None) -> datetime | None:
@@ -100,5 +104,6 @@ def get_status(context: Context, user: User) -> ScannerStatus:
         is_set_up=bool(filters),
         next_scan_at=next_scan_at,
         last_scan=_apply_tier(result, user, next_scan_at) if result else None,
-        has_plan_changed=result is not None and versions != [(plan.id, plan.version) for plan in result.plans],
+        has_plan_changed=result is not None
+        and versions != [(plan.id, plan.version) for plan in result.plans],
     )

@@ -1,6 +1,6 @@
 """Evaluates conditions for every asset, through a Redis cache that all users share.
 
-A key holds the timeframe's data version, so a new or corrected bar makes a new key and nothing is invalidated.
+A key holds the timeframe's data version: a new or corrected bar makes a new key, so nothing is invalidated.
 """
 
 import hashlib
@@ -56,7 +56,8 @@ def _hash_layout() -> str:
 def _read_histories(context: Context, timeframe: Timeframe) -> list[BarHistory]:
     windows = read_windows(context, timeframe)
     return [
-        BarHistory(windows.get(asset.symbol, EMPTY_SERIES), asset.calendar, timeframe) for asset in list_assets()
+        BarHistory(windows.get(asset.symbol, EMPTY_SERIES), asset.calendar, timeframe)
+        for asset in list_assets()
     ]
 
 
@@ -65,7 +66,9 @@ def _load_timeframe(
 ) -> tuple[dict[str, Table], Table]:
     """Return the table of each of `conditions`, by its hash, and the table of prices."""
     redis = context.runtime.redis
-    prefix = context.runtime.build_redis_key("scan", _hash_layout(), timeframe, get_data_version(context, timeframe))
+    prefix = context.runtime.build_redis_key(
+        "scan", _hash_layout(), timeframe, get_data_version(context, timeframe)
+    )
     keys = {name: f"{prefix}:{name}" for name in ("prices", *conditions)}
     entries = dict(zip(keys, cast(list[bytes | None], redis.mget(keys.values())), strict=True))
     tables = {

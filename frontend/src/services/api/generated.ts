@@ -143,6 +143,18 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['plans', 'scan'],
       }),
+      getScannerStatus: build.query<GetScannerStatusApiResponse, GetScannerStatusApiArg>({
+        query: () => ({ url: `/scan` }),
+        providesTags: ['scan'],
+      }),
+      runScan: build.mutation<RunScanApiResponse, RunScanApiArg>({
+        query: () => ({ url: `/scan`, method: 'POST' }),
+        invalidatesTags: ['scan'],
+      }),
+      saveScannerSetup: build.mutation<SaveScannerSetupApiResponse, SaveScannerSetupApiArg>({
+        query: (queryArg) => ({ url: `/scan/setup`, method: 'PUT', body: queryArg.scannerSetup }),
+        invalidatesTags: ['scan', 'plans', 'performance', 'trades'],
+      }),
       getWatchlist: build.query<GetWatchlistApiResponse, GetWatchlistApiArg>({
         query: () => ({ url: `/watchlist` }),
         providesTags: ['watchlist'],
@@ -248,6 +260,14 @@ export type DeletePlanApiResponse = unknown;
 export type DeletePlanApiArg = {
   planId: string;
 };
+export type GetScannerStatusApiResponse = /** status 200 Successful Response */ ScannerStatus;
+export type GetScannerStatusApiArg = void;
+export type RunScanApiResponse = /** status 200 Successful Response */ ScanResult;
+export type RunScanApiArg = void;
+export type SaveScannerSetupApiResponse = unknown;
+export type SaveScannerSetupApiArg = {
+  scannerSetup: ScannerSetup;
+};
 export type GetWatchlistApiResponse = /** status 200 Successful Response */ Watchlist;
 export type GetWatchlistApiArg = void;
 export type WatchAssetApiResponse = /** status 200 Successful Response */ Watchlist;
@@ -315,6 +335,8 @@ export type ErrorResponse = {
     | 'notFound'
     | 'proRequired'
     | 'rateLimited'
+    | 'scanLimitReached'
+    | 'scannerNotSetUp'
     | 'serviceUnavailable'
     | 'tooManyPlans'
     | 'unauthorized'
@@ -723,6 +745,96 @@ export type PlanUpdate = {
   isDefault?: true | null;
   rules?: (ConditionDraft | OptionalRuleDraft)[] | null;
 };
+export type ScanCondition = {
+  sentence: string;
+  measuredLabel: string;
+  /** Null where the limit is a number. */
+  limitLabel: string | null;
+  isPrice: boolean;
+};
+export type FunnelStep = {
+  sentence: string;
+  /** The assets that meet this step and every earlier one. */
+  assetCount: number;
+};
+export type ScannedPlan = {
+  id: string;
+  name: string;
+  version: number;
+  direction: Side;
+  conditions: ScanCondition[];
+  funnel: FunnelStep[];
+  matchCount: number;
+};
+export type RuleState = 'followed' | 'broken' | 'open';
+export type RuleResult = {
+  ruleId: string;
+  key: string;
+  topic: Topic;
+  state: RuleState;
+  /** The rule, in the user's words. */
+  sentence: string;
+  /** The evidence, or why the rule is open, in the user's words. */
+  detail: string;
+  measure: Measure;
+  measured: number | null;
+  limit: number | null;
+  reason: Reason | null;
+};
+export type ScanMatch = {
+  asset: AssetSummary;
+  symbol: string;
+  direction: Side;
+  planId: string;
+  /** The last close on the scan's `timeframe`. */
+  price: number;
+  priceTime: string;
+  sparkline: number[];
+  /** One for each of the plan's `conditions`. */
+  measuredValues: number[];
+  limitValues: number[];
+};
+export type DataGap = 'missingBars' | 'staleBars' | 'shortHistory' | 'flatPrices' | 'noVolume';
+export type SkippedAssets = {
+  reason: DataGap;
+  symbols: string[];
+};
+export type ScanResult = {
+  scannedAt: string;
+  title: string;
+  /** The shortest timeframe of any condition. */
+  timeframe: Timeframe;
+  lastBarClosedAt: string | null;
+  isSimulated: boolean;
+  plans: ScannedPlan[];
+  /** Both directions together. Null unless the two plans mirror each other. */
+  combinedFunnel: FunnelStep[] | null;
+  /** The rules about the account or the hour. */
+  accountRules: RuleResult[];
+  /** The most recently matched first, up to the tier's cap. */
+  matches: ScanMatch[];
+  matchCount: number;
+  checkedAssetCount: number;
+  skippedAssetCount: number;
+  skipped: SkippedAssets[];
+  /** Null while a scan is allowed. */
+  nextScanAt: string | null;
+};
+export type ScannerStatus = {
+  isSetUp: boolean;
+  /** Null while a scan is allowed. */
+  nextScanAt: string | null;
+  lastScan: ScanResult | null;
+  /** Whether the scanner's rules changed after `lastScan`. */
+  hasPlanChanged: boolean;
+};
+export type ScannerSetup = {
+  template: TemplateKey;
+  /** The direction that `rules` are written for. */
+  direction?: Side;
+  /** Defaults to the template's. */
+  rules?: (ConditionDraft | OptionalRuleDraft)[] | null;
+};
 export type WatchedAsset = {
   asset: AssetSummary;
   quote: Quote | null;
@@ -774,6 +886,10 @@ export const {
   useLazyGetPlanQuery,
   useUpdatePlanMutation,
   useDeletePlanMutation,
+  useGetScannerStatusQuery,
+  useLazyGetScannerStatusQuery,
+  useRunScanMutation,
+  useSaveScannerSetupMutation,
   useGetWatchlistQuery,
   useLazyGetWatchlistQuery,
   useWatchAssetMutation,

@@ -6,7 +6,9 @@ FALLING = [17, 13, 12, 11, 10]
 
 
 def build_rules(conditions, optional_keys=()):
-    rules = [{"key": "entryCondition", "params": condition.model_dump(mode="json")} for condition in conditions]
+    rules = [
+        {"key": "entryCondition", "params": condition.model_dump(mode="json")} for condition in conditions
+    ]
     return rules + [{"key": key} for key in optional_keys]
 
 
