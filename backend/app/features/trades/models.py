@@ -46,6 +46,7 @@ class Trade(Base):
         Index(None, "user_id", "external_id", unique=True, postgresql_where=text("external_id IS NOT NULL")),
         Index("ix_trades_not_closed", "user_id", "listed_at", postgresql_where=text("status <> 'closed'")),
         Index("ix_trades_manual", "user_id", "opened_at", postgresql_where=text("connection_id IS NULL")),
+        Index("ix_trades_converted", "listed_at", postgresql_where=text("base_rate IS DISTINCT FROM 1")),
         Index(None, "user_id", "tag", "listed_at"),
         Index(None, "setup_plan_id", "listed_at", postgresql_where=text("setup_plan_id IS NOT NULL")),
     )
@@ -167,6 +168,7 @@ class ActivityRecord(Base):
         Index(None, "connection_id", "book", "occurred_at"),
         Index(None, "connection_id", "key"),
         Index(None, "user_id", "occurred_at"),
+        Index("ix_activity_records_orphans", "user_id", postgresql_where=text("is_orphan_close")),
     )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)

@@ -1,0 +1,79 @@
+"""Works out what a typed symbol is, and which catalog asset an instrument trades."""
+
+import re
+from decimal import Decimal
+from functools import lru_cache
+
+from app.core.errors import InvalidRequestError
+from app.data.assets import find_asset
+from app.data.contracts import OPTION_MULTIPLIER, find_contract, is_option_symbol, parse_futures_root
+from app.engines.market.types import Asset, AssetClass
+from app.engines.positions.types import ONE, Instrument, InstrumentKind
+
+FOREX_LOT_SIZE = Decimal(100_000)
+
+_KINDS_BY_ASSET_CLASS = {
+    AssetClass.STOCK: InstrumentKind.EQUITY,
+    AssetClass.ETF: InstrumentKind.EQUITY,
+    AssetClass.CRYPTO: InstrumentKind.CRYPTO_SPOT,
+    AssetClass.FOREX: InstrumentKind.FOREX,
+    AssetClass.INDEX: InstrumentKind.CFD,
+    AssetClass.COMMODITY: InstrumentKind.CFD,
+}
+_QUOTE_CURRENCY_PATTERN = re.compile(r"[A-Z0-9]{2,}(?:/(?P<separated>[A-Z]{3,5})|-?(?P<suffix>USDT|USDC))")
+
+
+@lru_cache(maxsize=4096)
+def find_traded_asset(symbol: str, kind: InstrumentKind) -> Asset | None:
+    """Return the catalog asset whose bars show the prices of `symbol`."""
+    return None if kind in (InstrumentKind.OPTION, InstrumentKind.FUTURE) else find_asset(symbol)
+
+
+def infer_kind(symbol: str) -> InstrumentKind:
+    if asset := find_asset(symbol):
+        return _KINDS_BY_ASSET_CLASS[asset.asset_class]
+    if is_option_symbol(symbol):
+        return InstrumentKind.OPTION
+    if parse_futures_root(symbol) or find_contract(symbol):
+        return InstrumentKind.FUTURE
+    return InstrumentKind.CRYPTO_SPOT if _parse_quote_currency(symbol) else InstrumentKind.EQUITY
+
+
+def find_default_multiplier(symbol: str, kind: InstrumentKind) -> Decimal | None:
+    """Return None for a futures contract that is not in the contract list."""
+    if kind is InstrumentKind.FUTURE:
+        contract = find_contract(symbol)
+        return contract.multiplier if contract else None
+    return OPTION_MULTIPLIER if kind is InstrumentKind.OPTION else ONE
+
+
+def get_default_currency(symbol: str, kind: InstrumentKind) -> str:
+    contract = find_contract(symbol) if kind is InstrumentKind.FUTURE else None
+    listing = contract or find_traded_asset(symbol, kind)
+    return _parse_quote_currency(symbol) or (listing.currency if listing else "USD")
+
+
+def resolve_instrument(
+    symbol: str,
+    kind: InstrumentKind | None = None,
+    multiplier: Decimal | None = None,
+    currency: str | None = None,
+) -> Instrument:
+    """Return the instrument of a typed symbol. Each argument that is None takes the symbol's default."""
+    kind = kind or infer_kind(symbol)
+    multiplier = multiplier or find_default_multiplier(symbol, kind)
+    if multiplier is None:
+        reason = f"multiplier is required: futures symbol {symbol!r} is not in the contract list"
+        raise InvalidRequestError(reason, {"multiplier": reason})
+    return Instrument(
+        symbol=symbol,
+        kind=kind,
+        currency=currency or get_default_currency(symbol, kind),
+        multiplier=multiplier,
+        is_qty_in_lots=kind is InstrumentKind.FOREX and multiplier == FOREX_LOT_SIZE,
+    )
+
+
+def _parse_quote_currency(symbol: str) -> str | None:
+    match = _QUOTE_CURRENCY_PATTERN.fullmatch(symbol)
+    return (match["separated"] or match["suffix"]) if match else None

@@ -1,0 +1,55 @@
+"""Links a planned trade to the first real trade that carries it out."""
+
+from datetime import datetime, timedelta
+
+from sqlalchemy import func, select
+
+from app.core.runtime import Context
+from app.features.accounts.models import User
+from app.features.trades.models import LinkState, Trade, TradeStatus
+from app.features.trades.stops import copy_stops, reset_stop
+
+LINK_WINDOW = timedelta(hours=24)
+
+
+def link_planned_trades(context: Context, user: User, start_at: datetime, end_at: datetime) -> list[Trade]:
+    """Link the planned trades whose window overlaps the given times, and return their real trades."""
+    pending_query = select(Trade).where(
+        Trade.user_id == user.id,
+        Trade.connection_id.is_(None),
+        Trade.link_state == LinkState.PENDING,
+        Trade.opened_at.between(start_at - LINK_WINDOW, end_at),
+    )
+    linked_trades = []
+    # Of two plans for one trade, the newer one is the revision.
+    for planned in context.session.scalars(pending_query.order_by(Trade.opened_at.desc())).all():
+        match_query = select(Trade).where(
+            Trade.user_id == user.id,
+            Trade.status != TradeStatus.PLANNED,
+            Trade.planned_trade_id.is_(None),
+            Trade.side == planned.side,
+            func.coalesce(Trade.asset_symbol, Trade.symbol) == (planned.asset_symbol or planned.symbol),
+            Trade.opened_at.between(planned.opened_at, planned.opened_at + LINK_WINDOW),
+        )
+        if trade := context.session.scalar(match_query.order_by(Trade.opened_at).limit(1)):
+            planned.link_state = LinkState.LINKED
+            trade.planned_trade_id, trade.planned_at = planned.id, planned.opened_at
+            trade.setup_plan_id = trade.setup_plan_id or planned.setup_plan_id
+            copy_stops(trade, planned)
+            linked_trades.append(trade)
+    return linked_trades
+
+
+def unlink_planned_trade(context: Context, trade: Trade, link_state: LinkState) -> None:
+    """Return the planned trade of `trade` to the journal, with the values that it passed on."""
+    if trade.planned_trade_id is None:
+        return
+    planned = context.session.get_one(Trade, trade.planned_trade_id)
+    planned.link_state = link_state
+    trade.planned_trade_id = trade.planned_at = None
+    if trade.stop == planned.stop and not trade.stop_changes:
+        reset_stop(trade, trade.reported_stop)
+    if trade.target == planned.target:
+        trade.target = None
+    if trade.setup_plan_id == planned.setup_plan_id:
+        trade.setup_plan_id = None
