@@ -35,13 +35,21 @@ class Contract:
     # The amount of `currency` that a price change of 1 makes on one contract.
     multiplier: Decimal
     currency: str
+    # Whether the bare root more often means a stock, a fund or a coin.
+    is_also_ticker: bool
 
 
 @cache
 def _load_contracts() -> dict[str, Contract]:
     rows = csv.DictReader(files("app.data").joinpath("contracts.csv").read_text("utf-8").splitlines())
     return {
-        row["root"]: Contract(row["root"], row["name"], Decimal(row["multiplier"]), row["currency"])
+        row["root"]: Contract(
+            row["root"],
+            row["name"],
+            Decimal(row["multiplier"]),
+            row["currency"],
+            row["is_also_ticker"] == "yes",
+        )
         for row in rows
     }
 

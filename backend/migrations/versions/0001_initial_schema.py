@@ -251,6 +251,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_activity_records_orphans",
+        "activity_records",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("is_orphan_close"),
+    )
+    op.create_index(
         op.f("ix_activity_records_user_id_occurred_at"),
         "activity_records",
         ["user_id", "occurred_at"],
@@ -383,6 +390,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_trades_converted",
+        "trades",
+        ["listed_at"],
+        unique=False,
+        postgresql_where=sa.text("base_rate IS DISTINCT FROM 1"),
+    )
+    op.create_index(
         "ix_trades_manual",
         "trades",
         ["user_id", "opened_at"],
@@ -468,11 +482,19 @@ def downgrade() -> None:
     )
     op.drop_index("ix_trades_not_closed", table_name="trades", postgresql_where=sa.text("status <> 'closed'"))
     op.drop_index("ix_trades_manual", table_name="trades", postgresql_where=sa.text("connection_id IS NULL"))
+    op.drop_index(
+        "ix_trades_converted", table_name="trades", postgresql_where=sa.text("base_rate IS DISTINCT FROM 1")
+    )
     op.drop_index(op.f("ix_trades_connection_id_book_opened_at"), table_name="trades")
     op.drop_table("trades")
     op.drop_index(op.f("ix_plan_versions_user_id"), table_name="plan_versions")
     op.drop_table("plan_versions")
     op.drop_index(op.f("ix_activity_records_user_id_occurred_at"), table_name="activity_records")
+    op.drop_index(
+        "ix_activity_records_orphans",
+        table_name="activity_records",
+        postgresql_where=sa.text("is_orphan_close"),
+    )
     op.drop_index(op.f("ix_activity_records_connection_id_key"), table_name="activity_records")
     op.drop_index(op.f("ix_activity_records_connection_id_book_occurred_at"), table_name="activity_records")
     op.drop_table("activity_records")

@@ -17,7 +17,7 @@ from app.features.trades.changes import ChangeLog
 from app.features.trades.derivation import Derivation, derive_trades
 from app.features.trades.duplicates import Duplicate, Partition, partition_records
 from app.features.trades.models import ActivityRecord, LinkState, Trade, TradeStatus
-from app.features.trades.planned_links import unlink_planned_trade
+from app.features.trades.planned_links import release_planned_trade
 from app.features.trades.records import encode_item, format_book, get_position_book, list_incoming_records
 from app.features.trades.stops import apply_reported_stop
 from app.features.trades.trade_writer import remove_imported_trade, write_derivation
@@ -131,7 +131,7 @@ def delete_connection_trades(context: Context, user: User, connection_id: UUID) 
     for trade in context.session.scalars(query.where(Trade.replaced_position.is_not(None))).all():
         remove_imported_trade(trade, changes)
     for trade in context.session.scalars(query.where(Trade.planned_trade_id.is_not(None))).all():
-        unlink_planned_trade(context, trade, LinkState.PENDING)
+        release_planned_trade(context, trade, LinkState.PENDING)
     context.session.execute(
         delete(Trade).where(is_in_connection).execution_options(synchronize_session=False)
     )

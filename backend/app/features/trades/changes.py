@@ -9,7 +9,7 @@ from app.features.accounts.models import User
 from app.features.trades.events import TRADES_CHANGED, TradesChange
 from app.features.trades.exchange_rates import RateTable
 from app.features.trades.models import LinkState, Trade
-from app.features.trades.planned_links import link_planned_trades, unlink_planned_trade
+from app.features.trades.planned_links import link_planned_trades, release_planned_trade
 
 
 class ChangeLog:
@@ -34,7 +34,7 @@ class ChangeLog:
     def delete_trade(self, trade: Trade) -> None:
         self.record_trade(trade)
         self._trade_ids.remove(trade.id)
-        unlink_planned_trade(self._context, trade, LinkState.PENDING)
+        release_planned_trade(self._context, trade, LinkState.PENDING)
         self._context.session.delete(trade)
 
     def record_period(self, start_at: datetime, end_at: datetime) -> None:

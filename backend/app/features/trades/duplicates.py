@@ -91,7 +91,7 @@ def _build_duplicate(incoming: IncomingRecord, row: Row[Any], source: str, is_sa
 
 
 class _Candidates:
-    """Stored records of other sources, indexed by content and by second or, without a time of day, by date."""
+    """Stored records of other sources, indexed by content and second, or date if they have no time."""
 
     def __init__(self, zone: ZoneInfo, source: str) -> None:
         self._zone = zone

@@ -5,7 +5,7 @@ from decimal import Decimal
 from functools import lru_cache
 
 from app.core.errors import InvalidRequestError
-from app.data.assets import find_asset
+from app.data.assets import find_asset, resolve_asset
 from app.data.contracts import OPTION_MULTIPLIER, find_contract, is_option_symbol, parse_futures_root
 from app.engines.market.types import Asset, AssetClass
 from app.engines.positions.types import ONE, Instrument, InstrumentKind
@@ -26,7 +26,10 @@ _QUOTE_CURRENCY_PATTERN = re.compile(r"[A-Z0-9]{2,}(?:/(?P<separated>[A-Z]{3,5})
 @lru_cache(maxsize=4096)
 def find_traded_asset(symbol: str, kind: InstrumentKind) -> Asset | None:
     """Return the catalog asset whose bars show the prices of `symbol`."""
-    return None if kind in (InstrumentKind.OPTION, InstrumentKind.FUTURE) else find_asset(symbol)
+    if kind in (InstrumentKind.OPTION, InstrumentKind.FUTURE):
+        return None
+    # Brokers name indices, metals and coins in many ways, but a stock's alias may be another's ticker.
+    return find_asset(symbol) if kind is InstrumentKind.EQUITY else resolve_asset(symbol)
 
 
 def infer_kind(symbol: str) -> InstrumentKind:
@@ -34,7 +37,13 @@ def infer_kind(symbol: str) -> InstrumentKind:
         return _KINDS_BY_ASSET_CLASS[asset.asset_class]
     if is_option_symbol(symbol):
         return InstrumentKind.OPTION
-    if parse_futures_root(symbol) or find_contract(symbol):
+    alias = resolve_asset(symbol)
+    contract = find_contract(symbol)
+    if contract and (contract.root != symbol or not contract.is_also_ticker):
+        return InstrumentKind.FUTURE
+    if alias and _KINDS_BY_ASSET_CLASS[alias.asset_class] is not InstrumentKind.EQUITY:
+        return _KINDS_BY_ASSET_CLASS[alias.asset_class]
+    if parse_futures_root(symbol):
         return InstrumentKind.FUTURE
     return InstrumentKind.CRYPTO_SPOT if _parse_quote_currency(symbol) else InstrumentKind.EQUITY
 

@@ -40,13 +40,21 @@ def link_planned_trades(context: Context, user: User, start_at: datetime, end_at
     return linked_trades
 
 
-def unlink_planned_trade(context: Context, trade: Trade, link_state: LinkState) -> None:
-    """Return the planned trade of `trade` to the journal, with the values that it passed on."""
+def release_planned_trade(context: Context, trade: Trade, link_state: LinkState) -> Trade | None:
+    """Return the planned trade of `trade`, if it has one, after putting it back in the journal."""
     if trade.planned_trade_id is None:
-        return
+        return None
     planned = context.session.get_one(Trade, trade.planned_trade_id)
     planned.link_state = link_state
     trade.planned_trade_id = trade.planned_at = None
+    return planned
+
+
+def unlink_planned_trade(context: Context, trade: Trade, link_state: LinkState) -> None:
+    """Release the planned trade of `trade`, and take back the values that it passed on."""
+    planned = release_planned_trade(context, trade, link_state)
+    if planned is None:
+        return
     if trade.stop == planned.stop and not trade.stop_changes:
         reset_stop(trade, trade.reported_stop)
     if trade.target == planned.target:
