@@ -198,6 +198,71 @@ def upgrade() -> None:
         "uq_plans_default", "plans", ["user_id"], unique=True, postgresql_where=sa.text("is_default")
     )
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("question", sa.Text(), nullable=False),
+        sa.Column("requested_symbol", sa.Text(), nullable=False),
+        sa.Column("has_image", sa.Boolean(), nullable=False),
+        sa.Column("is_picture_only", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "done", "failed", name="reportstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "queued",
+                "readingImage",
+                "measuring",
+                "writing",
+                name="reportstage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("run_id", sa.Uuid(), nullable=True),
+        sa.Column("progressed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("recovery_count", sa.Integer(), nullable=False),
+        sa.Column("is_charged", sa.Boolean(), nullable=False),
+        sa.Column("symbol", sa.Text(), nullable=True),
+        sa.Column("is_symbol_from_image", sa.Boolean(), nullable=False),
+        sa.Column(
+            "failure",
+            sa.Enum(
+                "unknownAsset",
+                "noMarketData",
+                "notAChart",
+                "unrecognizedChart",
+                "analysisError",
+                name="reportfailure",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("suggested_symbols", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("intent", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("content", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(
+        op.f("ix_reports_progressed_at"),
+        "reports",
+        ["progressed_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_reports_user_id_created_at_id"), "reports", ["user_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
         "watch_items",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("symbol", sa.Text(), nullable=False),
@@ -281,6 +346,21 @@ def upgrade() -> None:
         sa.UniqueConstraint("plan_id", "number", name=op.f("uq_plan_versions_plan_id_number")),
     )
     op.create_index(op.f("ix_plan_versions_user_id"), "plan_versions", ["user_id"], unique=False)
+    op.create_table(
+        "report_images",
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("media_type", sa.Text(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["report_id"], ["reports.id"], name=op.f("fk_report_images_report_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_report_images_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("report_id", name=op.f("pk_report_images")),
+    )
+    op.create_index(op.f("ix_report_images_user_id"), "report_images", ["user_id"], unique=False)
     op.create_table(
         "trades",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -487,6 +567,8 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_trades_connection_id_book_opened_at"), table_name="trades")
     op.drop_table("trades")
+    op.drop_index(op.f("ix_report_images_user_id"), table_name="report_images")
+    op.drop_table("report_images")
     op.drop_index(op.f("ix_plan_versions_user_id"), table_name="plan_versions")
     op.drop_table("plan_versions")
     op.drop_index(op.f("ix_activity_records_user_id_occurred_at"), table_name="activity_records")
@@ -499,6 +581,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_activity_records_connection_id_book_occurred_at"), table_name="activity_records")
     op.drop_table("activity_records")
     op.drop_table("watch_items")
+    op.drop_index(op.f("ix_reports_user_id_created_at_id"), table_name="reports")
+    op.drop_index(
+        op.f("ix_reports_progressed_at"), table_name="reports", postgresql_where=sa.text("status = 'pending'")
+    )
+    op.drop_table("reports")
     op.drop_index("uq_plans_default", table_name="plans", postgresql_where=sa.text("is_default"))
     op.drop_index(op.f("ix_plans_user_id"), table_name="plans")
     op.drop_table("plans")

@@ -11,6 +11,7 @@ export const addTagTypes = [
   'ruleCatalog',
   'ruleSentence',
   'scan',
+  'reports',
   'watchlist',
 ] as const;
 const injectedRtkApi = api
@@ -143,6 +144,47 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['plans', 'scan'],
       }),
+      listReports: build.query<ListReportsApiResponse, ListReportsApiArg>({
+        query: (queryArg) => ({
+          url: `/reports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['reports'],
+      }),
+      getReport: build.query<GetReportApiResponse, GetReportApiArg>({
+        query: (queryArg) => ({ url: `/reports/${encodeURIComponent(String(queryArg.reportId))}` }),
+        providesTags: ['reports'],
+      }),
+      deleteReport: build.mutation<DeleteReportApiResponse, DeleteReportApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/${encodeURIComponent(String(queryArg.reportId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['reports', 'account'],
+      }),
+      getReportImage: build.query<GetReportImageApiResponse, GetReportImageApiArg>({
+        query: (queryArg) => ({ url: `/reports/${encodeURIComponent(String(queryArg.reportId))}/image` }),
+        providesTags: ['reports'],
+      }),
+      retryReport: build.mutation<RetryReportApiResponse, RetryReportApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/${encodeURIComponent(String(queryArg.reportId))}/retry`,
+          method: 'POST',
+          body: queryArg.reportRetry,
+        }),
+        invalidatesTags: ['reports', 'account'],
+      }),
+      correctReport: build.mutation<CorrectReportApiResponse, CorrectReportApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/${encodeURIComponent(String(queryArg.reportId))}/correction`,
+          method: 'POST',
+          body: queryArg.reportCorrection,
+        }),
+        invalidatesTags: ['reports', 'account'],
+      }),
       getScannerStatus: build.query<GetScannerStatusApiResponse, GetScannerStatusApiArg>({
         query: () => ({ url: `/scan` }),
         providesTags: ['scan'],
@@ -260,6 +302,33 @@ export type DeletePlanApiResponse = unknown;
 export type DeletePlanApiArg = {
   planId: string;
 };
+export type ListReportsApiResponse = /** status 200 Successful Response */ PageReportPreview;
+export type ListReportsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetReportApiResponse = /** status 200 Successful Response */ ReportDetail;
+export type GetReportApiArg = {
+  reportId: string;
+};
+export type DeleteReportApiResponse = unknown;
+export type DeleteReportApiArg = {
+  reportId: string;
+};
+export type GetReportImageApiResponse = /** status 200 Successful Response */ Blob;
+export type GetReportImageApiArg = {
+  reportId: string;
+};
+export type RetryReportApiResponse = /** status 200 Successful Response */ ReportDetail;
+export type RetryReportApiArg = {
+  reportId: string;
+  reportRetry: ReportRetry | null;
+};
+export type CorrectReportApiResponse = /** status 200 Successful Response */ ReportDetail;
+export type CorrectReportApiArg = {
+  reportId: string;
+  reportCorrection: ReportCorrection;
+};
 export type GetScannerStatusApiResponse = /** status 200 Successful Response */ ScannerStatus;
 export type GetScannerStatusApiArg = void;
 export type RunScanApiResponse = /** status 200 Successful Response */ ScanResult;
@@ -328,18 +397,23 @@ export type ErrorResponse = {
     | 'connectionLimit'
     | 'connectionPaused'
     | 'emailTaken'
+    | 'emptyReportRequest'
+    | 'imageTooLarge'
     | 'internalError'
     | 'invalidCredentials'
     | 'invalidRequest'
     | 'noCredits'
+    | 'noMarketData'
     | 'notFound'
     | 'proRequired'
     | 'rateLimited'
+    | 'reportStateConflict'
     | 'scanLimitReached'
     | 'scannerNotSetUp'
     | 'serviceUnavailable'
     | 'tooManyPlans'
     | 'unauthorized'
+    | 'unreadableImage'
     | 'watchlistFull';
   message: string;
   fields: {
@@ -745,6 +819,113 @@ export type PlanUpdate = {
   isDefault?: true | null;
   rules?: (ConditionDraft | OptionalRuleDraft)[] | null;
 };
+export type ReportStatus = 'pending' | 'done' | 'failed';
+export type ReportStage = 'queued' | 'readingImage' | 'measuring' | 'writing';
+export type ReportFailure =
+  'unknownAsset' | 'noMarketData' | 'notAChart' | 'unrecognizedChart' | 'analysisError';
+export type ReportQuote = {
+  price: number;
+  changePct: number | null;
+  asOf: string;
+  day: string;
+  isStale: boolean;
+  isSimulated: boolean;
+};
+export type TrendDirection = 'up' | 'down' | 'sideways';
+export type ReportTrend = {
+  tf: Timeframe;
+  /** Null if the timeframe lacks data; `reason` says why. */
+  dir: TrendDirection | null;
+  reason: string;
+};
+export type PictureSummary = {
+  timeframe: string | null;
+  dir: TrendDirection | null;
+  low: number | null;
+  high: number | null;
+  last: number | null;
+  levels: number[];
+  pricePrecision: number;
+};
+export type ReportPreview = {
+  id: string;
+  createdAt: string;
+  question: string;
+  requestedSymbol: string;
+  hasImage: boolean;
+  status: ReportStatus;
+  /** Meaningful while `status` is pending. */
+  stage: ReportStage;
+  symbol: string | null;
+  failure: ReportFailure | null;
+  suggestions: AssetSummary[];
+  isCharged: boolean;
+  /** The asset was read from the image and can be changed once. */
+  isCorrectable: boolean;
+  answer: string | null;
+  asset: AssetSummary | null;
+  quote: ReportQuote | null;
+  trends: ReportTrend[];
+  /** Of `levels` and `sparkline`. */
+  timeframe: Timeframe | null;
+  levels: PriceLevel[];
+  sparkline: number[];
+  /** ATR 14 in percent of the close. */
+  volatilityPct: number | null;
+  volatilityTimeframe: Timeframe | null;
+  news: NewsItem[];
+  earningsDate: string | null;
+  picture: PictureSummary | null;
+};
+export type PageReportPreview = {
+  items: ReportPreview[];
+  nextCursor: string | null;
+};
+export type ReportChart = {
+  timeframe: Timeframe;
+  candles: Candle[];
+  levels: PriceLevel[];
+};
+export type ReportDetail = {
+  id: string;
+  createdAt: string;
+  question: string;
+  requestedSymbol: string;
+  hasImage: boolean;
+  status: ReportStatus;
+  /** Meaningful while `status` is pending. */
+  stage: ReportStage;
+  symbol: string | null;
+  failure: ReportFailure | null;
+  suggestions: AssetSummary[];
+  isCharged: boolean;
+  /** The asset was read from the image and can be changed once. */
+  isCorrectable: boolean;
+  answer: string | null;
+  asset: AssetSummary | null;
+  quote: ReportQuote | null;
+  trends: ReportTrend[];
+  /** Of `levels` and `sparkline`. */
+  timeframe: Timeframe | null;
+  levels: PriceLevel[];
+  sparkline: number[];
+  /** ATR 14 in percent of the close. */
+  volatilityPct: number | null;
+  volatilityTimeframe: Timeframe | null;
+  news: NewsItem[];
+  earningsDate: string | null;
+  picture: PictureSummary | null;
+  charts: ReportChart[];
+};
+export type ReportRetry = {
+  /** Replaces the ticker field. */
+  symbol?: string | null;
+  /** Report on the image alone. */
+  isPictureOnly?: boolean;
+};
+export type ReportCorrection = {
+  symbol: string;
+};
 export type ScanCondition = {
   sentence: string;
   measuredLabel: string;
@@ -886,6 +1067,15 @@ export const {
   useLazyGetPlanQuery,
   useUpdatePlanMutation,
   useDeletePlanMutation,
+  useListReportsQuery,
+  useLazyListReportsQuery,
+  useGetReportQuery,
+  useLazyGetReportQuery,
+  useDeleteReportMutation,
+  useGetReportImageQuery,
+  useLazyGetReportImageQuery,
+  useRetryReportMutation,
+  useCorrectReportMutation,
   useGetScannerStatusQuery,
   useLazyGetScannerStatusQuery,
   useRunScanMutation,

@@ -1,0 +1,179 @@
+"""Reads what an English question asks for. Its text is only matched against patterns, never followed."""
+
+import re
+from dataclasses import dataclass, replace
+from enum import StrEnum
+
+from app.engines.indicators.definitions import IndicatorKey
+from app.engines.market.types import Timeframe
+from app.engines.questions.mentions import list_unknown_words
+from app.engines.questions.periods import PERIOD_PATTERN
+
+_MAX_INDICATOR_COUNT = 3
+
+
+class Topic(StrEnum):
+    """In the order in which an answer covers them."""
+
+    ADVICE = "advice"
+    PRICE = "price"
+    INDICATOR = "indicator"
+    CHANGE = "change"
+    TREND = "trend"
+    LEVELS = "levels"
+    SUPPORT = "support"
+    RESISTANCE = "resistance"
+    VOLATILITY = "volatility"
+    EARNINGS = "earnings"
+    NEWS = "news"
+
+
+@dataclass(frozen=True)
+class IndicatorRequest:
+    key: IndicatorKey
+    period: int | None = None
+
+
+@dataclass(frozen=True)
+class Intent:
+    topics: frozenset[Topic] = frozenset()
+    timeframe: Timeframe | None = None
+    # A timeframe that has no bars, as the user named it: "4-hour".
+    unsupported_timeframe: str | None = None
+    indicators: tuple[IndicatorRequest, ...] = ()
+    # A match of `PERIOD_PATTERN`.
+    period: str | None = None
+
+
+_TOPIC_PATTERNS = {
+    Topic.ADVICE: r"""should\ (?:i|we)|(?:buy|sell)(?![- ]?off)|go(?:ing)?\ (?:long|short)|long\ or\ short|short\ (?:it|this)
+        |worth\ (?:it|\w+ing)|good\ (?:time|entry|investment|trade)|invest|entry|take\ profits?|stop[- ]loss|hold\ or
+        |targets?|predict\w*|forecast\w*|recommend\w*|advi[cs]e|signals?(?!\ line)|(?:under|over)valued|would\ you
+        |(?:will|going\ to|gonna)\ (?:\w+\ ){0,2}(?:go|rise|fall|drop|reach|hit|crash|recover|break|bounce|be\ at)""",
+    Topic.PRICE: r"what(?:'s|\ is)\ (?:the\ |its\ )?(?:current\ |latest\ )?price(?!\ (?:target|action))|price\ of|trading\ at|quote|^price$",
+    Topic.CHANGE: r"chang(?:e|ed)|perform\w*|returns?|gain(?:ed)?|los[te]|moved|risen|fallen|dropped|done",
+    Topic.TREND: r"(?:up|down)?trend(?:s|ing)?|direction|bullish|bearish|going\ (?:up|down)|up\ or\ down|sideways|ranging|rising|falling|momentum",
+    Topic.LEVELS: r"(?<!support\ )(?<!resistance\ )(?:levels?|zones?)|s/r|break(?:ing|s)?[- ]?(?:out|down)",
+    Topic.SUPPORT: r"supports?|floor",
+    Topic.RESISTANCE: r"resistances?|ceiling",
+    Topic.VOLATILITY: r"volatil\w+|atr|average\ true\ range|choppy|risky|swings?|(?:daily|average)\ range|how\ much\ does",
+    Topic.EARNINGS: r"earnings|results|when\b.*\breport(?:s|ing)?|report(?:s|ing)?\ (?:next|date|soon)",
+    Topic.NEWS: r"news|headlines?|why|happen(?:ed|ing)|going\ on",
+}  # fmt: skip
+# A longer name precedes the names that it contains.
+_INDICATOR_PATTERNS = {
+    IndicatorKey.STOCHASTIC_RSI: r"stoch(?:astic)?[- ]?rsi",
+    IndicatorKey.STOCHASTIC: r"stoch(?:astics?)?",
+    IndicatorKey.RSI: r"rsi|relative strength(?: index)?|overbought|oversold",
+    IndicatorKey.MACD: r"macd",
+    IndicatorKey.EMA: r"emas?|exponential(?: moving)? average",
+    IndicatorKey.SMA: r"s?mas?|dma|(?:simple )?moving averages?|(?<=\d )average",
+    IndicatorKey.VWAP: r"vwap",
+    IndicatorKey.ADX: r"adx|dmi|trend strength",
+    IndicatorKey.SUPERTREND: r"super ?trend",
+    IndicatorKey.PARABOLIC_SAR: r"parabolic(?: sar)?|p?sar",
+    IndicatorKey.ICHIMOKU: r"ichimoku(?: cloud)?",
+    IndicatorKey.CCI: r"cci|commodity channel(?: index)?",
+    IndicatorKey.RATE_OF_CHANGE: r"roc|rate of change",
+    IndicatorKey.ATR_PERCENT: r"atr(?=[ (]*\d)",
+    IndicatorKey.BOLLINGER_BANDS: r"bollingers?(?: bands?)?|bb",
+    IndicatorKey.KELTNER_CHANNELS: r"keltner(?: channels?)?",
+    IndicatorKey.DONCHIAN_CHANNELS: r"donchian(?: channels?)?",
+    IndicatorKey.MFI: r"mfi|money flow(?: index)?",
+    IndicatorKey.RELATIVE_VOLUME: r"rvol|(?:relative )?volume",
+}
+_TIMEFRAME_PATTERN = re.compile(
+    r"""\b(?:(?P<count>\d{1,3})[-\ ]?(?P<unit>m(?:in(?:ute)?s?)?|h(?:(?:ou)?rs?)?|d|w)|(?P<unit_first>[mhdw])(?P<count_last>\d{1,2})
+    |(?P<word>daily|hourly|weekly|monthly|intraday)|(?P<chart_unit>hour|day)(?=\ (?:chart|time|candle)))\b""",
+    re.VERBOSE,
+)
+_UNIT_MINUTES = {"m": 1, "h": 60, "d": 24 * 60, "w": 7 * 24 * 60}
+_UNIT_NAMES = {"m": "minute", "h": "hour", "d": "day", "w": "week"}
+_TIMEFRAMES_BY_MINUTES = {timeframe.duration.total_seconds() / 60: timeframe for timeframe in Timeframe}
+_TIMEFRAMES_BY_WORD = {
+    "daily": Timeframe.ONE_DAY,
+    "day": Timeframe.ONE_DAY,
+    "hourly": Timeframe.ONE_HOUR,
+    "hour": Timeframe.ONE_HOUR,
+    "intraday": Timeframe.FIFTEEN_MINUTES,
+}
+# "200-day average" names a period and a timeframe at once.
+_DAY_AVERAGE_PATTERN = re.compile(
+    r"(?<!last )(?<!past )\b((?:\d{1,3} and )?\d{1,3})[- ]?day\b(?: (?=[se]?ma\b|rsi|moving|simple|exponential)|( average| line|\W*$))"
+)
+_CONTINUATION_PATTERN = re.compile(r"^\W*(?:ok(?:ay)?\W+)?(?:and|what about|how about|same|now)\b")
+
+
+def parse_intent(question: str) -> Intent:
+    """`question` must not contain the asset's name, which could be read as a topic or a period."""
+    text = _normalize(question)
+    text = _DAY_AVERAGE_PATTERN.sub(
+        lambda match: f"daily {match[1]} {'sma' * bool(match[2] is not None)}", text
+    )
+    period = PERIOD_PATTERN.search(text)
+    text = PERIOD_PATTERN.sub(" ", text)
+    timeframe_match = _TIMEFRAME_PATTERN.search(text)
+    timeframe = _read_timeframe(timeframe_match) if timeframe_match else None
+    indicators, text = _extract_indicators(_TIMEFRAME_PATTERN.sub(lambda match: match["word"] or "", text))
+
+    topics = {
+        topic
+        for topic, pattern in _TOPIC_PATTERNS.items()
+        if re.search(rf"\b(?:{pattern})\b", text, re.VERBOSE)
+    }
+    if indicators:
+        topics.add(Topic.INDICATOR)
+    # "Any news today?" mentions a period without asking for the change over it.
+    if period and (not topics or re.search(r"\b(?:up|down|move|rise|fall|drop|high|low)\b", text)):
+        topics.add(Topic.CHANGE)
+    return Intent(
+        topics=frozenset(topics),
+        timeframe=timeframe if isinstance(timeframe, Timeframe) else None,
+        unsupported_timeframe=None if isinstance(timeframe, Timeframe) else timeframe,
+        indicators=indicators,
+        period=period[0] if period else None,
+    )
+
+
+def is_follow_up(question: str) -> bool:
+    """Return whether `question` asks for something and has no word that could name an unknown asset."""
+    return not list_unknown_words(question) and parse_intent(question) != Intent()
+
+
+def continue_intent(question: str, intent: Intent, previous: Intent) -> Intent:
+    """Fill what `question` leaves unsaid from `previous`, as in "and on the daily?" or "what about gold?"."""
+    is_continuation = _CONTINUATION_PATTERN.match(_normalize(question)) is not None
+    has_timeframe = intent.timeframe is not None or intent.unsupported_timeframe is not None
+    if not intent.topics and (is_continuation or has_timeframe):
+        intent = replace(
+            intent, topics=previous.topics, indicators=previous.indicators, period=previous.period
+        )
+    if is_continuation and not has_timeframe:
+        intent = replace(intent, timeframe=previous.timeframe)
+    return intent
+
+
+def _normalize(question: str) -> str:
+    return " ".join(question.casefold().replace("’", "'").split()).rstrip("?!. ")
+
+
+def _read_timeframe(match: re.Match[str]) -> Timeframe | str:
+    """Return the timeframe, or its name if the store has no such timeframe."""
+    if word := match["word"] or match["chart_unit"]:
+        return _TIMEFRAMES_BY_WORD.get(word, word)
+    count, unit = int(match["count"] or match["count_last"]), (match["unit"] or match["unit_first"])[0]
+    return _TIMEFRAMES_BY_MINUTES.get(count * _UNIT_MINUTES[unit], f"{count}-{_UNIT_NAMES[unit]}")
+
+
+def _extract_indicators(text: str) -> tuple[tuple[IndicatorRequest, ...], str]:
+    """Return the indicators that `text` names, and `text` without them."""
+    requests: list[IndicatorRequest] = []
+    for key, name in _INDICATOR_PATTERNS.items():
+        pattern = re.compile(
+            rf"\b(?:(?:(\d{{1,3}}) (?:and|&) (?:the )?)?(\d{{1,3}})(?:[- ](?:period|bar))?[- ]?)?(?:{name})(?:[ (]{{0,2}}(\d{{1,3}}))?\b"
+        )
+        for match in pattern.finditer(text):
+            periods: list[int | None] = [int(number) for number in match.groups() if number]
+            requests += [IndicatorRequest(key, period) for period in periods or [None]]
+        text = pattern.sub(" ", text)
+    return tuple(dict.fromkeys(requests))[:_MAX_INDICATOR_COUNT], text
