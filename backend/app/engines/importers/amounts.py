@@ -27,11 +27,15 @@ def convert_fees(amounts: Column, fee_assets: Column, currencies: Column, rates:
     rows = zip(is_unpriced.tolist(), fee_assets.tolist(), amounts.tolist(), strict=True)
     return FeeColumns(
         choose_values(is_foreign, divide_columns(amounts, rates, ZERO), amounts),
-        build_column([UnpricedFee(asset[:12], amount) if has_fee else None for has_fee, asset, amount in rows]),
+        build_column(
+            [UnpricedFee(asset[:12], amount) if has_fee else None for has_fee, asset, amount in rows]
+        ),
     )
 
 
-def derive_fees(instruments: Column, signed_quantities: Column, prices: Column, cash_amounts: Column) -> Column:
+def derive_fees(
+    instruments: Column, signed_quantities: Column, prices: Column, cash_amounts: Column
+) -> Column:
     """Return the gap between each fill's value and its net cash amount, which is negative for a buy."""
     multipliers = build_column([instrument.multiplier for instrument in instruments])
     gaps: Column = -cash_amounts - signed_quantities * prices * multipliers
@@ -50,7 +54,9 @@ def compute_gross_pnls(
     rows = zip(instruments, signed_quantities, entries, exits, strict=True)
     return build_column(
         [
-            compute_pnl(Side.LONG if qty > 0 else Side.SHORT, abs(qty), entry, exit_price, instrument.multiplier)
+            compute_pnl(
+                Side.LONG if qty > 0 else Side.SHORT, abs(qty), entry, exit_price, instrument.multiplier
+            )
             for instrument, qty, entry, exit_price in rows
         ]
     )

@@ -43,7 +43,9 @@ def choose_values(mask: Mask, true_values: object, false_values: object) -> Colu
 def divide_columns(dividends: Column, divisors: Column, default: Decimal | None) -> Column:
     """Return the quotients, with `default` where either operand is zero."""
     pairs = zip(dividends.tolist(), divisors.tolist(), strict=True)
-    return build_column([dividend / divisor if dividend and divisor else default for dividend, divisor in pairs])
+    return build_column(
+        [dividend / divisor if dividend and divisor else default for dividend, divisor in pairs]
+    )
 
 
 @lru_cache(maxsize=4096)

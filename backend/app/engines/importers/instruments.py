@@ -5,7 +5,14 @@ from decimal import Context, Decimal
 from functools import partial
 
 from app.data.contracts import OPTION_MULTIPLIER, find_contract, is_option_symbol, parse_futures_root
-from app.engines.importers.columns import Column, build_column, choose_values, divide_columns, map_columns, match_column
+from app.engines.importers.columns import (
+    Column,
+    build_column,
+    choose_values,
+    divide_columns,
+    map_columns,
+    match_column,
+)
 from app.engines.importers.errors import UnknownMultipliersError
 from app.engines.importers.pairs import find_forex_quote, is_crypto_pair, split_pair
 from app.engines.importers.table import Table
@@ -47,7 +54,9 @@ def derive_multipliers(symbols: Column, values: Column, unit_values: Column) -> 
     rows = sorted((abs(value), index) for index, value in enumerate(values) if ratios[index])
     ratio_by_symbol = {symbols[index]: ratios[index] for _, index in rows}
     round_ratio = Context(prec=4).plus
-    multipliers = {symbol: Decimal(f"{round_ratio(r).normalize():f}") for symbol, r in ratio_by_symbol.items()}
+    multipliers = {
+        symbol: Decimal(f"{round_ratio(r).normalize():f}") for symbol, r in ratio_by_symbol.items()
+    }
     return build_column([multipliers.get(symbol) for symbol in symbols])
 
 

@@ -26,7 +26,7 @@ def parse_file(content: bytes, options: ParseOptions) -> ParsedFile:
     if options.closing_fill_keys:
         for fill in result.activity.fills:
             if fill.key in options.closing_fill_keys:
-                fill.effect = PositionEffect.CLOSE
+                fill.effect = PositionEffect.CLOSE_OR_FLIP
     result.invalid_rows.sort(key=lambda row: row.line)
     return result
 

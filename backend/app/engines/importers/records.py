@@ -11,7 +11,16 @@ import numpy as np
 from app.engines.importers.columns import Column, Mask, choose_values, map_columns
 from app.engines.importers.table import Table, Times
 from app.engines.importers.types import SkipReason
-from app.engines.positions.types import ONE, ZERO, Fill, InstrumentKind, PositionEffect, RoundTrip, Side, Split
+from app.engines.positions.types import (
+    ONE,
+    ZERO,
+    Fill,
+    InstrumentKind,
+    PositionEffect,
+    RoundTrip,
+    Side,
+    Split,
+)
 
 _MAX_ID_LENGTH = 80
 
@@ -32,8 +41,7 @@ class FillColumns:
     price_rates: Column | None = None
     hedge_sides: Column | None = None
     unpriced_fees: Column | None = None
-    source_rates: Column | None = None
-    # The realised P&L that the file states for each fill.
+    # The realised P&L that the file states for each fill, or None.
     stated_pnls: Column | None = None
 
 
@@ -98,7 +106,9 @@ def _describe_rows(
     table: Table, instruments: Column, accounts: Column, labels: Column, quantities: Column, prices: Column
 ) -> list[str]:
     """Return the content of each active row, in a spelling that does not depend on the file's."""
-    columns = (column[table.is_active].tolist() for column in (instruments, accounts, labels, quantities, prices))
+    columns = (
+        column[table.is_active].tolist() for column in (instruments, accounts, labels, quantities, prices)
+    )
     return [
         f"{account}|{instrument.symbol}|{label}|{quantity.normalize()!s}|{price.normalize()!s}"
         for instrument, account, label, quantity, price in zip(*columns, strict=True)
@@ -109,21 +119,27 @@ def _detect_newest_first(symbols: list[str], instants: list[datetime], default: 
     """Return whether the rows run backwards in time. Rows of one instant keep the direction of the others."""
     last_instants = dict(zip(symbols, instants, strict=True))
     first_instants = dict(zip(reversed(symbols), reversed(instants), strict=True))
-    balance = sum((first > last_instants[s]) - (first < last_instants[s]) for s, first in first_instants.items())
+    balance = sum(
+        (first > last_instants[s]) - (first < last_instants[s]) for s, first in first_instants.items()
+    )
     if balance:
         return balance > 0
     return bool(instants) and instants[0] > instants[-1] if default is None else default
 
 
 def _read_accounts(table: Table, accounts: Column | None) -> Column:
-    return table.fill_column("") if accounts is None else map_columns(lambda text: text[:_MAX_ID_LENGTH], accounts)
+    return (
+        table.fill_column("")
+        if accounts is None
+        else map_columns(lambda text: text[:_MAX_ID_LENGTH], accounts)
+    )
 
 
 def add_fills(table: Table, columns: FillColumns, is_newest_first: bool | None = None) -> None:
     """Add a fill per active row. `is_newest_first` applies where the times do not show the row order."""
     table.reject_rows(columns.signed_quantities == ZERO, "the quantity is zero")
     # Only futures can trade below zero.
-    for index in np.flatnonzero(columns.prices < ZERO).tolist():
+    for index in table.list_active_indexes(columns.prices < ZERO):
         if columns.instruments[index].kind is not InstrumentKind.FUTURE:
             table.reject_row(index, "the price is negative")
     accounts, times = _read_accounts(table, columns.accounts), columns.times
@@ -158,12 +174,12 @@ def add_fills(table: Table, columns: FillColumns, is_newest_first: bool | None =
             repeat(0),
             select_values(table.lines),
             select_values(columns.unpriced_fees),
-            select_values(columns.source_rates),
         )
     )
     table.result.activity.fills += fills
     if columns.stated_pnls is not None:
-        table.result.stated_pnl_by_key.update(zip(keys[indexes], columns.stated_pnls[indexes], strict=True))
+        pnls = zip(keys[indexes], columns.stated_pnls[indexes], strict=True)
+        table.result.stated_pnl_by_key.update((key, pnl) for key, pnl in pnls if pnl is not None)
 
 
 def number_simultaneous_fills(fills: list[Fill]) -> None:
@@ -207,7 +223,9 @@ def add_round_trips(table: Table, columns: RoundTripColumns) -> list[RoundTrip]:
             entry=columns.entries[index],
             exit=None if is_open[index] else columns.exits[index],
             opened_at=opening.instants[index],
-            closed_at=None if is_open[index] else max(filter(None, (opening.instants[index], closing.instants[index]))),
+            closed_at=None
+            if is_open[index]
+            else max(filter(None, (opening.instants[index], closing.instants[index]))),
             fees=columns.fees[index],
             pnl=None if is_open[index] else columns.pnls[index],
             stop=None if columns.stops is None else columns.stops[index] or None,
@@ -217,11 +235,13 @@ def add_round_trips(table: Table, columns: RoundTripColumns) -> list[RoundTrip]:
             has_time_of_day=(closing if has_no_opening[index] else opening).has_time_of_day[index],
             line=table.lines[index],
         )
-        for index in np.flatnonzero(table.is_active).tolist()
+        for index in table.list_active_indexes()
     ]
     table.result.activity.round_trips += round_trips
     if columns.is_pnl_stated:
-        table.result.stated_pnl_by_key.update({trip.key: trip.pnl for trip in round_trips if trip.pnl is not None})
+        table.result.stated_pnl_by_key.update(
+            {trip.key: trip.pnl for trip in round_trips if trip.pnl is not None}
+        )
     return round_trips
 
 
@@ -235,7 +255,7 @@ def take_share_splits(
     table: Table, mask: Mask, symbols: Column, accounts: Column, times: Times, added_quantities: Column
 ) -> None:
     """Add a split for each row of `mask`, which states the shares received instead of the ratio."""
-    for index in np.flatnonzero(mask & table.is_active).tolist():
+    for index in table.list_active_indexes(mask):
         instant, label = times.instants[index], times.labels[index]
         split = build_split(symbols[index], accounts[index], instant, label, ONE, added_quantities[index])
         table.result.activity.splits.append(split)

@@ -17,6 +17,7 @@ from python_calamine import CalamineError, CalamineWorkbook
 from app.engines.importers.errors import FileLimitError, UnreadableFileError, WrongExportError
 
 MAX_FILE_MEGABYTES = 25
+MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
 MAX_ROW_COUNT = 200_000
 # Room for titles, headers and totals around the largest table.
 _MAX_SHEET_ROW_COUNT = MAX_ROW_COUNT + 100
@@ -51,7 +52,7 @@ def read_sheets(content: bytes) -> list[Sheet]:
 
 
 def _check_size(byte_count: int) -> None:
-    if byte_count > MAX_FILE_MEGABYTES * 1024 * 1024:
+    if byte_count > MAX_FILE_BYTES:
         raise FileLimitError(
             f"This file holds more than {MAX_FILE_MEGABYTES} MB of data. Export a shorter period."
         )

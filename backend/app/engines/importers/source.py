@@ -64,11 +64,7 @@ def _may_be_header(row: list[str]) -> bool:
 
 def iterate_headers(sheets: list[Sheet]) -> Iterator[Header]:
     for sheet in sheets:
-        indexes = (
-            index
-            for index, row in enumerate(sheet.rows)
-            if _may_be_header(row)
-        )
+        indexes = (index for index, row in enumerate(sheet.rows) if _may_be_header(row))
         yield from (Header(sheet, index) for index in islice(indexes, _MAX_HEADER_COUNT))
 
 
@@ -114,6 +110,10 @@ def find_section_end(header: Header) -> int:
 def find_next_header(header: Header) -> int | None:
     """Return the index of the next different header that shares a column name with `header`."""
     for other in iterate_headers([header.sheet]):
-        if other.index > header.index and other.cells != header.cells and other.indexes.keys() & header.indexes:
+        if (
+            other.index > header.index
+            and other.cells != header.cells
+            and other.indexes.keys() & header.indexes
+        ):
             return other.index
     return None

@@ -10,7 +10,14 @@ from zoneinfo import ZoneInfo
 
 import numpy as np
 
-from app.engines.importers.columns import Column, Mask, build_column, index_names, match_column, normalize_name
+from app.engines.importers.columns import (
+    Column,
+    Mask,
+    build_column,
+    index_names,
+    match_column,
+    normalize_name,
+)
 from app.engines.importers.errors import AmbiguousDecimalMarkError
 from app.engines.importers.numbers import detect_decimal_mark, find_ambiguous_number, parse_number
 from app.engines.importers.sheets import Sheet
@@ -197,6 +204,10 @@ class Table:
         self.result.assumed_date_order = self.result.assumed_date_order or column.assumed_order
         return Times(instants, build_column(column.labels), build_column(column.has_time_of_day))
 
+    def list_active_indexes(self, mask: Mask | bool = True) -> list[int]:
+        indexes: list[int] = np.flatnonzero(self.is_active & mask).tolist()
+        return indexes
+
     def skip_rows(self, mask: Mask, reason: SkipReason) -> None:
         self.result.skipped_rows += [SkippedRow(line, reason) for line in self.lines[mask & self.is_active]]
         self.is_active &= ~mask
@@ -207,12 +218,12 @@ class Table:
         self.is_active &= ~mask
 
     def reject_rows(self, mask: Mask, message: str) -> None:
-        for index in np.flatnonzero(mask & self.is_active).tolist():
+        for index in self.list_active_indexes(mask):
             self.reject_row(index, message)
 
     def reject_cells(self, mask: Mask, label: str, texts: Column, reason: str) -> None:
         """Reject rows with a message that quotes the cell of `texts`, or says that it is empty."""
-        for index in np.flatnonzero(mask & self.is_active).tolist():
+        for index in self.list_active_indexes(mask):
             if texts[index]:
                 self.reject_row(index, f"the {label} “{texts[index][:40]}” {reason}")
             elif len(self.rows[index]) < len(self.header) - 1:
@@ -221,8 +232,6 @@ class Table:
                 self.reject_row(index, f"the {label} is empty")
 
     def reject_row(self, index: int, message: str) -> None:
-        if not self.is_active[index]:
-            return
         excerpt = " · ".join(" ".join(cell.split()) for cell in self.rows[index] if cell.strip())
         self.result.invalid_rows.append(InvalidRow(self.lines[index], message, excerpt[:160]))
         self.is_active[index] = False

@@ -40,5 +40,7 @@ def find_export_advice(header: Header) -> str | None:
     for signature, advice in _ADVICE_BY_SIGNATURE.items():
         if header.has_names(*signature.split(",")):
             return advice
-    has_prices = any(word in name for name in header.indexes for word in ("price", "qty", "quantity", "entry"))
+    has_prices = any(
+        word in name for name in header.indexes for word in ("price", "qty", "quantity", "entry")
+    )
     return _LEDGER_ADVICE if header.has_names("Balance", "Amount") and not has_prices else None

@@ -4,7 +4,14 @@ from itertools import accumulate
 
 from app.engines.importers.actions import parse_signs, read_signed_quantities
 from app.engines.importers.amounts import convert_fees
-from app.engines.importers.columns import Column, build_column, choose_values, extract_column, map_columns, match_column
+from app.engines.importers.columns import (
+    Column,
+    build_column,
+    choose_values,
+    extract_column,
+    map_columns,
+    match_column,
+)
 from app.engines.importers.errors import WrongExportError
 from app.engines.importers.instruments import build_instruments
 from app.engines.importers.records import FillColumns, add_fills
@@ -27,7 +34,9 @@ def _parse_spot(source: Source) -> None:
     table = source.open_table()
     pairs = parse_pairs(table, table.read_codes("Pair", "Market", "Par"), separator="")
     # "Amount" is the quantity only in the older layout, which has no "Executed".
-    quantities, _ = parse_amounts(table, "quantity", table.read_text("Executed", "Ejecutado", "Amount"), pairs)
+    quantities, _ = parse_amounts(
+        table, "quantity", table.read_text("Executed", "Ejecutado", "Amount"), pairs
+    )
     columns = SpotColumns(
         pairs,
         table.read_times(*_TIME_NAMES),
@@ -91,13 +100,27 @@ def _parse_futures(source: Source) -> None:
 FORMATS = [
     FileFormat(format_id, name, "binance", signatures, parse, DateOrder.YEAR_FIRST)
     for format_id, name, signatures, parse in (
-        ("binance_futures", "Binance futures trades", ["Symbol,Side,Price,Quantity,Amount,Realized Profit"], _parse_futures),
+        (
+            "binance_futures",
+            "Binance futures trades",
+            ["Symbol,Side,Price,Quantity,Amount,Realized Profit"],
+            _parse_futures,
+        ),
         (
             "binance_spot",
             "Binance spot trades",
-            ["Pair,Side,Price,Executed,Fee", "Par,Lado,Precio,Ejecutado", "Market,Type,Price,Amount,Fee Coin"],
+            [
+                "Pair,Side,Price,Executed,Fee",
+                "Par,Lado,Precio,Ejecutado",
+                "Market,Type,Price,Amount,Fee Coin",
+            ],
             _parse_spot,
         ),
-        ("binance_spot_orders", "Binance spot orders", ["Pair,Type,AvgTrading Price,Filled"], _parse_spot_orders),
+        (
+            "binance_spot_orders",
+            "Binance spot orders",
+            ["Pair,Type,AvgTrading Price,Filled"],
+            _parse_spot_orders,
+        ),
     )
 ]

@@ -8,11 +8,11 @@ from app.engines.importers.amounts import compute_gross_pnls
 from app.engines.importers.columns import Column, choose_values, map_columns, match_column
 from app.engines.importers.errors import WrongExportError
 from app.engines.importers.instruments import build_instruments
+from app.engines.importers.pairs import split_pair
 from app.engines.importers.records import FillColumns, RoundTripColumns, add_fills, add_round_trips
 from app.engines.importers.source import FileFormat, Source
 from app.engines.importers.spot import SpotColumns, add_spot_fills, parse_amounts, parse_pairs
 from app.engines.importers.table import Table
-from app.engines.importers.pairs import split_pair
 from app.engines.positions.types import ONE, ZERO, Funding, Instrument, InstrumentKind, PositionEffect
 
 
@@ -50,12 +50,17 @@ def _parse_closed_pnl(source: Source) -> None:
     table = source.open_table()
     instruments = _build_contracts(table, table.read_codes("Contracts"))
     quantities, pnls = abs(table.read_numbers("quantity", "Qty")), table.read_numbers("P&L", "Closed P&L")
-    entries, exits = table.read_numbers("entry price", "Entry Price"), table.read_numbers("exit price", "Exit Price")
+    entries, exits = (
+        table.read_numbers("entry price", "Entry Price"),
+        table.read_numbers("exit price", "Exit Price"),
+    )
     # A plain "Buy" or "Sell" has named either side of the trade, so the P&L decides where it can.
     long_pnls = compute_gross_pnls(instruments, quantities, entries, exits)
     stated_signs = -parse_signs(table, table.read_text("Closing Direction"))
     is_stated = table.match_text("long|short", "Closing Direction") | (long_pnls == ZERO)
-    signs = choose_values(is_stated, stated_signs, choose_values(abs(pnls - long_pnls) < abs(pnls + long_pnls), ONE, -ONE))
+    signs = choose_values(
+        is_stated, stated_signs, choose_values(abs(pnls - long_pnls) < abs(pnls + long_pnls), ONE, -ONE)
+    )
     times = table.read_period(None, table.find_column("Trade Time"))
     columns = RoundTripColumns(
         instruments, signs, quantities, entries, exits, *times, fees=signs * long_pnls - pnls, pnls=pnls
@@ -100,7 +105,8 @@ def _parse_transaction_log(source: Source) -> None:
     mask = is_funding & table.is_active
     rows = zip(symbols[mask], times.labels[mask], times.instants[mask], costs[mask], strict=True)
     source.result.activity.fundings += [
-        Funding(f"funding|{symbol}|{label}|{cost.normalize()}", symbol, instant, cost) for symbol, label, instant, cost in rows
+        Funding(f"funding|{symbol}|{label}|{cost.normalize()}", symbol, instant, cost)
+        for symbol, label, instant, cost in rows
     ]
     table.is_active &= ~is_funding
     is_close = table.match_text("^CLOSE$", "Action")
@@ -118,9 +124,19 @@ def _parse_transaction_log(source: Source) -> None:
 FORMATS = [
     FileFormat(format_id, name, "bybit", [signature], parse)
     for format_id, name, signature, parse in (
-        ("bybit_positions", "Bybit closed positions", "Market,avgEntryPrice,avgExitPrice", _parse_closed_positions),
+        (
+            "bybit_positions",
+            "Bybit closed positions",
+            "Market,avgEntryPrice,avgExitPrice",
+            _parse_closed_positions,
+        ),
         ("bybit_closed_pnl", "Bybit closed P&L", "Contracts,Closing Direction,Closed P&L", _parse_closed_pnl),
         ("bybit_spot", "Bybit spot trades", "Spot Pairs,Filled Price,Filled Quantity", _parse_spot),
-        ("bybit_log", "Bybit transaction log", "Contract,Filled Price,Fee Paid,Wallet Balance", _parse_transaction_log),
+        (
+            "bybit_log",
+            "Bybit transaction log",
+            "Contract,Filled Price,Fee Paid,Wallet Balance",
+            _parse_transaction_log,
+        ),
     )
 ]

@@ -35,7 +35,9 @@ def _parse_transactions(source: Source) -> None:
     is_trade = match_column(actions, r"\b(Buy|Sell)$") | is_conversion
     skip_other_activity(table, ~is_trade, actions, table.fill_column(""))
     currencies = table.read_codes("Price Currency", "Spot Price Currency")
-    quantities = read_signed_quantities(table, choose_values(is_conversion, "Sell", actions), "Quantity Transacted")
+    quantities = read_signed_quantities(
+        table, choose_values(is_conversion, "Sell", actions), "Quantity Transacted"
+    )
     # The quoted price leaves out the spread, so the price paid comes from the subtotal.
     values = abs(table.read_numbers("subtotal", "Subtotal"))
     columns = SpotColumns(
@@ -43,7 +45,9 @@ def _parse_transactions(source: Source) -> None:
         table.read_times("Timestamp", zone=UTC),
         quantities,
         abs(divide_columns(values, quantities, ZERO)),
-        choose_values(is_conversion, ZERO, abs(table.read_numbers("fee", "Fees and/or Spread", "Fees", default=ZERO))),
+        choose_values(
+            is_conversion, ZERO, abs(table.read_numbers("fee", "Fees and/or Spread", "Fees", default=ZERO))
+        ),
         fee_assets=table.fill_column(""),
         ids=table.read_text("ID"),
     )
@@ -75,5 +79,11 @@ FORMATS = [
         ["Timestamp,Transaction Type,Asset,Quantity Transacted,Subtotal"],
         _parse_transactions,
     ),
-    FileFormat("coinbase_fills", "Coinbase Pro fills", "coinbase", ["trade id,product,side,created at,size"], _parse_fills),
+    FileFormat(
+        "coinbase_fills",
+        "Coinbase Pro fills",
+        "coinbase",
+        ["trade id,product,side,created at,size"],
+        _parse_fills,
+    ),
 ]

@@ -58,7 +58,9 @@ _NAMES_BY_ROLE = {
     ColumnRole.ACCOUNT: "Account, Account ID, Account Number, Account Name",
     ColumnRole.ID: "External ID, Execution ID, Exec ID, Fill ID, Trade ID, Transaction ID, Ticket",
 }
-_NORMALIZED_NAMES = {role: list(map(normalize_name, names.split(","))) for role, names in _NAMES_BY_ROLE.items()}
+_NORMALIZED_NAMES = {
+    role: list(map(normalize_name, names.split(","))) for role, names in _NAMES_BY_ROLE.items()
+}
 
 
 def match_column_roles(indexes: Mapping[str, int]) -> dict[ColumnRole, int]:
@@ -66,6 +68,8 @@ def match_column_roles(indexes: Mapping[str, int]) -> dict[ColumnRole, int]:
     columns: dict[ColumnRole, int] = {}
     for role, names in _NORMALIZED_NAMES.items():
         candidates = (indexes[name] for name in names if name in indexes)
-        if (index := next((index for index in candidates if index not in columns.values()), None)) is not None:
+        if (
+            index := next((index for index in candidates if index not in columns.values()), None)
+        ) is not None:
             columns[role] = index
     return columns

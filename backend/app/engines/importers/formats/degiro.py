@@ -58,5 +58,7 @@ def _parse_transactions(source: Source) -> None:
 
 
 FORMATS = [
-    FileFormat("degiro", "DEGIRO transactions", "degiro", [], _parse_transactions, DateOrder.DAY_FIRST, _match_header)
+    FileFormat(
+        "degiro", "DEGIRO transactions", "degiro", [], _parse_transactions, DateOrder.DAY_FIRST, _match_header
+    )
 ]

@@ -20,20 +20,30 @@ def _read_tickers(source: Source) -> dict[str, str]:
         return {}
     table = source.open_side_table(header)
     is_position = table.match_text(r"^[\w.-]+/\w{3}$", "Details")
-    return dict(zip(table.read_text("Position ID")[is_position], table.read_codes("Details")[is_position], strict=True))
+    return dict(
+        zip(
+            table.read_text("Position ID")[is_position], table.read_codes("Details")[is_position], strict=True
+        )
+    )
 
 
 def _build_instruments(source: Source, table: Table) -> Column:
     tickers = _read_tickers(source)
     names = extract_column(table.read_codes("Action"), "(?:BUY |SELL )?(.*)")
     pairs = map_columns(tickers.get, table.read_text("Position ID"), names)
-    symbols = map_columns(lambda pair: pair if find_forex_quote(pair) else pair.split("/")[0][:MAX_SYMBOL_LENGTH], pairs)
+    symbols = map_columns(
+        lambda pair: pair if find_forex_quote(pair) else pair.split("/")[0][:MAX_SYMBOL_LENGTH], pairs
+    )
     kinds = map_columns(
-        lambda text: {"CFD": InstrumentKind.CFD, "CRYPTO": InstrumentKind.CRYPTO_SPOT}.get(text, InstrumentKind.EQUITY),
+        lambda text: {"CFD": InstrumentKind.CFD, "CRYPTO": InstrumentKind.CRYPTO_SPOT}.get(
+            text, InstrumentKind.EQUITY
+        ),
         table.read_codes("Type"),
     )
     price_currencies = extract_column(pairs, r"/(\w{3})$")
-    return build_instruments(table, symbols, kinds, table.fill_column("USD"), price_currencies=price_currencies)
+    return build_instruments(
+        table, symbols, kinds, table.fill_column("USD"), price_currencies=price_currencies
+    )
 
 
 def _parse_closed_positions(source: Source) -> None:

@@ -10,7 +10,9 @@ from app.engines.importers.types import DateOrder, SkipReason
 from app.engines.positions.types import ONE, ZERO, InstrumentKind, PositionEffect
 
 # The rest of an action names the security, and may hold words such as "SHORT" or "OPEN".
-_ACTION = r"(YOU (?:BOUGHT|SOLD)(?:\s+(?:OPENING|CLOSING) TRANSACTION|\s+SHORT (?:SALE|COVER))?|\S+(?:\s+\S+){0,2})"
+_ACTION = (
+    r"(YOU (?:BOUGHT|SOLD)(?:\s+(?:OPENING|CLOSING) TRANSACTION|\s+SHORT (?:SALE|COVER))?|\S+(?:\s+\S+){0,2})"
+)
 
 
 def _parse_history(source: Source) -> None:
@@ -36,7 +38,9 @@ def _parse_history(source: Source) -> None:
     currencies = table.read_codes("Currency") if table.has_column("Currency") else table.fill_column("USD")
     instruments = build_instruments(table, symbols, kinds, currencies, multipliers)
     stated_fees = table.sum_numbers("fee", "Commission", "Fees")
-    is_close = is_removal | match_column(actions, "^REDEMPTION")
+    effects = choose_values(
+        is_reinvestment, PositionEffect.OPEN, parse_effects(actions, is_sale_closing=True)
+    )
     columns = FillColumns(
         instruments,
         times,
@@ -44,7 +48,7 @@ def _parse_history(source: Source) -> None:
         prices,
         fees=reconcile_fees(stated_fees, derive_fees(instruments, quantities, prices, amounts), quantities),
         effects=choose_values(
-            is_close, PositionEffect.CLOSE, parse_effects(choose_values(is_reinvestment, "", actions), True)
+            is_removal | match_column(actions, "^REDEMPTION"), PositionEffect.REMOVE, effects
         ),
         accounts=accounts,
     )

@@ -65,8 +65,12 @@ def _parse_table(source: Source) -> None:
     columns = match_column_roles(source.header.indexes)
     if source.options.columns is not None:
         columns = {role: index for role, index in source.options.columns.items() if index < len(table.header)}
-    examples = [next(filter(None, table.read_column(index)[:50]), "")[:60] for index in range(len(table.header))]
-    mapping = source.result.mapping = ColumnMapping([name.strip()[:60] for name in table.header], examples, columns)
+    examples = [
+        next(filter(None, table.read_column(index)[:50]), "")[:60] for index in range(len(table.header))
+    ]
+    mapping = source.result.mapping = ColumnMapping(
+        [name.strip()[:60] for name in table.header], examples, columns
+    )
     mapped = _MappedTable(table, columns)
     missing_roles = [role for role in _REQUIRED_ROLES if role not in columns]
     # Without a side, only negative quantities can show the sells.
@@ -107,7 +111,10 @@ def _parse_fills(mapped: _MappedTable) -> None:
 def _parse_round_trips(mapped: _MappedTable) -> None:
     table = mapped.table
     instruments, quantities = mapped.build_instruments(), mapped.read_signed_quantities()
-    entries, exit_texts = mapped.read_numbers("entry price", ColumnRole.PRICE), mapped.read_text(ColumnRole.EXIT_PRICE)
+    entries, exit_texts = (
+        mapped.read_numbers("entry price", ColumnRole.PRICE),
+        mapped.read_text(ColumnRole.EXIT_PRICE),
+    )
     starts = mapped.join_timestamps(ColumnRole.DATE, ColumnRole.TIME)
     # An exit with only a time of day, or with no time at all, is on the day of the entry.
     end_date_role = ColumnRole.EXIT_DATE if ColumnRole.EXIT_DATE in mapped.columns else ColumnRole.DATE
@@ -117,7 +124,7 @@ def _parse_round_trips(mapped: _MappedTable) -> None:
         mapped.join_timestamps(ColumnRole.DATE, ColumnRole.EXIT_DATE),
         mapped.join_timestamps(end_date_role, ColumnRole.EXIT_TIME),
     )
-    has_exit_date = (mapped.read_text(ColumnRole.EXIT_DATE) != "")
+    has_exit_date = mapped.read_text(ColumnRole.EXIT_DATE) != ""
     is_open = ~match_column(exit_texts, r"\w") & ~has_exit_date
     table.reject_rows(~is_open & (ends == ""), "the exit date is empty")
     exits = table.parse_numbers("exit price", choose_values(is_open, "0", exit_texts))

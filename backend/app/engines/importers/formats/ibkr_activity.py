@@ -5,7 +5,7 @@ from collections.abc import Iterator
 
 from app.engines.importers.actions import match_trade_actions, skip_other_activity
 from app.engines.importers.columns import choose_values, divide_columns, map_columns, match_column
-from app.engines.importers.formats.ibkr_shared import parse_effect_codes, read_splits
+from app.engines.importers.formats.ibkr_shared import parse_effect_codes, read_splits, read_stated_pnls
 from app.engines.importers.instruments import build_instruments, derive_multipliers
 from app.engines.importers.records import FillColumns, add_fills
 from app.engines.importers.source import FileFormat, Header, Source
@@ -13,7 +13,11 @@ from app.engines.importers.table import Table
 from app.engines.importers.types import SkipReason
 from app.engines.positions.types import ONE, ZERO, InstrumentKind
 
-_KIND_BY_CATEGORY_WORD = {"OPTION": InstrumentKind.OPTION, "FUTURE": InstrumentKind.FUTURE, "CFD": InstrumentKind.CFD}
+_KIND_BY_CATEGORY_WORD = {
+    "OPTION": InstrumentKind.OPTION,
+    "FUTURE": InstrumentKind.FUTURE,
+    "CFD": InstrumentKind.CFD,
+}
 
 
 def _iterate_sections(source: Source, name: str) -> Iterator[tuple[Header, int]]:
@@ -49,8 +53,8 @@ def _parse_trades(table: Table, account: str) -> None:
     table.ignore_rows(~match_column(table.read_column(1), "^Data$"))
     categories, levels = table.read_codes("Asset Category"), table.read_codes("DataDiscriminator")
     table.skip_rows(match_column(categories, "^Forex(?!.*CFD)"), SkipReason.CURRENCY_CONVERSION)
-    # Where a statement lists both, the fills are read: a Flex query reports the same ones.
-    table.skip_rows(levels != ("TRADE" if "TRADE" in levels else "ORDER"), SkipReason.REPEATS_FILL)
+    # Every statement lists orders. A detailed one repeats them as fills and tax lots.
+    table.skip_rows(levels != ("ORDER" if "ORDER" in levels else "TRADE"), SkipReason.REPEATS_FILL)
     table.skip_rows(table.match_text(r"\bCa\b", "Code"), SkipReason.CANCELLED)
 
     symbols, kinds = table.read_codes("Symbol"), map_columns(_find_kind, categories)
@@ -58,7 +62,6 @@ def _parse_trades(table: Table, account: str) -> None:
     values = table.read_numbers("proceeds", "Notional Value", "Proceeds", default=ZERO)
     is_share = match_column(categories, "Stock|Fund")
     multipliers = choose_values(is_share, ONE, derive_multipliers(symbols, values, quantities * prices))
-    has_pnl = table.has_column("Realized P/L")
     columns = FillColumns(
         build_instruments(table, symbols, kinds, table.read_codes("Currency"), multipliers),
         table.read_times("Date/Time"),
@@ -67,7 +70,7 @@ def _parse_trades(table: Table, account: str) -> None:
         fees=-table.sum_numbers("commission", "Comm/Fee"),
         effects=parse_effect_codes(table.read_text("Code")),
         accounts=table.read_text("Account") if table.has_column("Account") else table.fill_column(account),
-        stated_pnls=table.read_numbers("P&L", "Realized P/L", default=ZERO) if has_pnl else None,
+        stated_pnls=read_stated_pnls(table, "Realized P/L"),
     )
     add_fills(table, columns, is_newest_first=False)
 

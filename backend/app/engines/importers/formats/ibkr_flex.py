@@ -8,7 +8,7 @@ from app.engines.importers.actions import parse_signs
 from app.engines.importers.amounts import convert_fees
 from app.engines.importers.columns import Column, choose_values, map_columns
 from app.engines.importers.errors import WrongExportError
-from app.engines.importers.formats.ibkr_shared import parse_effect_codes, read_splits
+from app.engines.importers.formats.ibkr_shared import parse_effect_codes, read_splits, read_stated_pnls
 from app.engines.importers.instruments import BOND_MULTIPLIER, build_instruments, derive_multipliers
 from app.engines.importers.records import FillColumns, add_fills
 from app.engines.importers.source import FileFormat, Header, Source, find_next_header
@@ -61,7 +61,10 @@ def _parse_trades(table: Table) -> None:
     table.skip_rows(categories == "CASH", SkipReason.CURRENCY_CONVERSION)
 
     symbols, currencies = table.read_codes("Symbol"), table.read_codes("CurrencyPrimary", "currency")
-    quantities, prices = table.read_numbers("quantity", "Quantity"), table.read_numbers("price", *_PRICE_NAMES)
+    quantities, prices = (
+        table.read_numbers("quantity", "Quantity"),
+        table.read_numbers("price", *_PRICE_NAMES),
+    )
     _skip_cancellations(table, symbols, quantities, prices)
     if table.has_column("Buy/Sell"):
         quantities = parse_signs(table, table.read_text("Buy/Sell")) * abs(quantities)
@@ -77,7 +80,6 @@ def _parse_trades(table: Table) -> None:
         time_texts = choose_values(time_texts == "", table.read_text("TradeDate"), time_texts)
     else:
         time_texts = table.join_text(table.find_column("TradeDate"), table.find_column("TradeTime"))
-    has_pnl = table.has_column("FifoPnlRealized")
     kinds = map_columns(_KIND_BY_CATEGORY.get, categories)
     multipliers = _read_multipliers(table, symbols, categories, quantities * prices)
     columns = FillColumns(
@@ -90,7 +92,7 @@ def _parse_trades(table: Table) -> None:
         ids=table.read_text("TradeID"),
         unpriced_fees=fees.unpriced_fees,
         accounts=table.read_text(*_ACCOUNT_NAMES),
-        stated_pnls=table.read_numbers("P&L", "FifoPnlRealized", default=ZERO) if has_pnl else None,
+        stated_pnls=read_stated_pnls(table, "FifoPnlRealized"),
     )
     add_fills(table, columns, is_newest_first=False)
 
@@ -107,17 +109,21 @@ def _read_multipliers(table: Table, symbols: Column, categories: Column, unit_va
 
 def _skip_cancellations(table: Table, symbols: Column, quantities: Column, prices: Column) -> None:
     """Skip each cancellation together with the fill that it reverses."""
-    is_cancellation = table.match_text(r"\(Ca\.\)", "Buy/Sell") | table.match_text("Cancel", "TransactionType")
+    is_cancellation = table.match_text(r"\(Ca\.\)", "Buy/Sell") | table.match_text(
+        "Cancel", "TransactionType"
+    )
     if not is_cancellation.any():
         return
     ids, original_ids = table.read_text("TradeID"), table.read_text("OrigTradeID")
     indexes_by_fill = defaultdict(list)
-    for index in np.flatnonzero(table.is_active & ~is_cancellation).tolist():
+    for index in table.list_active_indexes(~is_cancellation):
         indexes_by_fill[symbols[index], quantities[index], prices[index]].append(index)
     is_cancelled = np.zeros(len(symbols), dtype=bool)
-    for index in np.flatnonzero(table.is_active & is_cancellation).tolist():
+    for index in table.list_active_indexes(is_cancellation):
         if candidates := indexes_by_fill[symbols[index], -quantities[index], prices[index]]:
-            original = next((other for other in candidates if ids[other] == original_ids[index]), candidates[0])
+            original = next(
+                (other for other in candidates if ids[other] == original_ids[index]), candidates[0]
+            )
             candidates.remove(original)
             is_cancelled[[index, original]] = True
     table.skip_rows(is_cancelled, SkipReason.CANCELLED)

@@ -24,4 +24,6 @@ def _parse_trades(source: Source) -> None:
     add_spot_fills(table, columns, is_newest_first=False)
 
 
-FORMATS = [FileFormat("kraken_trades", "Kraken trades", "kraken", ["txid,pair,time,type,price,vol"], _parse_trades)]
+FORMATS = [
+    FileFormat("kraken_trades", "Kraken trades", "kraken", ["txid,pair,time,type,price,vol"], _parse_trades)
+]

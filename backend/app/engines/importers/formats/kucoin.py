@@ -28,7 +28,11 @@ FORMATS = [
         "kucoin",
         "KuCoin spot trades",
         "kucoin",
-        ["Symbol,Avg. Filled Price,Filled Amount,Fee Currency", "tradeCreatedAt,symbol,size", "Pair,FilledPrice,FeeCoin"],
+        [
+            "Symbol,Avg. Filled Price,Filled Amount,Fee Currency",
+            "tradeCreatedAt,symbol,size",
+            "Pair,FilledPrice,FeeCoin",
+        ],
         _parse_trades,
     )
 ]

@@ -28,8 +28,12 @@ class _Layout:
     profit: int
 
 
-_MT4 = _Layout(ticket=0, opening_time=1, symbol=4, side=2, volume=3, closing_time=8, costs=(10, 11, 12), profit=13)
-_MT5 = _Layout(ticket=1, opening_time=0, symbol=2, side=3, volume=4, closing_time=8, costs=(10, 11), profit=12)
+_MT4 = _Layout(
+    ticket=0, opening_time=1, symbol=4, side=2, volume=3, closing_time=8, costs=(10, 11, 12), profit=13
+)
+_MT5 = _Layout(
+    ticket=1, opening_time=0, symbol=2, side=3, volume=4, closing_time=8, costs=(10, 11), profit=12
+)
 _MT5_OPEN = replace(_MT5, closing_time=None, costs=(9,), profit=10)
 
 
@@ -71,7 +75,8 @@ def _parse_positions(source: Source, header: Header, layout: _Layout) -> None:
         table.parse_numbers("exit price", choose_values(is_open, "0", table.read_column(9))),
         *table.read_period(layout.opening_time, layout.closing_time),
         fees=fees,
-        pnls=table.parse_numbers("profit", choose_values(is_open, "0", table.read_column(layout.profit))) - fees,
+        pnls=table.parse_numbers("profit", choose_values(is_open, "0", table.read_column(layout.profit)))
+        - fees,
         ids=table.read_column(layout.ticket),
         stops=_read_number(table, "stop", _STOP_INDEX),
         targets=_read_number(table, "target", _STOP_INDEX + 1),

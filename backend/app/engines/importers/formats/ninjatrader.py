@@ -42,8 +42,14 @@ def _parse_executions(source: Source) -> None:
 def _parse_trades(source: Source) -> None:
     table = _open_table(source)
     instruments = build_instruments(table, table.read_codes("Instrument"))
-    signs, quantities = parse_signs(table, table.read_text("Market pos.")), table.read_numbers("quantity", "Qty")
-    entries, exits = table.read_numbers("entry price", "Entry price"), table.read_numbers("exit price", "Exit price")
+    signs, quantities = (
+        parse_signs(table, table.read_text("Market pos.")),
+        table.read_numbers("quantity", "Qty"),
+    )
+    entries, exits = (
+        table.read_numbers("entry price", "Entry price"),
+        table.read_numbers("exit price", "Exit price"),
+    )
     fees = abs(table.sum_numbers("commission", *_FEE_NAMES))
     gross_pnls = compute_gross_pnls(instruments, signs * quantities, entries, exits)
     # Profit may be shown in points, ticks or percent. Only an amount carries a currency sign.

@@ -19,10 +19,12 @@ def _parse_activity(source: Source) -> None:
     skip_other_activity(table, ~(is_share_trade | is_option | is_split), codes, table.read_text("Price"))
 
     contracts = extract_column(table.read_text("Description"), r"(\S+ [\d/]+ (?:Call|Put) \$[\d,.]+)")
-    contracts = map_columns(lambda text: text.upper().replace(" CALL", " Call").replace(" PUT", " Put"), contracts)
+    contracts = map_columns(
+        lambda text: text.upper().replace(" CALL", " Call").replace(" PUT", " Put"), contracts
+    )
     symbols = choose_values(is_option, contracts, table.read_codes("Instrument"))
     times = table.read_times("Activity Date")
-    # A removal of "3S" sells three contracts, and one of "3" buys them back.
+    # "3S" is three units that leave the account.
     removal_sides = choose_values(match_column(quantity_texts, "S$"), "Sell", "Buy")
     signs = parse_signs(table, choose_values(is_removal | is_split, removal_sides, codes))
     quantities = signs * abs(table.parse_numbers("quantity", extract_column(quantity_texts, "(.*?)S?$")))
@@ -37,7 +39,7 @@ def _parse_activity(source: Source) -> None:
         quantities,
         prices,
         fees=derive_fees(instruments, quantities, prices, amounts),
-        effects=choose_values(is_removal, PositionEffect.CLOSE, parse_effects(codes, is_sale_closing=True)),
+        effects=choose_values(is_removal, PositionEffect.REMOVE, parse_effects(codes, is_sale_closing=True)),
     )
     add_fills(table, columns, is_newest_first=True)
 

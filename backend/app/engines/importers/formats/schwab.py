@@ -35,7 +35,9 @@ def _parse_transactions(source: Source) -> None:
         quantities,
         prices,
         fees=reconcile_fees(stated_fees, derive_fees(instruments, quantities, prices, amounts), quantities),
-        effects=choose_values(is_removal, PositionEffect.CLOSE, parse_effects(actions, is_sale_closing=True)),
+        effects=choose_values(
+            is_removal, PositionEffect.REMOVE, parse_effects(actions, is_sale_closing=True)
+        ),
     )
     add_fills(table, columns, is_newest_first=True)
 

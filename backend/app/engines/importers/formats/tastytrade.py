@@ -1,7 +1,13 @@
 """tastytrade transaction history."""
 
 from app.engines.importers.actions import parse_effects, parse_signs, skip_other_activity
-from app.engines.importers.columns import choose_values, divide_columns, extract_column, map_columns, match_column
+from app.engines.importers.columns import (
+    choose_values,
+    divide_columns,
+    extract_column,
+    map_columns,
+    match_column,
+)
 from app.engines.importers.instruments import build_instruments, derive_multipliers
 from app.engines.importers.records import FillColumns, add_fills
 from app.engines.importers.source import FileFormat, Source
@@ -17,7 +23,9 @@ def _parse_transactions(source: Source) -> None:
     # An expiry or an assignment may not say which side it closes.
     is_removal = (actions == "") & match_column(subtypes, "^(Expiration|Assignment|Exercise)$")
     is_settlement = (actions == "") & match_column(subtypes, "^Cash Settled")
-    table.skip_rows((actions == "") & ~is_removal & ~is_settlement & ~table.match_text("Trade", "Type"), SkipReason.OTHER)
+    table.skip_rows(
+        (actions == "") & ~is_removal & ~is_settlement & ~table.match_text("Trade", "Type"), SkipReason.OTHER
+    )
 
     symbols, values = table.read_codes("Symbol"), table.read_numbers("value", "Value")
     times = table.read_times("Date")
@@ -31,13 +39,22 @@ def _parse_transactions(source: Source) -> None:
     quantities = signs * abs(table.read_numbers("quantity", "Quantity"))
 
     # Only the description states the price of a future, or of an option on one.
-    quoted_prices = table.parse_numbers("price", extract_column(table.read_text("Description"), r"@ (\S+)"), ZERO)
-    is_option, is_future = table.match_text("Option", "Instrument Type"), table.match_text("^Future$", "Instrument Type")
+    quoted_prices = table.parse_numbers(
+        "price", extract_column(table.read_text("Description"), r"@ (\S+)"), ZERO
+    )
+    is_option, is_future = (
+        table.match_text("Option", "Instrument Type"),
+        table.match_text("^Future$", "Instrument Type"),
+    )
     is_future_option = table.match_text("^Future Option", "Instrument Type")
     stated_multipliers = table.read_numbers("multiplier", "Multiplier", default=ZERO)
     derived_multipliers = derive_multipliers(symbols, values, quantities * quoted_prices)
-    multipliers = choose_values(is_future_option, derived_multipliers, choose_values(is_option, stated_multipliers, None))
-    kinds = choose_values(is_option, InstrumentKind.OPTION, choose_values(is_future, InstrumentKind.FUTURE, None))
+    multipliers = choose_values(
+        is_future_option, derived_multipliers, choose_values(is_option, stated_multipliers, None)
+    )
+    kinds = choose_values(
+        is_option, InstrumentKind.OPTION, choose_values(is_future, InstrumentKind.FUTURE, None)
+    )
     instruments = build_instruments(table, symbols, kinds, table.read_codes("Currency"), multipliers)
     unit_counts = quantities * map_columns(lambda instrument: instrument.multiplier, instruments)
     columns = FillColumns(

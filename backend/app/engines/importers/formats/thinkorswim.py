@@ -4,8 +4,6 @@ from collections import defaultdict
 from decimal import Decimal
 from itertools import accumulate
 
-import numpy as np
-
 from app.engines.importers.actions import parse_effects, read_signed_quantities
 from app.engines.importers.columns import Column, build_column, choose_values, extract_column, map_columns
 from app.engines.importers.instruments import build_instruments
@@ -32,12 +30,14 @@ def _read_fees(source: Source) -> dict[_FeeGroup, list[tuple[Decimal, Decimal]]]
             continue
         table = source.open_side_table(header, find_section_end(header))
         table.ignore_rows(table.read_codes("Type") != "TRD")
-        time_texts = table.join_text(table.find_column("Date", "Exec Date"), table.find_column("Time", "Exec Time"))
+        time_texts = table.join_text(
+            table.find_column("Date", "Exec Date"), table.find_column("Time", "Exec Time")
+        )
         labels, descriptions = table.parse_times(time_texts).labels, table.read_codes("Description")
         symbols = extract_column(descriptions, _DESCRIPTION_SYMBOL)
         quantities = table.parse_numbers("quantity", extract_column(descriptions, r"(?:BOT|SOLD) (\S+)"))
         costs = -table.sum_numbers("fee", "Misc Fees", "Commissions & Fees")
-        for index in np.flatnonzero(table.is_active).tolist():
+        for index in table.list_active_indexes():
             fees[labels[index][:-2], symbols[index]].append((quantities[index], costs[index]))
     return fees
 
@@ -45,7 +45,7 @@ def _read_fees(source: Source) -> dict[_FeeGroup, list[tuple[Decimal, Decimal]]]
 def _assign_fees(source: Source, table: Table, roots: Column, times: Times, quantities: Column) -> Column:
     """Share the fees of a minute and symbol by quantity: among equal fills, else among all of that minute."""
     indexes_by_group = defaultdict(list)
-    for index in np.flatnonzero(table.is_active).tolist():
+    for index in table.list_active_indexes():
         indexes_by_group[times.labels[index][:-2], roots[index]].append(index)
     fees = table.fill_column(ZERO)
     for group, entries in _read_fees(source).items():
@@ -69,7 +69,10 @@ def _parse_statement(source: Source) -> None:
     times = table.parse_times(time_texts)
     quantities = read_signed_quantities(table, table.read_text("Side"), "Qty")
     roots = extract_column(table.read_codes("Symbol"), r"([^\s:]*)")
-    is_option, is_future = table.match_text("^(CALL|PUT)$", "Type"), map_columns(lambda root: root[:1] == "/", roots)
+    is_option, is_future = (
+        table.match_text("^(CALL|PUT)$", "Type"),
+        map_columns(lambda root: root[:1] == "/", roots),
+    )
     strikes = table.parse_numbers("strike", choose_values(is_option, table.read_text("Strike"), "0"))
     option_symbols = map_columns(
         lambda root, expiry, strike, right: f"{root} {expiry} {strike.normalize():f} {right}",
@@ -78,14 +81,18 @@ def _parse_statement(source: Source) -> None:
         strikes,
         table.read_codes("Type"),
     )
-    kinds = choose_values(is_future.astype(bool), InstrumentKind.FUTURE, choose_values(is_option, InstrumentKind.OPTION, None))
+    kinds = choose_values(
+        is_future.astype(bool), InstrumentKind.FUTURE, choose_values(is_option, InstrumentKind.OPTION, None)
+    )
     # An option on a future has the multiplier of that future.
     underlyings = build_instruments(table, roots, kinds)
     multipliers = map_columns(lambda instrument: instrument.multiplier, underlyings)
     currencies = choose_values(table.match_text("FOREX", "Type"), "", "USD")
     symbols = choose_values(is_option, option_symbols, roots)
     columns = FillColumns(
-        build_instruments(table, symbols, choose_values(is_option, InstrumentKind.OPTION, kinds), currencies, multipliers),
+        build_instruments(
+            table, symbols, choose_values(is_option, InstrumentKind.OPTION, kinds), currencies, multipliers
+        ),
         times,
         quantities,
         table.read_numbers("price", "Price"),

@@ -3,8 +3,6 @@
 import re
 from datetime import UTC
 
-import numpy as np
-
 from app.engines.importers.actions import parse_effects, parse_signs, skip_other_activity
 from app.engines.importers.columns import Column, Mask, choose_values, divide_columns, match_column
 from app.engines.importers.instruments import build_instruments
@@ -33,12 +31,18 @@ def _read_currencies(table: Table, name: str) -> Column:
 def _take_splits(table: Table, mask: Mask, symbols: Column, times: Times, quantities: Column) -> None:
     """A split is a pair of rows: the shares before it and the shares after it."""
     is_after = table.match_text("open", "Action")
-    indexes = np.flatnonzero(mask & table.is_active).tolist()
+    indexes = table.list_active_indexes(mask)
     old_quantities = {(symbols[i], times.labels[i][:10]): quantities[i] for i in indexes if not is_after[i]}
     for index in indexes:
         symbol, label = symbols[index], times.labels[index]
-        if is_after[index] and quantities[index] and (old_quantity := old_quantities.get((symbol, label[:10]))):
-            split = build_split(symbol, "", times.instants[index], label, ONE, quantities[index] - old_quantity)
+        if (
+            is_after[index]
+            and quantities[index]
+            and (old_quantity := old_quantities.get((symbol, label[:10])))
+        ):
+            split = build_split(
+                symbol, "", times.instants[index], label, ONE, quantities[index] - old_quantity
+            )
             table.result.activity.splits.append(split)
     table.is_active &= ~mask
 
@@ -49,7 +53,10 @@ def _parse_history(source: Source) -> None:
     is_split = match_column(actions, "^Stock split")
     is_trade = match_column(actions, r"\b(buy|sell)$")
     skip_other_activity(table, ~(is_trade | is_split), actions, table.read_text("Price / share"))
-    times, quantities = table.read_times("Time", zone=UTC), abs(table.read_numbers("quantity", "No. of shares"))
+    times, quantities = (
+        table.read_times("Time", zone=UTC),
+        abs(table.read_numbers("quantity", "No. of shares")),
+    )
     _take_splits(table, is_split, symbols, times, quantities)
 
     signs, prices = parse_signs(table, actions), table.read_numbers("price", "Price / share")
@@ -57,7 +64,10 @@ def _parse_history(source: Source) -> None:
     rates = table.read_numbers("exchange rate", "Exchange rate", default=ONE)
     fees = table.fill_column(ZERO)
     for name in filter(table.has_column, _FEE_NAMES):
-        amounts, fee_currencies = abs(table.read_numbers("fee", name, default=ZERO)), _read_currencies(table, name)
+        amounts, fee_currencies = (
+            abs(table.read_numbers("fee", name, default=ZERO)),
+            _read_currencies(table, name),
+        )
         is_foreign = (fee_currencies == price_currencies) & (fee_currencies != currencies)
         fees = fees + choose_values(is_foreign, divide_columns(amounts, rates, ZERO), amounts)
     # The rate is taken from the total, so that P&L equals the cash paid and received.
@@ -77,5 +87,7 @@ def _parse_history(source: Source) -> None:
 
 
 FORMATS = [
-    FileFormat("trading212", "Trading 212 history", "trading212", ["Action,Ticker,No. of shares"], _parse_history)
+    FileFormat(
+        "trading212", "Trading 212 history", "trading212", ["Action,Ticker,No. of shares"], _parse_history
+    )
 ]

@@ -3,11 +3,16 @@
 import re
 from collections import defaultdict
 
-import numpy as np
-
 from app.engines.importers.actions import parse_signs, read_signed_quantities
 from app.engines.importers.amounts import convert_fees
-from app.engines.importers.columns import Column, Mask, divide_columns, extract_column, map_columns, match_column
+from app.engines.importers.columns import (
+    Column,
+    Mask,
+    divide_columns,
+    extract_column,
+    map_columns,
+    match_column,
+)
 from app.engines.importers.instruments import build_instruments, classify_symbol, find_quote_currency
 from app.engines.importers.records import FillColumns, RoundTripColumns, add_fills, add_round_trips
 from app.engines.importers.source import FileFormat, Source
@@ -65,11 +70,13 @@ def _parse_orders(source: Source) -> None:
     add_fills(table, columns, is_newest_first=True)
 
 
-def _take_commissions(table: Table, is_commission: Mask, symbols: Column, times: Times, amounts: Column) -> Column:
+def _take_commissions(
+    table: Table, is_commission: Mask, symbols: Column, times: Times, amounts: Column
+) -> Column:
     """Return the fees of each close: the commissions of its symbol since the previous close."""
     fees = table.fill_column(ZERO)
     pending_indexes: dict[str, list[int]] = defaultdict(list)
-    indexes = np.flatnonzero(table.is_active).tolist()
+    indexes = table.list_active_indexes()
     for index in sorted(indexes, key=lambda index: (times.instants[index], not is_commission[index])):
         if is_commission[index]:
             pending_indexes[symbols[index]].append(index)

@@ -14,7 +14,9 @@ from app.engines.positions.types import ONE, ZERO, InstrumentKind
 
 def _build_futures(table: Table, values: Column | None = None, unit_values: Column | None = None) -> Column:
     symbols = table.read_codes("Contract", "symbol")
-    multipliers = None if values is None or unit_values is None else derive_multipliers(symbols, values, unit_values)
+    multipliers = (
+        None if values is None or unit_values is None else derive_multipliers(symbols, values, unit_values)
+    )
     kinds = table.fill_column(InstrumentKind.FUTURE)
     return build_instruments(table, symbols, kinds, table.read_codes("Currency"), multipliers)
 
@@ -41,7 +43,9 @@ def _parse_orders(source: Source) -> None:
     table.skip_rows(quantities == ZERO, SkipReason.NOT_FILLED)
     prices = table.read_numbers("price", "Avg Fill Price", "avgPrice")
     columns = FillColumns(
-        _build_futures(table, table.read_numbers("value", "Notional Value", default=ZERO), quantities * prices),
+        _build_futures(
+            table, table.read_numbers("value", "Notional Value", default=ZERO), quantities * prices
+        ),
         table.read_times("Fill Time"),
         parse_signs(table, table.read_text("B/S")) * quantities,
         prices,
@@ -55,7 +59,10 @@ def _parse_pairs(source: Source) -> None:
     """Each row matches a buy with a sell, and becomes two fills."""
     table = source.open_table()
     quantities = abs(table.read_numbers("quantity", "qty", "Paired Qty"))
-    buy_prices, sell_prices = table.read_numbers("buy price", "buyPrice"), table.read_numbers("sell price", "sellPrice")
+    buy_prices, sell_prices = (
+        table.read_numbers("buy price", "buyPrice"),
+        table.read_numbers("sell price", "sellPrice"),
+    )
     pnls = table.read_numbers("P&L", "pnl", "P/L")
     bought, sold = table.read_period(table.find_column("boughtTimestamp"), table.find_column("soldTimestamp"))
     table.reject_rows((bought.labels == "") | (sold.labels == ""), "the date is empty")

@@ -37,7 +37,9 @@ def _parse_orders(source: Source) -> None:
         table.read_times("Filled Time"),
         parse_signs(table, sides) * quantities,
         table.read_numbers("price", "Avg Price"),
-        effects=choose_values(is_share.astype(bool), parse_effects(sides, True), parse_effects(sides)),
+        effects=choose_values(
+            is_share.astype(bool), parse_effects(sides, is_sale_closing=True), parse_effects(sides)
+        ),
     )
     add_fills(table, columns, is_newest_first=True)
 
