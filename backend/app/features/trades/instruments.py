@@ -9,6 +9,7 @@ from app.data.assets import find_asset, resolve_asset
 from app.data.contracts import OPTION_MULTIPLIER, find_contract, is_option_symbol, parse_futures_root
 from app.engines.market.types import Asset, AssetClass
 from app.engines.positions.types import ONE, Instrument, InstrumentKind
+from app.features.trades.schemas import InstrumentDefaults
 
 FOREX_LOT_SIZE = Decimal(100_000)
 
@@ -32,7 +33,7 @@ def find_traded_asset(symbol: str, kind: InstrumentKind) -> Asset | None:
     return find_asset(symbol) if kind is InstrumentKind.EQUITY else resolve_asset(symbol)
 
 
-def infer_kind(symbol: str) -> InstrumentKind:
+def _infer_kind(symbol: str) -> InstrumentKind:
     if asset := find_asset(symbol):
         return _KINDS_BY_ASSET_CLASS[asset.asset_class]
     if is_option_symbol(symbol):
@@ -48,18 +49,19 @@ def infer_kind(symbol: str) -> InstrumentKind:
     return InstrumentKind.CRYPTO_SPOT if _parse_quote_currency(symbol) else InstrumentKind.EQUITY
 
 
-def find_default_multiplier(symbol: str, kind: InstrumentKind) -> Decimal | None:
-    """Return None for a futures contract that is not in the contract list."""
-    if kind is InstrumentKind.FUTURE:
-        contract = find_contract(symbol)
-        return contract.multiplier if contract else None
-    return OPTION_MULTIPLIER if kind is InstrumentKind.OPTION else ONE
-
-
-def get_default_currency(symbol: str, kind: InstrumentKind) -> str:
+def describe_defaults(symbol: str, kind: InstrumentKind | None = None) -> InstrumentDefaults:
+    kind = kind or _infer_kind(symbol)
     contract = find_contract(symbol) if kind is InstrumentKind.FUTURE else None
     listing = contract or find_traded_asset(symbol, kind)
-    return _parse_quote_currency(symbol) or (listing.currency if listing else "USD")
+    multiplier: Decimal | None = OPTION_MULTIPLIER if kind is InstrumentKind.OPTION else ONE
+    if kind is InstrumentKind.FUTURE:
+        multiplier = contract.multiplier if contract else None
+    return InstrumentDefaults(
+        kind=kind,
+        name=listing.name if listing else None,
+        currency=listing.currency if listing else _parse_quote_currency(symbol) or "USD",
+        multiplier=multiplier,
+    )
 
 
 def resolve_instrument(
@@ -69,17 +71,17 @@ def resolve_instrument(
     currency: str | None = None,
 ) -> Instrument:
     """Return the instrument of a typed symbol. Each argument that is None takes the symbol's default."""
-    kind = kind or infer_kind(symbol)
-    multiplier = multiplier or find_default_multiplier(symbol, kind)
+    defaults = describe_defaults(symbol, kind)
+    multiplier = multiplier or defaults.multiplier
     if multiplier is None:
         reason = f"multiplier is required: futures symbol {symbol!r} is not in the contract list"
         raise InvalidRequestError(reason, {"multiplier": reason})
     return Instrument(
         symbol=symbol,
-        kind=kind,
-        currency=currency or get_default_currency(symbol, kind),
+        kind=defaults.kind,
+        currency=currency or defaults.currency,
         multiplier=multiplier,
-        is_qty_in_lots=kind is InstrumentKind.FOREX and multiplier == FOREX_LOT_SIZE,
+        is_qty_in_lots=defaults.kind is InstrumentKind.FOREX and multiplier == FOREX_LOT_SIZE,
     )
 
 

@@ -39,6 +39,14 @@ def reset_stop(trade: Trade, stop: Decimal | None) -> None:
     update_initial_risk(trade)
 
 
+def correct_initial_stop(trade: Trade, initial_stop: Decimal | None) -> None:
+    """Set the stop that fixes 1R, and the current stop too unless it has moved since."""
+    if trade.stop == trade.initial_stop and not trade.stop_changes:
+        trade.stop = initial_stop
+    trade.initial_stop = initial_stop
+    update_initial_risk(trade)
+
+
 def move_stop(trade: Trade, stop: Decimal | None, changed_at: datetime) -> None:
     """Set the first stop, or record a change of the current one."""
     if stop == trade.stop:
