@@ -12,6 +12,7 @@ export const addTagTypes = [
   'ruleSentence',
   'scan',
   'reports',
+  'connections',
   'watchlist',
 ] as const;
 const injectedRtkApi = api
@@ -197,6 +198,78 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/scan/setup`, method: 'PUT', body: queryArg.scannerSetup }),
         invalidatesTags: ['scan', 'plans', 'performance', 'trades'],
       }),
+      listTrades: build.query<ListTradesApiResponse, ListTradesApiArg>({
+        query: (queryArg) => ({
+          url: `/trades`,
+          params: {
+            status: queryArg.status,
+            side: queryArg.side,
+            tag: queryArg.tag,
+            isUntagged: queryArg.isUntagged,
+            hasBrokenRule: queryArg.hasBrokenRule,
+            brokenRuleKey: queryArg.brokenRuleKey,
+            query: queryArg.query,
+            connectionId: queryArg.connectionId,
+            isManual: queryArg.isManual,
+            setupPlanId: queryArg.setupPlanId,
+            hasNoSetup: queryArg.hasNoSetup,
+            from: queryArg['from'],
+            to: queryArg.to,
+            ids: queryArg.ids,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['trades'],
+      }),
+      createTrade: build.mutation<CreateTradeApiResponse, CreateTradeApiArg>({
+        query: (queryArg) => ({ url: `/trades`, method: 'POST', body: queryArg.tradeCreation }),
+        invalidatesTags: ['trades', 'performance', 'plans'],
+      }),
+      getInstrument: build.query<GetInstrumentApiResponse, GetInstrumentApiArg>({
+        query: (queryArg) => ({
+          url: `/trades/instrument`,
+          params: {
+            symbol: queryArg['symbol'],
+            kind: queryArg.kind,
+          },
+        }),
+        providesTags: ['trades'],
+      }),
+      getTrade: build.query<GetTradeApiResponse, GetTradeApiArg>({
+        query: (queryArg) => ({ url: `/trades/${encodeURIComponent(String(queryArg.tradeId))}` }),
+        providesTags: ['trades'],
+      }),
+      updateTrade: build.mutation<UpdateTradeApiResponse, UpdateTradeApiArg>({
+        query: (queryArg) => ({
+          url: `/trades/${encodeURIComponent(String(queryArg.tradeId))}`,
+          method: 'PATCH',
+          body: queryArg.tradeUpdate,
+        }),
+        invalidatesTags: ['trades', 'performance', 'plans'],
+      }),
+      deleteTrade: build.mutation<DeleteTradeApiResponse, DeleteTradeApiArg>({
+        query: (queryArg) => ({
+          url: `/trades/${encodeURIComponent(String(queryArg.tradeId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['trades', 'performance', 'plans', 'connections'],
+      }),
+      addFill: build.mutation<AddFillApiResponse, AddFillApiArg>({
+        query: (queryArg) => ({
+          url: `/trades/${encodeURIComponent(String(queryArg.tradeId))}/fills`,
+          method: 'POST',
+          body: queryArg.fillCreation,
+        }),
+        invalidatesTags: ['trades', 'performance', 'plans'],
+      }),
+      unlinkTrade: build.mutation<UnlinkTradeApiResponse, UnlinkTradeApiArg>({
+        query: (queryArg) => ({
+          url: `/trades/${encodeURIComponent(String(queryArg.tradeId))}/unlink`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['trades', 'performance'],
+      }),
       getWatchlist: build.query<GetWatchlistApiResponse, GetWatchlistApiArg>({
         query: () => ({ url: `/watchlist` }),
         providesTags: ['watchlist'],
@@ -337,6 +410,57 @@ export type SaveScannerSetupApiResponse = unknown;
 export type SaveScannerSetupApiArg = {
   scannerSetup: ScannerSetup;
 };
+export type ListTradesApiResponse = /** status 200 Successful Response */ JournalPage;
+export type ListTradesApiArg = {
+  status?: TradeStatus | null;
+  side?: Side | null;
+  tag?: TradeTag | null;
+  isUntagged?: boolean;
+  hasBrokenRule?: boolean | null;
+  brokenRuleKey?: string | null;
+  query?: string | null;
+  connectionId?: string | null;
+  isManual?: boolean;
+  setupPlanId?: string | null;
+  hasNoSetup?: boolean;
+  from?: string | null;
+  to?: string | null;
+  /** Up to 200 trade ids, separated by commas. */
+  ids?: string | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateTradeApiResponse = /** status 201 Successful Response */ TradeDetail;
+export type CreateTradeApiArg = {
+  tradeCreation: TradeCreation;
+};
+export type GetInstrumentApiResponse = /** status 200 Successful Response */ InstrumentDefaults;
+export type GetInstrumentApiArg = {
+  symbol: string;
+  kind?: InstrumentKind | null;
+};
+export type GetTradeApiResponse = /** status 200 Successful Response */ TradeDetail;
+export type GetTradeApiArg = {
+  tradeId: string;
+};
+export type UpdateTradeApiResponse = /** status 200 Successful Response */ TradeDetail;
+export type UpdateTradeApiArg = {
+  tradeId: string;
+  tradeUpdate: TradeUpdate;
+};
+export type DeleteTradeApiResponse = unknown;
+export type DeleteTradeApiArg = {
+  tradeId: string;
+};
+export type AddFillApiResponse = /** status 200 Successful Response */ TradeDetail;
+export type AddFillApiArg = {
+  tradeId: string;
+  fillCreation: FillCreation;
+};
+export type UnlinkTradeApiResponse = /** status 200 Successful Response */ TradeDetail;
+export type UnlinkTradeApiArg = {
+  tradeId: string;
+};
 export type GetWatchlistApiResponse = /** status 200 Successful Response */ Watchlist;
 export type GetWatchlistApiArg = void;
 export type WatchAssetApiResponse = /** status 200 Successful Response */ Watchlist;
@@ -412,6 +536,7 @@ export type ErrorResponse = {
     | 'scannerNotSetUp'
     | 'serviceUnavailable'
     | 'tooManyPlans'
+    | 'tradeNotEditable'
     | 'unauthorized'
     | 'unreadableImage'
     | 'watchlistFull';
@@ -1016,6 +1141,201 @@ export type ScannerSetup = {
   /** Defaults to the template's. */
   rules?: (ConditionDraft | OptionalRuleDraft)[] | null;
 };
+export type TradeStatus = 'planned' | 'open' | 'closed';
+export type InstrumentKind = 'equity' | 'option' | 'future' | 'forex' | 'cfd' | 'cryptoSpot' | 'perpetual';
+export type TradeTag = 'asPlanned' | 'spontaneous' | 'fomo' | 'revenge';
+export type JournalTrade = {
+  id: string;
+  connectionId: string | null;
+  externalId: string | null;
+  status: TradeStatus;
+  symbol: string;
+  /** The catalog's symbol, if the asset is in the catalog. */
+  assetSymbol: string | null;
+  kind: InstrumentKind;
+  side: Side;
+  qty: string;
+  openQty: string;
+  isQtyInLots: boolean;
+  entry: string;
+  exit: string | null;
+  multiplier: string;
+  currency: string;
+  priceCurrency: string | null;
+  /** Includes funding and swap. */
+  fees: string;
+  /** Net of fees, in `currency`. Null until the close. */
+  pnl: string | null;
+  realizedPnl: string;
+  basePnl: string | null;
+  stop: string | null;
+  initialStop: string | null;
+  target: string | null;
+  initialRisk: string | null;
+  rMultiple: string | null;
+  openedAt: string;
+  closedAt: string | null;
+  hasTimeOfDay: boolean;
+  hasOpenTime: boolean;
+  setupPlanId: string | null;
+  plannedAt: string | null;
+  tag: TradeTag | null;
+  note: string | null;
+  displaySymbol: string;
+  pricePrecision: number | null;
+  /** The user's date of the close or, until then, of the entry. */
+  day: string;
+  followedRuleCount: number;
+  brokenRuleCount: number;
+  ruleResults: RuleResult[];
+};
+export type CurrencyAmount = {
+  currency: string;
+  amount: string;
+};
+export type JournalDay = {
+  day: string;
+  tradeCount: number;
+  /** Closed P&L in the base currency, then in each currency that has no rate. */
+  totals: CurrencyAmount[];
+};
+export type JournalPage = {
+  items: JournalTrade[];
+  nextCursor: string | null;
+  /** The page's days, over all trades that match the filter. */
+  days: JournalDay[];
+  /** Ignores the filter, and stops at 100. */
+  untaggedCount: number;
+  /** Closed trades beyond the tier's limit, on the last page. */
+  hiddenTradeCount: number;
+};
+export type TradeFill = {
+  executedAt: string;
+  isEntry: boolean;
+  qty: string;
+  price: string;
+  fee: string;
+  pnl: string | null;
+};
+export type TradeStopChange = {
+  changedAt: string;
+  previousStop: string | null;
+  stop: string | null;
+};
+export type TradeDetail = {
+  id: string;
+  connectionId: string | null;
+  externalId: string | null;
+  status: TradeStatus;
+  symbol: string;
+  /** The catalog's symbol, if the asset is in the catalog. */
+  assetSymbol: string | null;
+  kind: InstrumentKind;
+  side: Side;
+  qty: string;
+  openQty: string;
+  isQtyInLots: boolean;
+  entry: string;
+  exit: string | null;
+  multiplier: string;
+  currency: string;
+  priceCurrency: string | null;
+  /** Includes funding and swap. */
+  fees: string;
+  /** Net of fees, in `currency`. Null until the close. */
+  pnl: string | null;
+  realizedPnl: string;
+  basePnl: string | null;
+  stop: string | null;
+  initialStop: string | null;
+  target: string | null;
+  initialRisk: string | null;
+  rMultiple: string | null;
+  openedAt: string;
+  closedAt: string | null;
+  hasTimeOfDay: boolean;
+  hasOpenTime: boolean;
+  setupPlanId: string | null;
+  plannedAt: string | null;
+  tag: TradeTag | null;
+  note: string | null;
+  displaySymbol: string;
+  pricePrecision: number | null;
+  /** The user's date of the close or, until then, of the entry. */
+  day: string;
+  followedRuleCount: number;
+  brokenRuleCount: number;
+  ruleResults: RuleResult[];
+  account: string;
+  funding: string;
+  /** Fees in other assets, left out of `fees`. */
+  unpricedFees: {
+    [key: string]: string;
+  };
+  fills: TradeFill[];
+  stopChanges: TradeStopChange[];
+};
+export type TradeCreation = {
+  /** A repeated value returns the stored trade. */
+  externalId?: string | null;
+  /** Needed for a planned trade only. */
+  status?: TradeStatus | null;
+  symbol: string;
+  kind?: InstrumentKind | null;
+  multiplier?: string | null;
+  currency?: string | null;
+  side: Side;
+  qty: string;
+  entry: string;
+  exit?: string | null;
+  fees?: string;
+  /** Defaults to now. A planned trade ignores it. */
+  openedAt?: string | null;
+  closedAt?: string | null;
+  stop?: string | null;
+  target?: string | null;
+  setupPlanId?: string | null;
+  tag?: TradeTag | null;
+  note?: string | null;
+};
+export type InstrumentDefaults = {
+  kind: InstrumentKind;
+  name: string | null;
+  currency: string;
+  /** Null for a futures contract that is not listed. */
+  multiplier: string | null;
+};
+export type TradeUpdate = {
+  symbol?: string | null;
+  kind?: InstrumentKind | null;
+  multiplier?: string | null;
+  currency?: string | null;
+  side?: Side | null;
+  qty?: string | null;
+  entry?: string | null;
+  exit?: string | null;
+  fees?: string | null;
+  openedAt?: string | null;
+  closedAt?: string | null;
+  /** Recorded as a change on an open trade. Otherwise it corrects the initial stop. */
+  stop?: string | null;
+  /** Corrects the stop that fixes 1R. */
+  initialStop?: string | null;
+  target?: string | null;
+  setupPlanId?: string | null;
+  tag?: TradeTag | null;
+  note?: string | null;
+};
+export type FillCreation = {
+  /** A repeated value adds nothing. */
+  externalId: string;
+  /** True adds to the position; false closes some or all of it. */
+  isEntry: boolean;
+  qty: string;
+  price: string;
+  fee?: string;
+  executedAt: string;
+};
 export type WatchedAsset = {
   asset: AssetSummary;
   quote: Quote | null;
@@ -1080,6 +1400,17 @@ export const {
   useLazyGetScannerStatusQuery,
   useRunScanMutation,
   useSaveScannerSetupMutation,
+  useListTradesQuery,
+  useLazyListTradesQuery,
+  useCreateTradeMutation,
+  useGetInstrumentQuery,
+  useLazyGetInstrumentQuery,
+  useGetTradeQuery,
+  useLazyGetTradeQuery,
+  useUpdateTradeMutation,
+  useDeleteTradeMutation,
+  useAddFillMutation,
+  useUnlinkTradeMutation,
   useGetWatchlistQuery,
   useLazyGetWatchlistQuery,
   useWatchAssetMutation,
