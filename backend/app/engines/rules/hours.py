@@ -9,7 +9,7 @@ from pydantic import Field, ValidationInfo, field_validator
 from app.engines.calendar_periods import get_day_start, get_local_date, get_monday
 from app.engines.rules.definition import MarketNeed, Measure, RuleDefinition, Topic
 from app.engines.rules.facts import RuleInput, Stage
-from app.engines.rules.parameters import ClockTime, Control, ControlKind, Parameters, Zone, reject_value
+from app.engines.rules.parameters import ClockTime, Control, ControlKind, Parameters, Zone
 from app.engines.rules.verdict import Reason, RuleState, Verdict, decide_verdict, leave_open
 
 _MINUTE = timedelta(minutes=1)
@@ -21,14 +21,14 @@ _BufferMinutes = Annotated[int, Field(ge=0, le=180)]
 
 class WindowParameters(Parameters):
     start: Annotated[ClockTime, Control(ControlKind.TIME, "From")] = time(9, 30)
-    end: Annotated[ClockTime, Control(ControlKind.TIME, "Until")] = time(16)
+    end: Annotated[ClockTime, Control(ControlKind.TIME, "Until", different_key="start")] = time(16)
     timezone: Zone = _NEW_YORK
 
     @field_validator("end")
     @classmethod
     def validate_length(cls, end: time, info: ValidationInfo) -> time:
         if end == info.data.get("start"):
-            raise reject_value("The window must end at another time than it starts.")
+            raise ValueError(f"end {end} equals start")
         return end
 
 
@@ -44,7 +44,7 @@ class WeekdayParameters(Parameters):
     @classmethod
     def normalize_days(cls, days: tuple[int, ...]) -> tuple[int, ...]:
         if not days:
-            raise reject_value("Choose at least one day.")
+            raise ValueError("days is empty")
         return tuple(sorted(set(days)))
 
 

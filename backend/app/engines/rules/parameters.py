@@ -8,7 +8,6 @@ from typing import Annotated, Literal
 from zoneinfo import ZoneInfo, available_timezones
 
 from pydantic import AfterValidator, ConfigDict, Field, PlainSerializer, ValidationInfo, field_validator
-from pydantic_core import PydanticCustomError
 
 from app.engines.json_model import JsonModel
 
@@ -37,22 +36,20 @@ class Control:
     suffix: str = ""
     # Pairs of a value and its label.
     options: tuple[tuple[str, str], ...] = ()
-
-
-def reject_value(message: str) -> PydanticCustomError:
-    """Return a validation error whose `message` the editor shows beside the field."""
-    return PydanticCustomError("rule_parameter", "{message}", {"message": message})
+    # The keys of the parameters that this one must not be below, and must not equal.
+    at_least_key: str | None = None
+    different_key: str | None = None
 
 
 def _validate_zone(zone: ZoneInfo) -> ZoneInfo:
     if zone.key not in _TIMEZONE_NAMES:
-        raise reject_value("Choose a time zone from the list.")
+        raise ValueError(f"timezone {zone.key!r} is not an IANA time zone name")
     return zone
 
 
 def _validate_clock_time(value: time) -> time:
     if value.tzinfo is not None or value.second or value.microsecond:
-        raise reject_value("Enter hours and minutes only.")
+        raise ValueError(f"time {value} has more than hours and minutes")
     return value
 
 
@@ -91,7 +88,7 @@ class LimitParameters(Parameters):
     @classmethod
     def validate_percent(cls, value: Decimal, info: ValidationInfo) -> Decimal:
         if info.data.get("unit") == "percent" and value > MAX_PERCENT:
-            raise reject_value(f"Enter at most {MAX_PERCENT}%.")
+            raise ValueError(f"value {value} exceeds {MAX_PERCENT} percent")
         return value
 
     def resolve_amount(self, account_size: Decimal | None) -> Decimal | None:

@@ -8,7 +8,7 @@ from pydantic import Field, ValidationInfo, field_validator
 from app.engines.market.types import Timeframe
 from app.engines.rules.definition import MarketNeed, RuleDefinition, Topic
 from app.engines.rules.facts import RuleInput, Stage, TradeFacts
-from app.engines.rules.parameters import Control, ControlKind, ExactNumber, Parameters, reject_value
+from app.engines.rules.parameters import Control, ControlKind, ExactNumber, Parameters
 from app.engines.rules.verdict import (
     Reason,
     RuleState,
@@ -42,9 +42,9 @@ class StopDistanceParameters(Parameters):
     min_atr: Annotated[_Multiple, Control(ControlKind.NUMBER, "At least", step=0.25, suffix="ATR")] = Decimal(
         "0.5"
     )
-    max_atr: Annotated[_Multiple, Control(ControlKind.NUMBER, "At most", step=0.25, suffix="ATR")] = Decimal(
-        3
-    )
+    max_atr: Annotated[
+        _Multiple, Control(ControlKind.NUMBER, "At most", step=0.25, suffix="ATR", at_least_key="minAtr")
+    ] = Decimal(3)
     timeframe: Annotated[
         Timeframe,
         Control(ControlKind.CHOICE, "Timeframe", options=tuple((value, value) for value in Timeframe)),
@@ -57,7 +57,7 @@ class StopDistanceParameters(Parameters):
     @classmethod
     def validate_order(cls, max_atr: Decimal, info: ValidationInfo) -> Decimal:
         if max_atr < info.data.get("min_atr", 0):
-            raise reject_value("The largest distance cannot be below the smallest.")
+            raise ValueError(f"maxAtr {max_atr} is below minAtr {info.data['min_atr']}")
         return max_atr
 
 

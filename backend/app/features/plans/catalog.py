@@ -36,6 +36,8 @@ def _describe_parameter(key: str, default: float | str | list[int], field: Field
         maximum=_find_constraint(field, "le"),
         step=control.step,
         suffix=control.suffix,
+        at_least_key=control.at_least_key,
+        different_key=control.different_key,
         options=[CatalogOption(value=value, label=label) for value, label in control.options],
     )
 

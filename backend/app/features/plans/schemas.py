@@ -16,11 +16,11 @@ from pydantic import (
 
 from app.core.schemas import ApiModel
 from app.engines.indicators.catalog import CatalogIndicator
-from app.engines.indicators.condition import Condition
+from app.engines.indicators.condition import MAX_WITHIN_BARS, Condition
 from app.engines.positions.types import Side
 from app.engines.rules.catalog import RULE_DEFINITIONS
 from app.engines.rules.definition import RuleDefinition, Topic
-from app.engines.rules.parameters import ControlKind, Parameters
+from app.engines.rules.parameters import MAX_PERCENT, ControlKind, Parameters
 from app.engines.rules.templates import TemplateKey
 
 ENTRY_CONDITION_KEY: Final = "entryCondition"
@@ -171,6 +171,8 @@ class CatalogParameter(ApiModel):
     step: float | None
     suffix: str
     options: list[CatalogOption]
+    at_least_key: str | None = Field(description="The parameter that this one must not be below.")
+    different_key: str | None = Field(description="The parameter that this one must not equal.")
 
 
 class CatalogRule(ApiModel):
@@ -193,4 +195,6 @@ class RuleCatalog(ApiModel):
     indicators: list[CatalogIndicator]
     templates: list[CatalogTemplate]
     max_condition_count: int = MAX_CONDITION_COUNT
+    max_percent: int = MAX_PERCENT
+    max_within_bars: int = MAX_WITHIN_BARS
     max_name_length: int = MAX_NAME_LENGTH

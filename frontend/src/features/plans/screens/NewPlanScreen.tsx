@@ -1,5 +1,17 @@
+import { router } from 'expo-router';
+
 import { Screen } from '@/components/ui/Screen';
 
+import { TemplatePicker } from '../components/TemplatePicker';
+
 export function NewPlanScreen() {
-  return <Screen title="New plan">{null}</Screen>;
+  return (
+    <Screen subtitle="Pick a template. You can change every rule" title="New plan">
+      <TemplatePicker
+        onSelect={({ direction, template }) =>
+          router.push({ params: { direction, template }, pathname: '/plans/create' })
+        }
+      />
+    </Screen>
+  );
 }

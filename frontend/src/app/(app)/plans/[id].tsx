@@ -1,0 +1,3 @@
+import { EditPlanScreen } from '@/features/plans/screens/EditPlanScreen';
+
+export default EditPlanScreen;

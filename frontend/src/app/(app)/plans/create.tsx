@@ -1,0 +1,3 @@
+import { NewPlanEditorScreen } from '@/features/plans/screens/NewPlanEditorScreen';
+
+export default NewPlanEditorScreen;

@@ -1,0 +1,118 @@
+import Big from 'big.js';
+
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { DateTimeField } from '@/features/shared/DateTimeField';
+import { TimezoneField } from '@/features/shared/TimezoneField';
+import { useAccount } from '@/hooks/useAccount';
+import type { CatalogParameter } from '@/services/api/generated';
+import { formatInstant } from '@/utils/dates';
+import { formatMoney, parseDecimal } from '@/utils/numbers';
+
+import { buildParameterSchema, buildParameterValues, type Parameters, type ParameterValues } from '../parameterForm';
+import { useLiveForm } from '../useLiveForm';
+import { Stepper } from './Stepper';
+import { WeekdayPicker } from './WeekdayPicker';
+
+const AMOUNT_STEP = 50;
+
+type ParameterFieldsProps = {
+  maxPercent: number;
+  onEdit: (params: Parameters | null) => void;
+  parameters: CatalogParameter[];
+  params: Parameters;
+};
+
+/** The form of one optional rule. */
+export function ParameterFields({ maxPercent, onEdit, parameters, params }: ParameterFieldsProps) {
+  const { accountSize, baseCurrency } = useAccount();
+  const { getError, setValue, values } = useLiveForm<ParameterValues, Parameters>({
+    buildSchema: () => buildParameterSchema(parameters, maxPercent),
+    defaultValues: buildParameterValues(params),
+    onEdit,
+  });
+  const isPercent = values.unit === 'percent';
+  const limit = parseDecimal(String(values.value));
+
+  /** A limit keeps its size when its unit changes. */
+  function changeChoice(key: string, choice: string) {
+    if (key === 'unit' && choice !== values.unit && accountSize !== null && limit !== null) {
+      const converted = isPercent ? Big(limit).times(accountSize).div(100) : Big(limit).times(100).div(accountSize);
+      setValue('value', converted.round(2).toFixed());
+    }
+    setValue(key, choice);
+  }
+
+  function describeLimitUnit() {
+    if (!isPercent) return baseCurrency;
+    if (accountSize === null || limit === null) return '%';
+    const amount = Big(limit).times(accountSize).div(100);
+    return `% = ${formatMoney(amount.toFixed(), baseCurrency, { isWhole: amount.mod(1).eq(0) })}`;
+  }
+
+  return parameters.map((parameter) => {
+    const { key, kind, label, maximum, minimum, options, step, suffix } = parameter;
+    const value = values[key] ?? '';
+    const error = getError(key);
+    if (Array.isArray(value))
+      return <WeekdayPicker days={value} error={error} key={key} onChange={(days) => setValue(key, days)} />;
+
+    const onChange = (text: string) => setValue(key, text);
+    switch (kind) {
+      case 'choice':
+        return (
+          <SegmentedControl
+            key={key}
+            label={label}
+            onChange={(choice) => changeChoice(key, choice)}
+            options={options}
+            value={value}
+          />
+        );
+      case 'time':
+        // A time of day has no date, so the picker edits it on an arbitrary day in UTC.
+        return (
+          <DateTimeField
+            error={error}
+            key={key}
+            label={label}
+            mode="time"
+            onChange={(date) => onChange(formatInstant(date, 'HH:mm', 'UTC'))}
+            timezone="UTC"
+            value={new Date(`2000-01-01T${value}:00Z`)}
+          />
+        );
+      case 'timezone':
+        return <TimezoneField key={key} label={label} onChange={onChange} value={value} />;
+      case 'limit':
+        return (
+          <Stepper
+            error={error}
+            isLabelHidden
+            key={key}
+            label={label}
+            maximum={isPercent ? maxPercent : maximum}
+            minimum={minimum}
+            onChange={onChange}
+            step={isPercent ? (step ?? 1) : AMOUNT_STEP}
+            suffix={describeLimitUnit()}
+            text={value}
+          />
+        );
+      default:
+        return (
+          <Stepper
+            error={error}
+            isInteger={kind === 'integer'}
+            key={key}
+            label={label}
+            maximum={maximum}
+            minimum={minimum}
+            onChange={onChange}
+            step={step ?? 1}
+            suffix={suffix}
+            text={value}
+          />
+        );
+    }
+  });
+}

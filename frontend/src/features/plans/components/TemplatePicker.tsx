@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { Row } from '@/components/ui/Row';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { QueryView } from '@/features/shared/QueryView';
+import { useCachedQuery } from '@/hooks/useCachedQuery';
+import { type CatalogTemplate, type Side, useGetRuleCatalogQuery } from '@/services/api/generated';
+
+import { TEMPLATE_ICONS } from '../rules';
+import { ConditionSummary } from './ConditionSummary';
+
+const DIRECTIONS = [
+  { label: 'Long', tone: 'success', value: 'long' },
+  { label: 'Short', tone: 'danger', value: 'short' },
+] as const;
+
+type TemplatePickerProps = { onSelect: (template: CatalogTemplate) => void };
+
+export function TemplatePicker({ onSelect }: TemplatePickerProps) {
+  const catalog = useCachedQuery(useGetRuleCatalogQuery());
+  const [direction, setDirection] = useState<Side>('long');
+  return (
+    <>
+      <SegmentedControl label="Direction" onChange={setDirection} options={DIRECTIONS} value={direction} />
+      <QueryView query={catalog} skeleton={[0, 1, 2].map((key) => <Skeleton height={160} key={key} />)}>
+        {({ templates }) =>
+          templates
+            .filter((template) => template.direction === direction)
+            .map((template) => (
+              <Touchable key={template.template} onPress={() => onSelect(template)}>
+                <Card>
+                  <Row gap="md">
+                    <IconCircle name={TEMPLATE_ICONS[template.template]} size={40} />
+                    <View style={styles.texts}>
+                      <Text variant="heading">{template.name}</Text>
+                      <Text color="muted" variant="caption">
+                        {template.description}
+                      </Text>
+                    </View>
+                    <Icon color="muted" name="chevronRight" size={18} />
+                  </Row>
+                  <ConditionSummary rules={template.rules} />
+                </Card>
+              </Touchable>
+            ))
+        }
+      </QueryView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flex: 1, gap: 1 },
+});
