@@ -18,7 +18,12 @@ type Condition = ConditionRule['params'];
 type Operand = Condition['right'];
 
 export type OperandSource = IndicatorKey | 'price' | 'number';
-export type OperandValues = { line: string; params: Record<string, string>; source: OperandSource; value: string };
+export type OperandValues = {
+  line: string;
+  params: Record<string, string>;
+  source: OperandSource;
+  value: string;
+};
 export type ConditionValues = {
   comparison: Comparison;
   left: OperandValues;
@@ -85,7 +90,9 @@ function buildOperandValues(operand: Operand): OperandValues {
     const value = operand.kind === 'number' ? Big(operand.value).toFixed() : '';
     return { line: '', params: {}, source: operand.kind, value };
   }
-  const params = Object.fromEntries(Object.entries(operand.params).map(([key, value]) => [key, String(value)]));
+  const params = Object.fromEntries(
+    Object.entries(operand.params).map(([key, value]) => [key, String(value)]),
+  );
   return { line: operand.line, params, source: operand.indicator, value: '' };
 }
 
@@ -100,7 +107,8 @@ export function buildConditionValues(condition: Condition): ConditionValues {
 
 function buildIndicatorSchema({ key: indicator, parameters }: CatalogIndicator) {
   const fields = parameters.map(
-    (item) => [item.key, buildNumberSchema({ ...item, maxDecimals: item.isInteger ? 0 : undefined })] as const,
+    (item) =>
+      [item.key, buildNumberSchema({ ...item, maxDecimals: item.isInteger ? 0 : undefined })] as const,
   );
   const params = z.object(Object.fromEntries(fields)).superRefine((values, context) => {
     for (const { key, lessThanKey } of parameters) {
@@ -116,12 +124,17 @@ function buildIndicatorSchema({ key: indicator, parameters }: CatalogIndicator) 
 
 function buildLineSchema(catalog: RuleCatalog, source: OperandSource) {
   const indicator = findIndicator(catalog, source);
-  return indicator ? buildIndicatorSchema(indicator) : z.object({}).transform(() => ({ kind: 'price' as const }));
+  return indicator
+    ? buildIndicatorSchema(indicator)
+    : z.object({}).transform(() => ({ kind: 'price' as const }));
 }
 
 function buildNumberOperandSchema(catalog: RuleCatalog, scale: IndicatorScale) {
   const bounds = catalog.indicators.find((item) => item.scale === scale);
-  const value = buildNumberSchema({ maximum: bounds?.maximumValue ?? null, minimum: bounds?.minimumValue ?? null });
+  const value = buildNumberSchema({
+    maximum: bounds?.maximumValue ?? null,
+    minimum: bounds?.minimumValue ?? null,
+  });
   return z.object({ value }).transform((operand) => ({ kind: 'number' as const, ...operand }));
 }
 

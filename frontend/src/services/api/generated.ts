@@ -797,6 +797,10 @@ export type CatalogParameter = {
   step: number | null;
   suffix: string;
   options: CatalogOption[];
+  /** The parameter that this one must not be below. */
+  atLeastKey: string | null;
+  /** The parameter that this one must not equal. */
+  differentKey: string | null;
 };
 export type CatalogRule = {
   key: string;
@@ -906,6 +910,8 @@ export type RuleCatalog = {
   indicators: CatalogIndicator[];
   templates: CatalogTemplate[];
   maxConditionCount: number;
+  maxPercent: number;
+  maxWithinBars: number;
   maxNameLength: number;
 };
 export type RuleSentence = {

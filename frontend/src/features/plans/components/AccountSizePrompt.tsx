@@ -20,7 +20,10 @@ export function AccountSizePrompt() {
   const { accountSize, baseCurrency } = useAccount();
   const [isOpen, setIsOpen] = useState(false);
   const [updateAccount, { error, isLoading }] = useUpdateAccountMutation();
-  const { control, handleSubmit } = useForm({ defaultValues: { accountSize: '' }, resolver: zodResolver(SCHEMA) });
+  const { control, handleSubmit } = useForm({
+    defaultValues: { accountSize: '' },
+    resolver: zodResolver(SCHEMA),
+  });
   if (accountSize !== null) return null;
 
   const saveAccountSize = handleSubmit(async (accountUpdate) => {

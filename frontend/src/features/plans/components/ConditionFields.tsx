@@ -51,9 +51,13 @@ export function ConditionFields({ catalog, condition, onEdit }: ConditionFieldsP
   function changeLeft(left: OperandValues) {
     const newScale = getScale(catalog, left.source);
     setValue('left', left);
-    if (newScale === scale && listComparableSources(catalog, left.source).includes(values.right.source)) return;
+    if (newScale === scale && listComparableSources(catalog, left.source).includes(values.right.source))
+      return;
     const priceScaleSource = left.source === 'price' ? 'sma' : 'price';
-    setValue('right', buildDefaultOperand(catalog, newScale === 'price' ? priceScaleSource : 'number', newScale));
+    setValue(
+      'right',
+      buildDefaultOperand(catalog, newScale === 'price' ? priceScaleSource : 'number', newScale),
+    );
   }
 
   return (

@@ -27,7 +27,15 @@ type OperandFieldsProps = {
 };
 
 /** One side of a condition: the price, a number, or an indicator's line with its parameters. */
-export function OperandFields({ catalog, getError, label, onChange, operand, scale, sources }: OperandFieldsProps) {
+export function OperandFields({
+  catalog,
+  getError,
+  label,
+  onChange,
+  operand,
+  scale,
+  sources,
+}: OperandFieldsProps) {
   const indicator = findIndicator(catalog, operand.source);
   const bounds = catalog.indicators.find((item) => item.scale === scale);
   const options = sources.map((source) => {
@@ -44,7 +52,9 @@ export function OperandFields({ catalog, getError, label, onChange, operand, sca
         error={getError('source')}
         hint={indicator?.needsVolume ? 'Needs volume, which forex and indices may lack.' : undefined}
         label={label}
-        onChange={(source) => source !== operand.source && onChange(buildDefaultOperand(catalog, source, scale))}
+        onChange={(source) =>
+          source !== operand.source && onChange(buildDefaultOperand(catalog, source, scale))
+        }
         options={options}
         value={operand.source}
       />

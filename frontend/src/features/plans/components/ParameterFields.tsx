@@ -2,15 +2,20 @@ import Big from 'big.js';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { DateTimeField } from '@/features/shared/DateTimeField';
-import { TimezoneField } from '@/features/shared/TimezoneField';
 import { useAccount } from '@/hooks/useAccount';
 import type { CatalogParameter } from '@/services/api/generated';
 import { formatInstant } from '@/utils/dates';
 import { formatMoney, parseDecimal } from '@/utils/numbers';
 
-import { buildParameterSchema, buildParameterValues, type Parameters, type ParameterValues } from '../parameterForm';
+import {
+  buildParameterSchema,
+  buildParameterValues,
+  type Parameters,
+  type ParameterValues,
+} from '../parameterForm';
 import { useLiveForm } from '../useLiveForm';
 import { Stepper } from './Stepper';
+import { TimezoneField } from './TimezoneField';
 import { WeekdayPicker } from './WeekdayPicker';
 
 const AMOUNT_STEP = 50;
@@ -36,7 +41,9 @@ export function ParameterFields({ maxPercent, onEdit, parameters, params }: Para
   /** A limit keeps its size when its unit changes. */
   function changeChoice(key: string, choice: string) {
     if (key === 'unit' && choice !== values.unit && accountSize !== null && limit !== null) {
-      const converted = isPercent ? Big(limit).times(accountSize).div(100) : Big(limit).times(100).div(accountSize);
+      const converted = isPercent
+        ? Big(limit).times(accountSize).div(100)
+        : Big(limit).times(100).div(accountSize);
       setValue('value', converted.round(2).toFixed());
     }
     setValue(key, choice);

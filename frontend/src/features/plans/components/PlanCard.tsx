@@ -16,7 +16,11 @@ type PlanCardProps = { plan: TradingPlan };
 
 export function PlanCard({ plan }: PlanCardProps) {
   const isLong = plan.direction === 'long';
-  const details = [describeRuleCount(plan.rules), plan.isDefault && 'default', plan.isScannerPlan && 'scanner'];
+  const details = [
+    describeRuleCount(plan.rules),
+    plan.isDefault && 'default',
+    plan.isScannerPlan && 'scanner',
+  ];
   return (
     <Touchable onPress={() => router.push({ params: { id: plan.id }, pathname: '/plans/[id]' })}>
       <Card leadTone={plan.isDefault ? 'accent' : undefined}>

@@ -33,8 +33,11 @@ function serializeValues({ isDefault, isScannerPlan, name }: PlanSettings, rules
 export function PlanEditor({ initialValues, savedPlan }: PlanEditorProps) {
   const { direction, template } = initialValues;
   const isOffline = useIsOffline();
-  const [settings, setSettings] = useState<PlanSettings>(initialValues);
-  const [rules, setRules] = useState(initialValues.rules);
+  // Until the user edits, a refresh may still replace a cached plan.
+  const [editedSettings, setSettings] = useState<PlanSettings>();
+  const [editedRules, setRules] = useState<Rule[]>();
+  const settings = editedSettings ?? initialValues;
+  const rules = editedRules ?? initialValues.rules;
   const [isValid, setIsValid] = useState(true);
   const [isSettingsOpen, setIsSettingsOpen] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
@@ -56,7 +59,11 @@ export function PlanEditor({ initialValues, savedPlan }: PlanEditorProps) {
       : await createPlan({ planCreate: { ...values, direction, template } });
     if (result.error) return;
     playSuccessHaptic();
-    showToast({ message: savedPlan && 'Past trades keep their results.', title: 'Plan saved', tone: 'success' });
+    showToast({
+      message: savedPlan && 'Past trades keep their results.',
+      title: 'Plan saved',
+      tone: 'success',
+    });
     setIsFinished(true);
   }
 

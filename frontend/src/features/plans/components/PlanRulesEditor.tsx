@@ -133,13 +133,23 @@ export function PlanRulesEditor({
           <RuleForm catalog={catalog} onEdit={editRule} rule={expandedRule} />
           {isValid && <RuleTestPanel direction={direction} rule={expandedRule} />}
           {topic === 'entry' && (
-            <TextButton label="Remove condition" onPress={() => removeCondition(expandedRule.id)} tone="danger" />
+            <TextButton
+              label="Remove condition"
+              onPress={() => removeCondition(expandedRule.id)}
+              tone="danger"
+            />
           )}
         </Card>
       )}
       {renderList(topicRules.slice(splitIndex + 1))}
       {topic === 'entry' && canAddCondition && (
-        <Button icon="add" isDisabled={!isValid} label="Add condition" onPress={addCondition} variant="secondary" />
+        <Button
+          icon="add"
+          isDisabled={!isValid}
+          label="Add condition"
+          onPress={addCondition}
+          variant="secondary"
+        />
       )}
       {topic === 'entry' && !limits.hasEntryConditionChecks && (
         <Notice

@@ -91,7 +91,12 @@ export function PlanSettingsSheet(props: PlanSettingsSheetProps) {
       </ListCard>
       {savedPlan && (
         <>
-          <TextButton isDisabled={isOffline} label="Delete plan" onPress={() => setIsConfirming(true)} tone="danger" />
+          <TextButton
+            isDisabled={isOffline}
+            label="Delete plan"
+            onPress={() => setIsConfirming(true)}
+            tone="danger"
+          />
           <ConfirmSheet
             confirmLabel="Delete for good"
             isLoading={deletion.isLoading}

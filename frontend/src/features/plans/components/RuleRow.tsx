@@ -24,7 +24,12 @@ export function RuleRow({ isExpanded, isLocked, onPress, onToggle, rule }: RuleR
   const title = rule.topic === 'entry' ? sentence : rule.title;
   return (
     <Row gap="md" style={!isExpanded && styles.collapsed}>
-      <Touchable aria-expanded={isExpanded} disabled={isLocked && !isExpanded} onPress={onPress} style={styles.button}>
+      <Touchable
+        aria-expanded={isExpanded}
+        disabled={isLocked && !isExpanded}
+        onPress={onPress}
+        style={styles.button}
+      >
         <View style={styles.texts}>
           <Text variant="strong">{title}</Text>
           {rule.topic !== 'entry' && (

@@ -30,7 +30,9 @@ export function RuleTestPanel({ direction, rule }: RuleTestPanelProps) {
       {(test) => (
         <View aria-busy={isOutdated} style={[styles.panel, isOutdated && styles.outdated]}>
           <Text color="muted" variant="label">
-            {test.tradeCount > 0 ? `Tested on your ${formatCount(test.tradeCount, noun)}` : 'Test on past trades'}
+            {test.tradeCount > 0
+              ? `Tested on your ${formatCount(test.tradeCount, noun)}`
+              : 'Test on past trades'}
           </Text>
           {test.tradeCount > 0 ? (
             <TestResult test={test} />
@@ -56,7 +58,10 @@ function TestResult({ test }: { test: RuleTest }) {
     <>
       <View style={styles.bar}>
         {SEGMENTS.filter(({ state }) => test[state].count > 0).map(({ color, state }) => (
-          <View key={state} style={[styles.segment, { backgroundColor: color, flexGrow: test[state].count }]} />
+          <View
+            key={state}
+            style={[styles.segment, { backgroundColor: color, flexGrow: test[state].count }]}
+          />
         ))}
       </View>
       <Row isSpread>
@@ -85,7 +90,8 @@ function formatGroupPnl({ count, pnl }: RuleTestGroup, currency: string): string
 type GroupResultProps = { align?: 'right'; currency: string; group: RuleTestGroup; label: string };
 
 function GroupResult({ align, currency, group, label }: GroupResultProps) {
-  const winRate = group.winRate === null ? '' : ` · ${formatPercent(group.winRate * 100, { decimals: 0 })} won`;
+  const winRate =
+    group.winRate === null ? '' : ` · ${formatPercent(group.winRate * 100, { decimals: 0 })} won`;
   return (
     <View accessible style={styles.group}>
       <Text align={align} color={getSignTone(group.pnl)} isNumeric variant="strong">

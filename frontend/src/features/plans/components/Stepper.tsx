@@ -53,7 +53,9 @@ export function Stepper(props: StepperProps) {
         <TextField
           error={error}
           // The decimal keypad of iOS has no minus sign.
-          keyboardType={(minimum ?? 0) < 0 ? 'numbers-and-punctuation' : isInteger ? 'number-pad' : 'decimal-pad'}
+          keyboardType={
+            (minimum ?? 0) < 0 ? 'numbers-and-punctuation' : isInteger ? 'number-pad' : 'decimal-pad'
+          }
           isLabelHidden
           label={label}
           maxLength={16}

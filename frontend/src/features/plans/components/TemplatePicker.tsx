@@ -29,7 +29,12 @@ export function TemplatePicker({ onSelect }: TemplatePickerProps) {
   return (
     <>
       <SegmentedControl label="Direction" onChange={setDirection} options={DIRECTIONS} value={direction} />
-      <QueryView query={catalog} skeleton={[0, 1, 2].map((key) => <Skeleton height={160} key={key} />)}>
+      <QueryView
+        query={catalog}
+        skeleton={[0, 1, 2].map((key) => (
+          <Skeleton height={160} key={key} />
+        ))}
+      >
         {({ templates }) =>
           templates
             .filter((template) => template.direction === direction)

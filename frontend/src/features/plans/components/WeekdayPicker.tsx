@@ -9,12 +9,19 @@ type WeekdayPickerProps = { days: number[]; error?: string; onChange: (days: num
 
 export function WeekdayPicker({ days, error, onChange }: WeekdayPickerProps) {
   const toggleDay = (day: number) =>
-    onChange(days.includes(day) ? days.filter((other) => other !== day) : [...days, day].sort((a, b) => a - b));
+    onChange(
+      days.includes(day) ? days.filter((other) => other !== day) : [...days, day].sort((a, b) => a - b),
+    );
   return (
     <>
       <Row gap="xs" isWrapping>
         {DAY_NAMES.map((name, index) => (
-          <Chip isSelected={days.includes(index + 1)} key={name} label={name} onPress={() => toggleDay(index + 1)} />
+          <Chip
+            isSelected={days.includes(index + 1)}
+            key={name}
+            label={name}
+            onPress={() => toggleDay(index + 1)}
+          />
         ))}
       </Row>
       {error && (

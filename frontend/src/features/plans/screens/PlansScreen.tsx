@@ -35,7 +35,12 @@ export function PlansScreen() {
       subtitle="The rules every trade is checked against"
       title="Plan"
     >
-      <QueryView query={plans} skeleton={[0, 1, 2].map((key) => <Skeleton height={164} key={key} />)}>
+      <QueryView
+        query={plans}
+        skeleton={[0, 1, 2].map((key) => (
+          <Skeleton height={164} key={key} />
+        ))}
+      >
         {({ items }) => <PlanList plans={items} />}
       </QueryView>
     </Screen>

@@ -1,5 +1,5 @@
 import type { ErrorMessages } from '@/services/api/errorMessages/general';
 
 export const PLAN_ERROR_MESSAGES: ErrorMessages = {
-  tooManyPlans: "You have as many plans as Evenkeel holds. Delete one to add another.",
+  tooManyPlans: 'You have as many plans as Evenkeel holds. Delete one to add another.',
 };
