@@ -131,8 +131,10 @@ def _select_active_rows(context: Context, user: User, start: datetime) -> list[R
         *_select_rows(context, user, Trade.closed_at >= start),
         *_select_rows(context, user, Trade.closed_at.is_(None)),
     ]
-    # Entries of one instant get the same order in every replay.
-    return sorted(rows, key=lambda row: (row.opened_at, row.symbol, row.id.int))
+    # Entries of one instant get the same order in every replay. One that closed at once came first.
+    return sorted(
+        rows, key=lambda row: (row.opened_at, row.closed_at != row.opened_at, row.symbol, row.id.int)
+    )
 
 
 def load_trades(context: Context, user: User, since: datetime = BEGINNING_OF_TIME) -> list[JournalTrade]:

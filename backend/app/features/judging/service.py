@@ -91,7 +91,8 @@ def _find_new_breaches(
 
 def judge_trades(context: Context, user: User, changed_at: datetime = BEGINNING_OF_TIME) -> list[BrokenRule]:
     """Judge every trade that a change at `changed_at` can affect, and return the recent new breaches."""
-    acquire_lock(context, "judging", user.id)
+    # The lock that every write to the trades holds.
+    acquire_lock(context, "journal", user.id)
     plans = list_plans_with_deleted(context, user)
     if not plans:
         return []
