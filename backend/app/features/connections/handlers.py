@@ -5,5 +5,5 @@ from app.features.connections import service
 
 
 @TIER_CHANGED.subscribe
-def apply_new_connection_limit(context: Context, user: User) -> None:
-    service.apply_connection_limit(context, user)
+def apply_new_tier(context: Context, user: User) -> None:
+    service.apply_tier_limits(context, user)

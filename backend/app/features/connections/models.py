@@ -1,11 +1,14 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Any
 
 from sqlalchemy import UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from app.core.database import Base, UserId, UuidPrimaryKey
+from app.core.database import NOT_EXPORTED, Base, UserId, UuidPrimaryKey
 from app.features.connections.venues import VENUE_NAMES, Venue
+from app.providers.brokers.errors import BrokerProblem
 
 
 class ConnectionStatus(StrEnum):
@@ -13,7 +16,7 @@ class ConnectionStatus(StrEnum):
     SYNCING = "syncing"
     # The last sync failed and is retried.
     ERROR = "error"
-    # The key no longer works or is no longer read-only. Only a new key resumes the sync.
+    # The venue states that the key is wrong, expired or no longer read-only. Automatic syncs stop.
     REVOKED = "revoked"
 
 
@@ -34,6 +37,28 @@ class Connection(Base):
     # the kept fills are still recognised as duplicates.
     removed_at: Mapped[datetime | None]
 
+    encrypted_credentials: Mapped[bytes | None] = mapped_column(info=NOT_EXPORTED)
+    key_expires_at: Mapped[datetime | None]
+    # Binance spot symbols that the user asked to be read.
+    extra_symbols: Mapped[list[str]] = mapped_column(JSONB, default=list)
+    # A serialised `SyncCursor`.
+    sync_cursor: Mapped[dict[str, Any]] = mapped_column(JSONB, default=dict, info=NOT_EXPORTED)
+    sync_progress: Mapped[float] = mapped_column(default=0)
+    problem: Mapped[BrokerProblem | None]
+    # Failed syncs since the last success or the last new fill.
+    failure_count: Mapped[int] = mapped_column(default=0)
+    last_sync_at: Mapped[datetime | None]
+    # When the scheduler enqueues a sync. During a sync it is the time after which the job counts as lost.
+    next_sync_at: Mapped[datetime | None] = mapped_column(index=True)
+    # The oldest time that the first sync could reach; None where the venue keeps everything.
+    history_start_at: Mapped[datetime | None]
+    # Serialised `HistoryGap` values: periods that the venue dropped between two syncs.
+    history_gaps: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
+
     @property
     def name(self) -> str:
         return VENUE_NAMES[self.venue]
+
+    @property
+    def has_key(self) -> bool:
+        return self.encrypted_credentials is not None

@@ -10,12 +10,22 @@ from app.core.runtime import Context
 from app.features.accounts.models import User
 from app.features.connections.errors import ConnectionLimitError, ConnectionPausedError
 from app.features.connections.events import CONNECTION_DELETING
-from app.features.connections.models import Connection
+from app.features.connections.models import Connection, ConnectionStatus
 from app.features.connections.venues import Venue
 
 
+def lock_connections(context: Context, user_id: UUID) -> None:
+    """Serialise the writes to a user's connections. Take it before any lock on the user's trades."""
+    acquire_lock(context, "connections", user_id)
+
+
 def _select_active_connections(user: User) -> Select[Connection]:
-    return select(Connection).where(Connection.user_id == user.id, Connection.removed_at.is_(None))
+    return (
+        select(Connection)
+        .where(Connection.user_id == user.id, Connection.removed_at.is_(None))
+        # A row that was read before `lock_connections` may have changed since.
+        .execution_options(populate_existing=True)
+    )
 
 
 def list_connections(context: Context, user: User) -> list[Connection]:
@@ -40,6 +50,11 @@ def find_connection(context: Context, user: User, venue: Venue) -> Connection | 
     )
 
 
+def get_locked_connection(context: Context, user: User, connection_id: UUID) -> Connection:
+    lock_connections(context, user.id)
+    return get_connection(context, user, connection_id)
+
+
 def check_venue_allowed(context: Context, user: User, venue: Venue) -> None:
     """Raise a 402 error unless the user's tier allows adding activity from `venue`."""
     connections = {connection.venue: connection for connection in list_connections(context, user)}
@@ -52,7 +67,7 @@ def check_venue_allowed(context: Context, user: User, venue: Venue) -> None:
 
 def find_or_create_connection(context: Context, user: User, venue: Venue) -> Connection:
     """Return the connection to `venue`, restoring a removed one. Raises as `check_venue_allowed` does."""
-    acquire_lock(context, "connections", user.id)
+    lock_connections(context, user.id)
     check_venue_allowed(context, user, venue)
     connection = find_connection(context, user, venue)
     if connection is None:
@@ -66,15 +81,49 @@ def find_or_create_connection(context: Context, user: User, venue: Venue) -> Con
     return connection
 
 
-def delete_connection(context: Context, user: User, connection: Connection) -> None:
-    """Delete `connection` with its key, its imports and its trades."""
-    CONNECTION_DELETING.emit(context, connection)
-    context.session.delete(connection)
-    apply_connection_limit(context, user)
+def set_extra_symbols(context: Context, user: User, connection_id: UUID, symbols: list[str]) -> Connection:
+    connection = get_locked_connection(context, user, connection_id)
+    connection.extra_symbols = sorted(set(symbols))
+    return connection
 
 
-def apply_connection_limit(context: Context, user: User) -> None:
-    """Keep the oldest connections that the tier allows running, and pause the others."""
-    acquire_lock(context, "connections", user.id)
+def dismiss_gaps(context: Context, user: User, connection_id: UUID) -> Connection:
+    connection = get_locked_connection(context, user, connection_id)
+    connection.history_gaps = []
+    return connection
+
+
+def remove_connection(context: Context, user: User, connection_id: UUID, keep_trades: bool) -> None:
+    """Erase the connection's key. Without `keep_trades`, also delete its imports and its trades."""
+    connection = get_locked_connection(context, user, connection_id)
+    if keep_trades:
+        connection.removed_at = context.now
+        connection.status = ConnectionStatus.OK
+        connection.problem = None
+        erase_key(connection)
+    else:
+        CONNECTION_DELETING.emit(context, connection)
+        context.session.delete(connection)
+    apply_tier_limits(context, user)
+
+
+def erase_key(connection: Connection) -> None:
+    connection.encrypted_credentials = None
+    connection.key_expires_at = None
+    connection.next_sync_at = None
+
+
+def apply_tier_limits(context: Context, user: User) -> None:
+    """Keep the oldest connections that the tier allows running, pause the others, and reschedule their syncs."""
+    lock_connections(context, user.id)
     for index, connection in enumerate(list_connections(context, user)):
         connection.is_paused = index >= user.limits.connection_count
+        if connection.is_paused:
+            connection.next_sync_at = None
+            if connection.status == ConnectionStatus.SYNCING:
+                connection.status = ConnectionStatus.OK
+        elif connection.has_key and connection.status != ConnectionStatus.REVOKED:
+            if user.limits.has_automatic_sync:
+                connection.next_sync_at = connection.next_sync_at or context.now
+            elif connection.status == ConnectionStatus.OK:
+                connection.next_sync_at = None
