@@ -1,7 +1,10 @@
 from datetime import timedelta
 from decimal import Decimal
 
+from sqlalchemy import select
+
 from app.engines.positions.types import Activity
+from app.features.trades.models import Trade
 from app.providers.brokers.protocol import SyncCursor
 from tests.connections.venues.base import Execution
 from tests.connections.venues.binance import Binance
@@ -53,3 +56,12 @@ def read_activity(broker, cursor=None, now=START_TIME):
 def convert_days_ago(day_count):
     """Return the Unix milliseconds `day_count` days before the start of the test clock."""
     return round((START_TIME - timedelta(days=day_count)).timestamp() * 1000)
+
+
+def list_journal(runtime, user):
+    """Return the figures of the user's trades, oldest first."""
+    columns = (Trade.symbol, Trade.side, Trade.status, Trade.qty, Trade.entry, Trade.exit, Trade.fees, Trade.pnl)
+    with runtime.open_context() as context:
+        return context.session.execute(
+            select(*columns).where(Trade.user_id == user.id).order_by(Trade.opened_at)
+        ).all()

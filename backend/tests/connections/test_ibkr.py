@@ -1,8 +1,10 @@
+from dataclasses import replace
 from datetime import timedelta
 
 import pytest
 
 from app.providers.brokers.errors import BrokerError, BrokerProblem
+from app.providers.brokers.protocol import SyncCursor, SyncWarning
 from tests.connections.support import build_round_trip, read_activity
 from tests.connections.venues.base import Reply
 from tests.connections.venues.ibkr import Ibkr, build_error
@@ -56,3 +58,12 @@ def test_timestamps_are_read_in_the_chosen_time_zone(venue, create_broker):
     fills = read_activity(create_broker(timezone="America/Chicago")).fills
 
     assert fills[0].executed_at == time + timedelta(hours=1)
+
+
+def test_unreadable_row_is_reported_and_the_others_are_read(venue, broker):
+    cursor = SyncCursor()
+    buy, sell = build_round_trip(1, START_TIME - timedelta(days=2))
+    venue.executions = [buy, replace(sell, price="n/a")]
+
+    assert len(read_activity(broker, cursor).fills) == 1
+    assert cursor.warnings == {SyncWarning.ROWS_UNREADABLE}

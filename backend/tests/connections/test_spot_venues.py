@@ -34,6 +34,12 @@ class TestKraken:
 
         assert [trade.side for trade in group_activity(read_activity(broker)).positions] == [Side.SHORT]
 
+    def test_delisted_pair_is_read_from_its_name(self, venue, broker):
+        venue.executions = [BUY]
+        venue.row_fields["pair"] = "XICNXETH"
+
+        assert read_activity(broker).fills[0].instrument.symbol == "ICN/ETH"
+
     def test_truncated_reply_without_a_cursor_fails(self, venue, broker):
         venue.overrides[venue.fills_path] = Reply(wrap_result({"trades": {}, "count": 120}))
 

@@ -11,7 +11,7 @@ from typing import Any
 import httpx
 
 from app.providers.brokers.errors import BrokerError, BrokerProblem, UnknownVenueCodeError
-from app.providers.brokers.markets import Market, MarketIndex, convert_market
+from app.providers.brokers.markets import Market, MarketIndex, convert_market, infer_delisted_market
 from app.providers.brokers.protocol import RateBudget
 from app.providers.brokers.session import VenueSession, check_status, read_retry_after
 
@@ -76,13 +76,16 @@ class ExchangeClient:
         return list(self._session.market_cache.get_index(self._cache_key, self._fetch_markets).values())
 
     def find_market(self, market_id: str, is_spot: bool) -> Market | None:
-        """Return None for a delisted market. A miss reloads the markets once, to find a new listing."""
+        return self.find_listed_market(market_id, is_spot) or infer_delisted_market(market_id, is_spot)
+
+    def find_listed_market(self, market_id: str, is_spot: bool) -> Market | None:
+        """A miss reloads the markets once, to find a new listing."""
         cache = self._session.market_cache
         market = cache.get_index(self._cache_key, self._fetch_markets).get((market_id, is_spot))
         if market is not None or self._has_reloaded_markets:
             return market
         cache.invalidate(self._cache_key)
-        return self.find_market(market_id, is_spot)
+        return self.find_listed_market(market_id, is_spot)
 
     @property
     def _cache_key(self) -> str:

@@ -8,11 +8,12 @@ from zoneinfo import ZoneInfo
 from lxml import etree
 
 from app.engines.importers.errors import ImportFileError
-from app.engines.importers.parse import parse_flex_statement
+from app.engines.importers.parse import parse_file
+from app.engines.importers.types import ParseOptions
 from app.engines.positions.types import Activity
 from app.providers.brokers.errors import BrokerError, BrokerProblem, UnknownVenueCodeError
 from app.providers.brokers.history import IBKR_DEPTH
-from app.providers.brokers.protocol import KeyDetails, RateBudget, SyncCursor, SyncPage, Window
+from app.providers.brokers.protocol import KeyDetails, RateBudget, SyncCursor, SyncPage, SyncWarning, Window
 from app.providers.brokers.session import VenueSession, check_status
 from app.providers.brokers.streams import Stream, WindowPage, read_streams
 
@@ -62,14 +63,15 @@ class IbkrBroker:
         yield from read_streams([stream], cursor, now)
         # An activity statement ends with the last close; confirmations add today's fills.
         if self._credentials.confirmation_query_id:
-            yield SyncPage(self._fetch_statement(q=self._credentials.confirmation_query_id) or Activity(), 1)
+            activity = self._fetch_statement(cursor, q=self._credentials.confirmation_query_id)
+            yield SyncPage(activity or Activity(), 1)
 
-    def _fetch_activity_statement(self, now: datetime, window: Window, _cursor: SyncCursor) -> WindowPage:
+    def _fetch_activity_statement(self, now: datetime, window: Window, cursor: SyncCursor) -> WindowPage:
         first_day = window.start.astimezone(_STATEMENT_ZONE)
         for offset in _END_DAY_OFFSETS:
             last_day = window.end.astimezone(_STATEMENT_ZONE) - timedelta(days=offset)
             activity = self._fetch_statement(
-                q=self._credentials.query_id, fd=f"{first_day:%Y%m%d}", td=f"{last_day:%Y%m%d}"
+                cursor, q=self._credentials.query_id, fd=f"{first_day:%Y%m%d}", td=f"{last_day:%Y%m%d}"
             )
             if activity is not None:
                 return activity, None
@@ -78,17 +80,21 @@ class IbkrBroker:
         # The account did not exist yet.
         return Activity(), None
 
-    def _fetch_statement(self, **query: str) -> Activity | None:
+    def _fetch_statement(self, cursor: SyncCursor, **query: str) -> Activity | None:
         """Return None if there is no statement for the range."""
         try:
             reference_code = _parse_xml(self._call_service("SendRequest", **query)).findtext("ReferenceCode")
-            return parse_flex_statement(self._poll_statement(reference_code or ""), self._credentials.timezone)
+            content = self._poll_statement(reference_code or "")
+            statement = parse_file(content, ParseOptions(timezone=self._credentials.timezone))
         except UnknownVenueCodeError as error:
             if error.code != _NO_STATEMENT_CODE:
                 raise
             return None
         except ImportFileError as error:
             raise BrokerError(BrokerProblem.FLEX_QUERY_INVALID, type(error).__name__) from None
+        if statement.invalid_rows:
+            cursor.warnings.add(SyncWarning.ROWS_UNREADABLE)
+        return statement.activity
 
     def _poll_statement(self, reference_code: str) -> bytes:
         for _ in range(_MAX_POLL_COUNT):

@@ -6,9 +6,11 @@ from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any
 
+from app.engines.importers.pairs import split_pair
 from app.engines.positions.types import ONE, Instrument, InstrumentKind
 
 _CACHE_SECONDS = 6 * 3600
+_LINEAR_SETTLEMENT_ASSETS = ("USDT", "USDC")
 
 
 @dataclass(frozen=True)
@@ -53,6 +55,14 @@ def convert_market(market: dict[str, Any], uses_venue_asset_names: bool) -> Mark
         contract_size=Decimal(str(market["contractSize"] or 1)),
         is_inverse=bool(market["inverse"]),
     )
+
+
+def infer_delisted_market(market_id: str, is_spot: bool) -> Market | None:
+    """Return the spot pair or the linear perpetual, sized in its base asset, that `market_id` spells."""
+    pair = split_pair(market_id)
+    if pair is None or not (is_spot or pair[1] in _LINEAR_SETTLEMENT_ASSETS):
+        return None
+    return Market(market_id, *pair, InstrumentKind.CRYPTO_SPOT if is_spot else InstrumentKind.PERPETUAL)
 
 
 class MarketCache:

@@ -87,7 +87,9 @@ class OkxBroker:
     def _find_market(self, instrument_id: str) -> Market | None:
         """Return None for a delisted swap, whose contract size is unknown."""
         base, quote, *suffix = instrument_id.split("-")
-        return self._client.find_market(instrument_id, is_spot=False) if suffix else Market(instrument_id, base, quote)
+        if suffix:
+            return self._client.find_listed_market(instrument_id, is_spot=False)
+        return Market(instrument_id, base, quote)
 
     def _fetch_fills(self, instrument_type: str, window: Window, cursor: SyncCursor) -> WindowPage:
         rows, page_token = self._fetch_window(_FILLS, window, instType=instrument_type)

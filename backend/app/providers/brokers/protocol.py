@@ -15,6 +15,7 @@ from app.providers.brokers.credentials import CredentialCipher, Credentials
 class SyncWarning(StrEnum):
     FUTURES_UNAVAILABLE = "futuresUnavailable"
     HISTORY_WITHHELD = "historyWithheld"
+    ROWS_UNREADABLE = "rowsUnreadable"
 
 
 class Window(BaseModel):
