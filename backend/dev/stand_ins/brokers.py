@@ -46,7 +46,9 @@ class FakeBroker:
 
     def verify_key(self) -> KeyDetails:
         if self._api_key not in _ACCEPTED_KEYS:
-            raise BrokerError(_PROBLEMS_BY_KEY.get(self._api_key, BrokerProblem.KEY_INVALID), "stand-in refusal")
+            raise BrokerError(
+                _PROBLEMS_BY_KEY.get(self._api_key, BrokerProblem.KEY_INVALID), "stand-in refusal"
+            )
         return KeyDetails()
 
     def fetch_pages(self, cursor: SyncCursor, now: datetime) -> Iterator[SyncPage]:
@@ -57,7 +59,9 @@ class FakeBroker:
 
     def _fetch_fills(self, window: Window, _cursor: SyncCursor) -> WindowPage:
         first_day = window.start.date()
-        days = [first_day + timedelta(days=index) for index in range((window.end.date() - first_day).days + 1)]
+        days = [
+            first_day + timedelta(days=index) for index in range((window.end.date() - first_day).days + 1)
+        ]
         fills = [fill for day in days if day.weekday() < 5 for fill in self._generate_round_trip(day)]
         return Activity(fills=[fill for fill in fills if fill.executed_at <= window.end]), None
 

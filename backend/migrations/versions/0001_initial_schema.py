@@ -129,12 +129,42 @@ def upgrade() -> None:
         sa.Column("is_paused", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("encrypted_credentials", sa.LargeBinary(), nullable=True),
+        sa.Column("key_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("extra_symbols", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("sync_cursor", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("sync_progress", sa.Double(), nullable=False),
+        sa.Column(
+            "problem",
+            sa.Enum(
+                "keyInvalid",
+                "keyExpired",
+                "keyNotReadOnly",
+                "keyRejected",
+                "keyIpRestricted",
+                "keyCannotRead",
+                "keyRightsUnknown",
+                "flexQueryInvalid",
+                "venueRateLimited",
+                "venueUnavailable",
+                name="brokerproblem",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("last_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("history_start_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("history_gaps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_connections_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_connections")),
         sa.UniqueConstraint("user_id", "venue", name=op.f("uq_connections_user_id_venue")),
     )
+    op.create_index(op.f("ix_connections_next_sync_at"), "connections", ["next_sync_at"], unique=False)
     op.create_table(
         "credit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -591,6 +621,7 @@ def downgrade() -> None:
     op.drop_table("plans")
     op.drop_table("last_scans")
     op.drop_table("credit_entries")
+    op.drop_index(op.f("ix_connections_next_sync_at"), table_name="connections")
     op.drop_table("connections")
     op.drop_table("users")
     op.drop_index(op.f("ix_headlines_published_at_id"), table_name="headlines")

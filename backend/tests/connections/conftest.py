@@ -83,7 +83,9 @@ def broker(create_broker):
 def submit_key(venue, monkeypatch):
     """A function that posts the venue's key. Requests are not delayed by the venue's rate limits."""
     monkeypatch.setattr(RedisThrottle, "acquire", UnlimitedThrottle.acquire)
-    return lambda client, **changes: client.post("/connections", json={"venue": venue.id, **venue.key, **changes})
+    return lambda client, **changes: client.post(
+        "/connections", json={"venue": venue.id, **venue.key, **changes}
+    )
 
 
 @pytest.fixture

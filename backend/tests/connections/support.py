@@ -60,7 +60,16 @@ def convert_days_ago(day_count):
 
 def list_journal(runtime, user):
     """Return the figures of the user's trades, oldest first."""
-    columns = (Trade.symbol, Trade.side, Trade.status, Trade.qty, Trade.entry, Trade.exit, Trade.fees, Trade.pnl)
+    columns = (
+        Trade.symbol,
+        Trade.side,
+        Trade.status,
+        Trade.qty,
+        Trade.entry,
+        Trade.exit,
+        Trade.fees,
+        Trade.pnl,
+    )
     with runtime.open_context() as context:
         return context.session.execute(
             select(*columns).where(Trade.user_id == user.id).order_by(Trade.opened_at)

@@ -132,7 +132,13 @@ def test_funding_is_read_across_pages(venue, broker):
 def test_widest_stop_and_the_target_are_reported(venue, broker):
     add_futures_fill(venue, 1, "BUY", "BOTH", "60000")
     venue.futures_orders = [
-        {"symbol": "BTCUSDT", "side": "SELL", "positionSide": "BOTH", "orderType": kind, "triggerPrice": price}
+        {
+            "symbol": "BTCUSDT",
+            "side": "SELL",
+            "positionSide": "BOTH",
+            "orderType": kind,
+            "triggerPrice": price,
+        }
         for kind, price in [("STOP_MARKET", "59000"), ("STOP", "58000"), ("TAKE_PROFIT_MARKET", "64000")]
     ]
 
@@ -156,7 +162,9 @@ def test_spot_oco_pair_reports_a_stop_and_a_target(venue, broker):
 def test_spot_is_read_when_the_key_cannot_read_futures(venue, broker):
     cursor = SyncCursor()
     venue.executions = build_history(page_size=0)
-    venue.overrides["/fapi/v1/income"] = Reply({"code": -2015, "msg": "Invalid API-key, IP, or permissions"}, 401)
+    venue.overrides["/fapi/v1/income"] = Reply(
+        {"code": -2015, "msg": "Invalid API-key, IP, or permissions"}, 401
+    )
 
     assert len(read_activity(broker, cursor).fills) == len(venue.executions)
     assert cursor.warnings == {SyncWarning.FUTURES_UNAVAILABLE}

@@ -46,7 +46,9 @@ def test_key_expiry_is_reported(broker):
 
 
 def test_withdraw_scope_is_refused_on_a_read_only_key(venue, broker):
-    venue.overrides[venue.permission_path] = Reply(wrap_result(readOnly=1, permissions={"Wallet": ["Withdraw"]}))
+    venue.overrides[venue.permission_path] = Reply(
+        wrap_result(readOnly=1, permissions={"Wallet": ["Withdraw"]})
+    )
 
     with pytest.raises(BrokerError, match=BrokerProblem.KEY_NOT_READ_ONLY):
         broker.verify_key()
@@ -75,7 +77,13 @@ def test_liquidation_closes_a_trade_and_funding_counts_once(venue, broker, curso
         build_row(7, "Sell", "55000", "0.1", execType="BustTrade"),
     ]
     venue.transactions = [
-        {"id": "1", "symbol": "BTCUSDT", "side": "Buy", "funding": "-1.5", "transactionTime": convert_days_ago(8)}
+        {
+            "id": "1",
+            "symbol": "BTCUSDT",
+            "side": "Buy",
+            "funding": "-1.5",
+            "transactionTime": convert_days_ago(8),
+        }
     ]
 
     [trade] = group_activity(read_activity(broker, cursor)).positions
@@ -99,7 +107,10 @@ def test_hedge_sides_are_derived_from_the_closed_size(venue, broker, cursor):
 
 def test_inverse_contract_settles_in_its_coin(venue, broker, cursor):
     contract = {"symbol": "BTCUSD", "execQty": "1000", "execFee": "0.00001"}
-    venue.rows["inverse"] = [build_row(9, "Buy", "40000", **contract), build_row(7, "Sell", "50000", "1000", **contract)]
+    venue.rows["inverse"] = [
+        build_row(9, "Buy", "40000", **contract),
+        build_row(7, "Sell", "50000", "1000", **contract),
+    ]
 
     [trade] = group_activity(read_activity(broker, cursor)).positions
 

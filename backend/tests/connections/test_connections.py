@@ -5,9 +5,9 @@ import pytest
 from app.features.accounts.models import User
 from app.features.accounts.service import change_tier
 from app.features.accounts.tiers import Tier
+from app.features.connections.errors import convert_broker_error
 from app.features.connections.service import find_or_create_connection
 from app.features.connections.venues import Venue
-from app.features.connections.errors import convert_broker_error
 from app.providers.brokers.errors import BrokerError, BrokerProblem
 from tests.connections.support import EXCHANGES, VENUES, build_round_trip, list_journal
 from tests.connections.venues.base import Reply
@@ -107,7 +107,9 @@ def test_file_connection_cannot_sync(client, user, add_file_connections):
     assert client.post(f"{path}/sync").json()["code"] == "noKey"
 
 
-def test_key_joins_the_connection_of_the_same_brokers_files(client, user, add_file_connections, connect_venue):
+def test_key_joins_the_connection_of_the_same_brokers_files(
+    client, user, add_file_connections, connect_venue
+):
     assert add_file_connections(user, [Venue.KRAKEN]) == [connect_venue(client)]
 
 
@@ -134,7 +136,9 @@ def test_connection_beyond_the_tier_limit_is_refused(
     assert (response.status_code, response.json()["code"]) == (402, "connectionLimit")
 
 
-@pytest.mark.parametrize(("method", "suffix"), [("GET", ""), ("DELETE", ""), ("POST", "/sync"), ("DELETE", "/gaps")])
+@pytest.mark.parametrize(
+    ("method", "suffix"), [("GET", ""), ("DELETE", ""), ("POST", "/sync"), ("DELETE", "/gaps")]
+)
 def test_another_users_connection_is_not_found(client, pro_client, connect_venue, method, suffix):
     assert client.request(method, connect_venue(pro_client) + suffix).status_code == 404
 
@@ -189,7 +193,9 @@ class TestRemoval:
 
         assert list_journal(runtime, user) == []
 
-    def test_connecting_again_does_not_duplicate_kept_trades(self, runtime, client, user, path, connect_venue):
+    def test_connecting_again_does_not_duplicate_kept_trades(
+        self, runtime, client, user, path, connect_venue
+    ):
         client.delete(path)
 
         connect_venue(client)

@@ -26,7 +26,9 @@ def list_fill_values(fills):
 
 
 def list_execution_values(executions):
-    return sorted((each.time, each.qty if each.is_buy else -each.qty, each.price, each.fee) for each in executions)
+    return sorted(
+        (each.time, each.qty if each.is_buy else -each.qty, each.price, each.fee) for each in executions
+    )
 
 
 @each_venue

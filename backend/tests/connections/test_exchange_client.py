@@ -18,7 +18,9 @@ from tests.connections.venues.kraken import Kraken
 
 def create_client(http_client):
     credentials = Credentials(api_key="key", api_secret="secret")
-    return ExchangeClient(binance.SPEC, VenueSession(credentials, UnlimitedThrottle(), http_client, MarketCache()))
+    return ExchangeClient(
+        binance.SPEC, VenueSession(credentials, UnlimitedThrottle(), http_client, MarketCache())
+    )
 
 
 def test_unlisted_endpoint_is_refused_before_it_is_sent(venue, loopback_client):

@@ -17,7 +17,16 @@ def venue_class():
 def build_row(day_count, side, price, **fields):
     time = str(convert_days_ago(day_count))
     row = {"instId": "BTC-USDT-SWAP", "billId": time, "ts": time, "fillTime": time, "posSide": "net"}
-    return {**row, "side": side, "fillPx": price, "fillSz": "10", "fillPnl": "0", "fee": "-2", "feeCcy": "USDT", **fields}
+    return {
+        **row,
+        "side": side,
+        "fillPx": price,
+        "fillSz": "10",
+        "fillPnl": "0",
+        "fee": "-2",
+        "feeCcy": "USDT",
+        **fields,
+    }
 
 
 def test_contracts_are_converted_to_the_base_coin(venue, broker):
@@ -38,12 +47,20 @@ def test_inverse_swap_uses_its_contract_value(venue, broker):
 
 
 def test_hedged_long_and_short_are_separate_trades(venue, broker):
-    venue.swap_rows = [build_row(9, "buy", "60000", posSide="long"), build_row(8, "sell", "60500", posSide="short")]
+    venue.swap_rows = [
+        build_row(9, "buy", "60000", posSide="long"),
+        build_row(8, "sell", "60500", posSide="short"),
+    ]
 
-    assert [trade.side for trade in group_activity(read_activity(broker)).positions] == [Side.LONG, Side.SHORT]
+    assert [trade.side for trade in group_activity(read_activity(broker)).positions] == [
+        Side.LONG,
+        Side.SHORT,
+    ]
 
 
-@pytest.mark.parametrize("changes", [{"balChg": "-1.5", "posBalChg": "0"}, {"balChg": "0", "posBalChg": "-1.5"}])
+@pytest.mark.parametrize(
+    "changes", [{"balChg": "-1.5", "posBalChg": "0"}, {"balChg": "0", "posBalChg": "-1.5"}]
+)
 def test_funding_is_a_cost_under_cross_and_isolated_margin(venue, broker, changes):
     venue.bills = [{"instId": "BTC-USDT-SWAP", "billId": "1", "ts": str(convert_days_ago(8)), **changes}]
 

@@ -3,11 +3,8 @@ from datetime import datetime, timedelta
 from decimal import Decimal
 
 import pytest
-from sqlalchemy import update
 
-from app.features.accounts.tiers import Tier
 from app.features.connections import sync
-from app.features.connections.models import Connection
 from app.features.connections.scheduling import SYNC_CONNECTION
 from app.providers.brokers import bybit
 from tests.connections.support import VENUES, build_history, build_round_trip, list_journal
@@ -105,7 +102,9 @@ def test_request_during_a_sync_enqueues_no_second_job(runtime, client, submit_ke
     assert [job for job, _ in runtime.job_queue.pending] == [SYNC_CONNECTION]
 
 
-def test_pro_syncs_every_15_minutes(runtime, venue, clock, pro_client, pro_user, connect_venue, run_scheduler):
+def test_pro_syncs_every_15_minutes(
+    runtime, venue, clock, pro_client, pro_user, connect_venue, run_scheduler
+):
     connect_venue(pro_client)
     add_trade(venue, clock)
 
@@ -116,7 +115,9 @@ def test_pro_syncs_every_15_minutes(runtime, venue, clock, pro_client, pro_user,
     assert len(list_journal(runtime, pro_user)) == 1
 
 
-def test_free_syncs_only_on_demand(runtime, venue, clock, client, user, connect_venue, run_scheduler, run_jobs):
+def test_free_syncs_only_on_demand(
+    runtime, venue, clock, client, user, connect_venue, run_scheduler, run_jobs
+):
     path = connect_venue(client)
     add_trade(venue, clock)
 
@@ -145,7 +146,11 @@ def test_key_that_gains_trade_rights_is_erased_before_any_fill_is_read(
     run_scheduler(minutes=15)
 
     connection = pro_client.get(path).json()
-    assert (connection["status"], connection["problem"], connection["hasKey"]) == ("revoked", "keyNotReadOnly", False)
+    assert (connection["status"], connection["problem"], connection["hasKey"]) == (
+        "revoked",
+        "keyNotReadOnly",
+        False,
+    )
     assert [request.path for request in venue.requests] == [venue.permission_path]
 
 
@@ -156,7 +161,11 @@ def test_key_that_the_venue_calls_invalid_stops_syncing(venue, pro_client, conne
     run_scheduler(minutes=15)
 
     connection = pro_client.get(path).json()
-    assert (connection["status"], connection["problem"], connection["nextSyncAt"]) == ("revoked", "keyInvalid", None)
+    assert (connection["status"], connection["problem"], connection["nextSyncAt"]) == (
+        "revoked",
+        "keyInvalid",
+        None,
+    )
 
 
 @pytest.mark.parametrize("status", [401, 429, 503])
@@ -216,7 +225,9 @@ def test_unexpected_reply_is_recorded_as_a_failure(venue, client, submit_key, ru
     assert client.get(path).json()["status"] == "error"
 
 
-def test_removal_during_a_sync_stores_no_further_page(runtime, venue, client, user, submit_key, run_jobs, monkeypatch):
+def test_removal_during_a_sync_stores_no_further_page(
+    runtime, venue, client, user, submit_key, run_jobs, monkeypatch
+):
     venue.executions = build_history(venue.page_size)
     path = f"/connections/{submit_key(client).json()['id']}"
     list_trades = venue.list_trades

@@ -45,7 +45,9 @@ def test_request_waits_for_room_within_the_timeout(runtime):
 def test_address_ban_warning_stops_every_users_requests(venue, client, pro_client):
     venue.overrides[venue.permission_path] = [venue.rate_limit_reply]
 
-    responses = [each.post("/connections", json={"venue": venue.id, **venue.key}) for each in (client, pro_client)]
+    responses = [
+        each.post("/connections", json={"venue": venue.id, **venue.key}) for each in (client, pro_client)
+    ]
 
     assert [response.json()["code"] for response in responses] == ["venueRateLimited"] * 2
     assert len(venue.requests) == 1

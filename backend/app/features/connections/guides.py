@@ -78,7 +78,9 @@ _GUIDES = (
         fields=[
             _API_KEY,
             _API_SECRET,
-            KeyField(name="passphrase", label="Passphrase", input_type="secret", hint="Not your OKX password."),
+            KeyField(
+                name="passphrase", label="Passphrase", input_type="secret", hint="Not your OKX password."
+            ),
             _build_region_field(
                 {"www.okx.com": "Global (okx.com)", "eea.okx.com": "Europe", "us.okx.com": "United States"}
             ),

@@ -32,7 +32,9 @@ def connect_venue(context: RequestContext, user: CurrentUser, submission: KeySub
 
 
 @router.get("/{connectionId}")
-def get_connection(context: RequestContext, user: CurrentUser, connection_id: ConnectionId) -> ConnectionSummary:
+def get_connection(
+    context: RequestContext, user: CurrentUser, connection_id: ConnectionId
+) -> ConnectionSummary:
     return describe_connection(context, user, service.get_connection(context, user, connection_id))
 
 
@@ -45,7 +47,9 @@ def update_connection(
 
 
 @router.post("/{connectionId}/sync", status_code=status.HTTP_202_ACCEPTED)
-def sync_connection(context: RequestContext, user: CurrentUser, connection_id: ConnectionId) -> ConnectionSummary:
+def sync_connection(
+    context: RequestContext, user: CurrentUser, connection_id: ConnectionId
+) -> ConnectionSummary:
     return describe_connection(context, user, scheduling.request_sync(context, user, connection_id))
 
 

@@ -51,7 +51,9 @@ class VenueGuide(ApiModel):
     id: Venue
     name: str
     markets: str
-    history_days: int | None = Field(description="How far back the venue keeps fills. Null means all of them.")
+    history_days: int | None = Field(
+        description="How far back the venue keeps fills. Null means all of them."
+    )
     history_note: str
     key_page_url: str
     steps: list[str]

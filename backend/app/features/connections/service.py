@@ -114,7 +114,7 @@ def erase_key(connection: Connection) -> None:
 
 
 def apply_tier_limits(context: Context, user: User) -> None:
-    """Keep the oldest connections that the tier allows running, pause the others, and reschedule their syncs."""
+    """Pause all but the oldest connections that the tier allows, and reschedule the syncs."""
     lock_connections(context, user.id)
     for index, connection in enumerate(list_connections(context, user)):
         connection.is_paused = index >= user.limits.connection_count

@@ -1,4 +1,4 @@
-"""Runs one sync. Each page and the cursor after it are stored in one transaction, so any stop is resumable."""
+"""Runs one sync. A page and its cursor are stored in one transaction, so any stop is resumable."""
 
 import logging
 from collections.abc import Iterator

@@ -1,4 +1,4 @@
-"""Binance spot and USD-M futures. Both list fills one symbol at a time, so the symbols are discovered first."""
+"""Binance spot and USD-M futures. Both list fills one symbol at a time, so symbols are discovered first."""
 
 from collections.abc import Iterator
 from datetime import datetime, timedelta
@@ -8,8 +8,8 @@ from app.engines.positions.types import Activity, Fill, Funding, ReportedStop
 from app.providers.brokers import conversion
 from app.providers.brokers.errors import BrokerError, BrokerProblem, UnknownVenueCodeError
 from app.providers.brokers.exchange_client import Endpoint, ExchangeClient, ExchangeSpec, Row
-from app.providers.brokers.markets import Market
 from app.providers.brokers.history import BINANCE_DEPTH
+from app.providers.brokers.markets import Market
 from app.providers.brokers.protocol import KeyDetails, RateBudget, SyncCursor, SyncPage, SyncWarning, Window
 from app.providers.brokers.session import VenueSession
 from app.providers.brokers.streams import Stream, WindowPage, read_streams
@@ -103,7 +103,10 @@ class BinanceBroker:
             and (
                 market.id in cursor.next_spot_ids
                 or market.id in cursor.extra_symbols
-                or (market.base in held_assets | _COMMON_BASES and market.quote in held_assets | _COMMON_QUOTES)
+                or (
+                    market.base in held_assets | _COMMON_BASES
+                    and market.quote in held_assets | _COMMON_QUOTES
+                )
             )
         ]
         for market in markets:
@@ -174,7 +177,9 @@ class BinanceBroker:
         """Page by id, which unlike a time cannot fall between two fills of one millisecond."""
         endpoint = _SPOT_FILLS if market.is_spot else _FUTURES_FILLS
         from_id = first_id or 0
-        while rows := self._client.call_endpoint(endpoint, symbol=market.id, fromId=from_id, limit=_PAGE_SIZE):
+        while rows := self._client.call_endpoint(
+            endpoint, symbol=market.id, fromId=from_id, limit=_PAGE_SIZE
+        ):
             fills = [_convert_fill(row, market) for row in rows]
             from_id = next_ids[market.id] = max(row["id"] for row in rows) + 1
             yield Activity(fills=fills)

@@ -9,8 +9,8 @@ from app.engines.positions.types import Activity, Fill, Funding, PositionEffect,
 from app.providers.brokers import conversion
 from app.providers.brokers.errors import BrokerError, BrokerProblem, UnknownVenueCodeError
 from app.providers.brokers.exchange_client import Endpoint, ExchangeClient, ExchangeSpec, Row
-from app.providers.brokers.markets import Market
 from app.providers.brokers.history import BYBIT_DEPTH
+from app.providers.brokers.markets import Market
 from app.providers.brokers.protocol import KeyDetails, RateBudget, SyncCursor, SyncPage, Window
 from app.providers.brokers.session import VenueSession
 from app.providers.brokers.streams import Stream, WindowPage, read_streams

@@ -53,7 +53,9 @@ class KrakenBroker:
         if not isinstance(key.get("permissions"), list):
             raise BrokerError(BrokerProblem.KEY_RIGHTS_UNKNOWN, "GetApiKeyInfo lacks permissions")
         if not set(key["permissions"]) <= _READ_PERMISSIONS:
-            raise BrokerError(BrokerProblem.KEY_NOT_READ_ONLY, "permissions holds a value that is not a query")
+            raise BrokerError(
+                BrokerProblem.KEY_NOT_READ_ONLY, "permissions holds a value that is not a query"
+            )
         if _HISTORY_PERMISSION not in key["permissions"]:
             raise BrokerError(BrokerProblem.KEY_CANNOT_READ, f"permissions lacks {_HISTORY_PERMISSION}")
         self._has_date_limit = any(int(key.get(name) or 0) for name in ("queryFrom", "queryTo"))
@@ -84,7 +86,11 @@ class KrakenBroker:
             else:
                 activity.fills.append(_convert_fill(transaction_id, row, market))
         # A full list without a cursor would silently end the history after one page.
-        if "cursor" not in result and result.get("count", 0) > len(result["trades"]) and not window.page_token:
+        if (
+            "cursor" not in result
+            and result.get("count", 0) > len(result["trades"])
+            and not window.page_token
+        ):
             raise BrokerError(BrokerProblem.VENUE_UNAVAILABLE, "TradesHistory has more rows and no cursor")
         return activity, (result.get("cursor") or {}).get("next") or None
 

@@ -46,7 +46,7 @@ _KINDS_BY_CCXT_TYPE = {
 
 
 def convert_market(market: dict[str, Any], uses_venue_asset_names: bool) -> Market:
-    """Convert one of ccxt's markets. ccxt renames some assets, while fees and balances name them as the venue."""
+    """Convert a ccxt market. ccxt renames some assets, while fees and balances use the venue's names."""
     return Market(
         id=market["id"],
         base=market["baseId" if uses_venue_asset_names else "base"],

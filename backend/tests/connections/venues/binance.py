@@ -7,11 +7,20 @@ WEEK_MILLISECONDS = 7 * 86_400_000
 
 
 def build_symbol(base, quote, **fields):
-    return {"symbol": base + quote, "status": "TRADING", "baseAsset": base, "quoteAsset": quote, "filters": [], **fields}
+    return {
+        "symbol": base + quote,
+        "status": "TRADING",
+        "baseAsset": base,
+        "quoteAsset": quote,
+        "filters": [],
+        **fields,
+    }
 
 
 SPOT_SYMBOLS = [build_symbol(base, "USDT") for base in ("BTC", "1INCH", "PEPE")]
-PERPETUAL = build_symbol("BTC", "USDT", contractType="PERPETUAL", marginAsset="USDT", deliveryDate=4133404800000)
+PERPETUAL = build_symbol(
+    "BTC", "USDT", contractType="PERPETUAL", marginAsset="USDT", deliveryDate=4133404800000
+)
 
 
 class Binance(SimulatedVenue):
@@ -22,7 +31,9 @@ class Binance(SimulatedVenue):
     permission_path = "/sapi/v1/account/apiRestrictions"
     fills_path = "/api/v3/myTrades"
     invalid_key_reply = Reply({"code": -1022, "msg": "Signature for this request is not valid."}, 400)
-    rate_limit_reply = Reply({"code": -1003, "msg": "Too much request weight used."}, 429, {"Retry-After": "120"})
+    rate_limit_reply = Reply(
+        {"code": -1003, "msg": "Too much request weight used."}, 429, {"Retry-After": "120"}
+    )
     embedded_error_reply = Reply({"code": -1001, "msg": "Internal error; unable to process your request."})
     empty_permission_reply = Reply({"ipRestrict": False, "enableReading": True})
     public_bodies: ClassVar = {
@@ -85,7 +96,10 @@ class Binance(SimulatedVenue):
         rows = [row for row in rows if row["symbol"] == parameters["symbol"]]
         if "startTime" not in parameters:
             rows = [row for row in rows if row["id"] >= int(parameters["fromId"])]
-        elif "fromId" in parameters or int(parameters["endTime"]) - int(parameters["startTime"]) > WEEK_MILLISECONDS:
+        elif (
+            "fromId" in parameters
+            or int(parameters["endTime"]) - int(parameters["startTime"]) > WEEK_MILLISECONDS
+        ):
             return Reply({"code": -1128, "msg": "Combination of optional parameters invalid."}, 400)
         else:
             rows = select_by_time(rows, parameters)

@@ -20,8 +20,21 @@ def list_instruments(parameters):
     contract = {"baseCoin": "BTC", "status": "Trading", "deliveryTime": "0"}
     instruments = {
         "spot": {"symbol": "BTCUSDT", "baseCoin": "BTC", "quoteCoin": "USDT", "status": "Trading"},
-        "linear": {**contract, "symbol": "BTCUSDT", "contractType": "LinearPerpetual", "quoteCoin": "USDT", "settleCoin": "USDT"},
-        "inverse": {**contract, "symbol": "BTCUSD", "contractType": "InversePerpetual", "quoteCoin": "USD", "settleCoin": "BTC", "lotSizeFilter": {"minOrderQty": "1"}},
+        "linear": {
+            **contract,
+            "symbol": "BTCUSDT",
+            "contractType": "LinearPerpetual",
+            "quoteCoin": "USDT",
+            "settleCoin": "USDT",
+        },
+        "inverse": {
+            **contract,
+            "symbol": "BTCUSD",
+            "contractType": "InversePerpetual",
+            "quoteCoin": "USD",
+            "settleCoin": "BTC",
+            "lotSizeFilter": {"minOrderQty": "1"},
+        },
     }
     rows = [] if "status" in parameters else [instruments[parameters["category"]]]
     return wrap_result(category=parameters["category"], list=rows, nextPageCursor="")
@@ -56,9 +69,15 @@ class Bybit(SimulatedVenue):
         return {
             self.permission_path: self.describe_key,
             self.fills_path: self.list_executions,
-            "/v5/account/transaction-log": lambda parameters: select_page(self.transactions, "transactionTime", parameters, 50),
-            "/v5/position/list": lambda _: wrap_result(list=[{"positionIdx": index} for index in self.position_indexes]),
-            "/v5/order/realtime": lambda parameters: wrap_result(list=self.orders if parameters.get("settleCoin") == "USDT" else [], nextPageCursor=""),
+            "/v5/account/transaction-log": lambda parameters: select_page(
+                self.transactions, "transactionTime", parameters, 50
+            ),
+            "/v5/position/list": lambda _: wrap_result(
+                list=[{"positionIdx": index} for index in self.position_indexes]
+            ),
+            "/v5/order/realtime": lambda parameters: wrap_result(
+                list=self.orders if parameters.get("settleCoin") == "USDT" else [], nextPageCursor=""
+            ),
         }
 
     def describe_key(self, _parameters):

@@ -21,7 +21,8 @@ def format_row(execution, tag, price_name, commission_name):
         f'<{tag} accountId="U100" currency="USD" assetCategory="STK" symbol="AAPL" multiplier="1" '
         f'tradeID="{execution.id}" dateTime="{execution.time.astimezone(NEW_YORK):%Y%m%d;%H%M%S}" '
         f'buySell="{"BUY" if execution.is_buy else "SELL"}" '
-        f'quantity="{execution.qty if execution.is_buy else -execution.qty}" {price_name}="{execution.price}" '
+        f'quantity="{execution.qty if execution.is_buy else -execution.qty}" '
+        f'{price_name}="{execution.price}" '
         f'{commission_name}="{-execution.fee}" levelOfDetail="EXECUTION"/>'
     )
 
@@ -38,7 +39,11 @@ class Ibkr(SimulatedVenue):
     symbol = "AAPL"
     # A statement is not paged.
     page_size = 20
-    key: ClassVar = {"apiKey": "418837209916453320771", "queryId": "800001", "confirmationQueryId": CONFIRMATION_QUERY_ID}
+    key: ClassVar = {
+        "apiKey": "418837209916453320771",
+        "queryId": "800001",
+        "confirmationQueryId": CONFIRMATION_QUERY_ID,
+    }
     permission_path = "/AccountManagement/FlexWebService/SendRequest"
     fills_path = "/AccountManagement/FlexWebService/GetStatement"
     invalid_key_reply = build_error(1015)
@@ -68,10 +73,16 @@ class Ibkr(SimulatedVenue):
         elif parameters.get("td") in self.days_without_statement:
             return build_error(1003)
         else:
-            first_day, last_day = (datetime.fromisoformat(parameters.get(name, "20260303")).date() for name in ("fd", "td"))
+            first_day, last_day = (
+                datetime.fromisoformat(parameters.get(name, "20260303")).date() for name in ("fd", "td")
+            )
             if (last_day - first_day).days > 365:
                 return build_error(1020)
-            executions = [each for each in self.executions if first_day <= each.time.astimezone(NEW_YORK).date() <= last_day]
+            executions = [
+                each
+                for each in self.executions
+                if first_day <= each.time.astimezone(NEW_YORK).date() <= last_day
+            ]
             rows = [format_row(each, "Trade", "tradePrice", "ibCommission") for each in executions]
             self.statements.append(build_statement("Trades", rows))
         return build_status("Success", f"<ReferenceCode>{len(self.statements) - 1}</ReferenceCode>")

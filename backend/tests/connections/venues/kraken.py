@@ -5,7 +5,14 @@ from typing import ClassVar
 
 from tests.connections.venues.base import Reply, SimulatedVenue, slice_page
 
-PAIR = {"altname": "XBTEUR", "wsname": "XBT/EUR", "base": "XXBT", "quote": "ZEUR", "pair_decimals": 1, "lot_decimals": 8}
+PAIR = {
+    "altname": "XBTEUR",
+    "wsname": "XBT/EUR",
+    "base": "XXBT",
+    "quote": "ZEUR",
+    "pair_decimals": 1,
+    "lot_decimals": 8,
+}
 
 
 def wrap_result(result):
@@ -16,7 +23,10 @@ class Kraken(SimulatedVenue):
     id = "kraken"
     symbol = "BTC/EUR"
     page_size = 50
-    key: ClassVar = {"apiKey": "kraken-key-6b2f90", "apiSecret": base64.b64encode(b"kraken-secret-33d1c0").decode()}
+    key: ClassVar = {
+        "apiKey": "kraken-key-6b2f90",
+        "apiSecret": base64.b64encode(b"kraken-secret-33d1c0").decode(),
+    }
     permission_path = "/0/private/GetApiKeyInfo"
     fills_path = "/0/private/TradesHistory"
     invalid_key_reply = Reply({"error": ["EAPI:Invalid key"]})
@@ -31,7 +41,9 @@ class Kraken(SimulatedVenue):
 
     def is_signed(self, request):
         digest = hashlib.sha256((request.parameters["nonce"] + request.body).encode()).digest()
-        expected = hmac.digest(base64.b64decode(self.key["apiSecret"]), request.path.encode() + digest, "sha512")
+        expected = hmac.digest(
+            base64.b64decode(self.key["apiSecret"]), request.path.encode() + digest, "sha512"
+        )
         return request.headers["API-Sign"] == base64.b64encode(expected).decode()
 
     def build_routes(self):

@@ -28,8 +28,13 @@ def build_swap(family, contract_type, contract_value, settlement):
 
 
 INSTRUMENTS = {
-    "SPOT": [{"instType": "SPOT", "instId": "BTC-USDT", "baseCcy": "BTC", "quoteCcy": "USDT", "state": "live"}],
-    "SWAP": [build_swap("BTC-USDT", "linear", "0.01", "USDT"), build_swap("BTC-USD", "inverse", "100", "BTC")],
+    "SPOT": [
+        {"instType": "SPOT", "instId": "BTC-USDT", "baseCcy": "BTC", "quoteCcy": "USDT", "state": "live"}
+    ],
+    "SWAP": [
+        build_swap("BTC-USDT", "linear", "0.01", "USDT"),
+        build_swap("BTC-USD", "inverse", "100", "BTC"),
+    ],
 }
 
 
@@ -37,7 +42,11 @@ class Okx(SimulatedVenue):
     id = "okx"
     symbol = "BTCUSDT"
     page_size = 100
-    key: ClassVar = {"apiKey": "okx-key-20cc1b", "apiSecret": "okx-secret-d4417e", "passphrase": "okx-phrase-88a1"}
+    key: ClassVar = {
+        "apiKey": "okx-key-20cc1b",
+        "apiSecret": "okx-secret-d4417e",
+        "passphrase": "okx-phrase-88a1",
+    }
     permission_path = "/api/v5/account/config"
     fills_path = "/api/v5/trade/fills-history"
     invalid_key_reply = Reply({"code": "50113", "msg": "Invalid Sign"}, 401)
@@ -88,7 +97,11 @@ class Okx(SimulatedVenue):
         return self.select_page(spot_rows if parameters["instType"] == "SPOT" else self.swap_rows, parameters)
 
     def select_page(self, rows, parameters):
-        rows = [row for row in reversed(rows) if int(parameters["begin"]) <= int(row["ts"]) <= int(parameters["end"])]
+        rows = [
+            row
+            for row in reversed(rows)
+            if int(parameters["begin"]) <= int(row["ts"]) <= int(parameters["end"])
+        ]
         if "after" in parameters:
             rows = [row for row in rows if int(row["billId"]) < int(parameters["after"])]
         return wrap_rows(rows[: min(int(parameters["limit"]), self.page_size)])

@@ -5,6 +5,7 @@ export const addTagTypes = [
   'plans',
   'trades',
   'auth',
+  'connections',
   'health',
   'ruleTest',
   'market',
@@ -12,7 +13,6 @@ export const addTagTypes = [
   'ruleSentence',
   'scan',
   'reports',
-  'connections',
   'watchlist',
 ] as const;
 const injectedRtkApi = api
@@ -40,6 +40,54 @@ const injectedRtkApi = api
       signIn: build.mutation<SignInApiResponse, SignInApiArg>({
         query: (queryArg) => ({ url: `/auth/login`, method: 'POST', body: queryArg.credentials }),
         invalidatesTags: ['auth'],
+      }),
+      listConnections: build.query<ListConnectionsApiResponse, ListConnectionsApiArg>({
+        query: () => ({ url: `/connections` }),
+        providesTags: ['connections'],
+      }),
+      connectVenue: build.mutation<ConnectVenueApiResponse, ConnectVenueApiArg>({
+        query: (queryArg) => ({ url: `/connections`, method: 'POST', body: queryArg.keySubmission }),
+        invalidatesTags: ['connections'],
+      }),
+      listVenues: build.query<ListVenuesApiResponse, ListVenuesApiArg>({
+        query: () => ({ url: `/connections/venues` }),
+        providesTags: ['connections'],
+      }),
+      getConnection: build.query<GetConnectionApiResponse, GetConnectionApiArg>({
+        query: (queryArg) => ({ url: `/connections/${encodeURIComponent(String(queryArg.connectionId))}` }),
+        providesTags: ['connections'],
+      }),
+      updateConnection: build.mutation<UpdateConnectionApiResponse, UpdateConnectionApiArg>({
+        query: (queryArg) => ({
+          url: `/connections/${encodeURIComponent(String(queryArg.connectionId))}`,
+          method: 'PATCH',
+          body: queryArg.connectionUpdate,
+        }),
+        invalidatesTags: ['connections'],
+      }),
+      removeConnection: build.mutation<RemoveConnectionApiResponse, RemoveConnectionApiArg>({
+        query: (queryArg) => ({
+          url: `/connections/${encodeURIComponent(String(queryArg.connectionId))}`,
+          method: 'DELETE',
+          params: {
+            keepTrades: queryArg.keepTrades,
+          },
+        }),
+        invalidatesTags: ['connections', 'trades', 'performance'],
+      }),
+      syncConnection: build.mutation<SyncConnectionApiResponse, SyncConnectionApiArg>({
+        query: (queryArg) => ({
+          url: `/connections/${encodeURIComponent(String(queryArg.connectionId))}/sync`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['connections'],
+      }),
+      dismissHistoryGaps: build.mutation<DismissHistoryGapsApiResponse, DismissHistoryGapsApiArg>({
+        query: (queryArg) => ({
+          url: `/connections/${encodeURIComponent(String(queryArg.connectionId))}/gaps`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['connections'],
       }),
       checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
         query: () => ({ url: `/health` }),
@@ -309,6 +357,36 @@ export type SignInApiResponse = /** status 200 Successful Response */ SessionTok
 export type SignInApiArg = {
   credentials: Credentials;
 };
+export type ListConnectionsApiResponse = /** status 200 Successful Response */ PageConnectionSummary;
+export type ListConnectionsApiArg = void;
+export type ConnectVenueApiResponse = /** status 201 Successful Response */ ConnectionSummary;
+export type ConnectVenueApiArg = {
+  keySubmission: KeySubmission;
+};
+export type ListVenuesApiResponse = /** status 200 Successful Response */ VenueList;
+export type ListVenuesApiArg = void;
+export type GetConnectionApiResponse = /** status 200 Successful Response */ ConnectionSummary;
+export type GetConnectionApiArg = {
+  connectionId: string;
+};
+export type UpdateConnectionApiResponse = /** status 200 Successful Response */ ConnectionSummary;
+export type UpdateConnectionApiArg = {
+  connectionId: string;
+  connectionUpdate: ConnectionUpdate;
+};
+export type RemoveConnectionApiResponse = unknown;
+export type RemoveConnectionApiArg = {
+  connectionId: string;
+  keepTrades?: boolean;
+};
+export type SyncConnectionApiResponse = /** status 202 Successful Response */ ConnectionSummary;
+export type SyncConnectionApiArg = {
+  connectionId: string;
+};
+export type DismissHistoryGapsApiResponse = /** status 200 Successful Response */ ConnectionSummary;
+export type DismissHistoryGapsApiArg = {
+  connectionId: string;
+};
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
 export type RunRuleTestApiResponse = /** status 200 Successful Response */ RuleTest;
@@ -522,11 +600,20 @@ export type ErrorResponse = {
     | 'connectionPaused'
     | 'emailTaken'
     | 'emptyReportRequest'
+    | 'flexQueryInvalid'
     | 'imageTooLarge'
     | 'internalError'
     | 'invalidCredentials'
     | 'invalidRequest'
+    | 'keyCannotRead'
+    | 'keyExpired'
+    | 'keyInvalid'
+    | 'keyIpRestricted'
+    | 'keyNotReadOnly'
+    | 'keyRejected'
+    | 'keyRightsUnknown'
     | 'noCredits'
+    | 'noKey'
     | 'noMarketData'
     | 'notFound'
     | 'proRequired'
@@ -539,6 +626,8 @@ export type ErrorResponse = {
     | 'tradeNotEditable'
     | 'unauthorized'
     | 'unreadableImage'
+    | 'venueRateLimited'
+    | 'venueUnavailable'
     | 'watchlistFull';
   message: string;
   fields: {
@@ -561,6 +650,118 @@ export type Registration = {
 export type Credentials = {
   email: string;
   password: string;
+};
+export type Venue =
+  | 'binance'
+  | 'bybit'
+  | 'okx'
+  | 'kraken'
+  | 'coinbase'
+  | 'ibkr'
+  | 'ctrader'
+  | 'degiro'
+  | 'etoro'
+  | 'fidelity'
+  | 'kucoin'
+  | 'metatrader'
+  | 'ninjatrader'
+  | 'robinhood'
+  | 'schwab'
+  | 'tastytrade'
+  | 'thinkorswim'
+  | 'trading212'
+  | 'tradingview'
+  | 'tradovate'
+  | 'webull'
+  | 'other';
+export type ConnectionKind = 'api' | 'file';
+export type ConnectionStatus = 'ok' | 'syncing' | 'error' | 'revoked';
+export type BrokerProblem =
+  | 'keyInvalid'
+  | 'keyExpired'
+  | 'keyNotReadOnly'
+  | 'keyRejected'
+  | 'keyIpRestricted'
+  | 'keyCannotRead'
+  | 'keyRightsUnknown'
+  | 'flexQueryInvalid'
+  | 'venueRateLimited'
+  | 'venueUnavailable';
+export type HistoryGap = {
+  startAt: string;
+  endAt: string;
+};
+export type SyncWarning = 'futuresUnavailable' | 'historyWithheld' | 'rowsUnreadable';
+export type ConnectionSummary = {
+  id: string;
+  venue: Venue;
+  name: string;
+  kind: ConnectionKind;
+  status: ConnectionStatus;
+  isPaused: boolean;
+  hasKey: boolean;
+  keyExpiresAt: string | null;
+  problem: BrokerProblem | null;
+  /** From 0 to 1, while the status is syncing. */
+  syncProgress: number;
+  lastSyncAt: string | null;
+  nextSyncAt: string | null;
+  historyStartAt: string | null;
+  historyGaps: HistoryGap[];
+  warnings: SyncWarning[];
+  extraSymbols: string[];
+  /** Symbols with rows that could not be read. */
+  unreadSymbols: string[];
+  tradeCount: number;
+  /** Closing fills whose opening fill is missing. */
+  orphanCloseCount: number;
+};
+export type PageConnectionSummary = {
+  items: ConnectionSummary[];
+  nextCursor: string | null;
+};
+export type KeySubmission = {
+  venue: Venue;
+  apiKey?: string;
+  apiSecret?: string;
+  passphrase?: string;
+  region?: string;
+  queryId?: string;
+  confirmationQueryId?: string;
+  timezone?: string;
+};
+export type FieldOption = {
+  value: string;
+  label: string;
+};
+export type KeyField = {
+  name: 'apiKey' | 'apiSecret' | 'passphrase' | 'region' | 'queryId' | 'confirmationQueryId' | 'timezone';
+  label: string;
+  inputType: 'text' | 'secret' | 'multiline' | 'digits' | 'choice';
+  isRequired: boolean;
+  hint: string | null;
+  options: FieldOption[];
+};
+export type VenueGuide = {
+  id: Venue;
+  name: string;
+  markets: string;
+  /** How far back the venue keeps fills. Null means all of them. */
+  historyDays: number | null;
+  historyNote: string;
+  keyPageUrl: string;
+  steps: string[];
+  fields: KeyField[];
+  /** Whether some symbols are read only when named. */
+  needsSymbols: boolean;
+};
+export type VenueList = {
+  items: VenueGuide[];
+  fileBrokerNames: string[];
+  serverAddresses: string[];
+};
+export type ConnectionUpdate = {
+  extraSymbols: string[];
 };
 export type RuleTestGroup = {
   count: number;
@@ -1366,6 +1567,17 @@ export const {
   useAcceptDisclaimerMutation,
   useSignUpMutation,
   useSignInMutation,
+  useListConnectionsQuery,
+  useLazyListConnectionsQuery,
+  useConnectVenueMutation,
+  useListVenuesQuery,
+  useLazyListVenuesQuery,
+  useGetConnectionQuery,
+  useLazyGetConnectionQuery,
+  useUpdateConnectionMutation,
+  useRemoveConnectionMutation,
+  useSyncConnectionMutation,
+  useDismissHistoryGapsMutation,
   useCheckHealthQuery,
   useLazyCheckHealthQuery,
   useRunRuleTestMutation,

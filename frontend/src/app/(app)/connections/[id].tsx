@@ -1,0 +1,3 @@
+import { ConnectionScreen } from '@/features/connections/screens/ConnectionScreen';
+
+export default ConnectionScreen;

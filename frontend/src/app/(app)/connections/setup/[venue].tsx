@@ -1,0 +1,3 @@
+import { VenueSetupScreen } from '@/features/connections/screens/VenueSetupScreen';
+
+export default VenueSetupScreen;

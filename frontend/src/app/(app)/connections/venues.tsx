@@ -1,0 +1,3 @@
+import { VenuesScreen } from '@/features/connections/screens/VenuesScreen';
+
+export default VenuesScreen;
