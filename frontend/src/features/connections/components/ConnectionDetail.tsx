@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -15,12 +14,16 @@ import { openImport, openVenueSetup } from '@/features/connections/navigation';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { useListVenuesQuery, useSyncConnectionMutation, type ConnectionSummary } from '@/services/api/generated';
+import {
+  useListVenuesQuery,
+  useSyncConnectionMutation,
+  type ConnectionSummary,
+} from '@/services/api/generated';
 
 type ConnectionDetailProps = { connection: ConnectionSummary; onRefresh: () => unknown };
 
 export function ConnectionDetail({ connection, onRefresh }: ConnectionDetailProps) {
-  const { id, isPaused, kind, name, tradeCount, venue } = connection;
+  const { id, isPaused, kind, name, venue } = connection;
   const isOffline = useIsOffline();
   const guide = useCachedQuery(useListVenuesQuery()).data?.items.find((item) => item.id === venue);
   const [isRemoving, setIsRemoving] = useState(false);
@@ -37,15 +40,12 @@ export function ConnectionDetail({ connection, onRefresh }: ConnectionDetailProp
       <HistorySection connection={connection} guide={guide} />
       <SectionHeader title="Manage" />
       <ListCard>
-        {tradeCount > 0 && (
-          <ListRow
-            leading={<IconCircle name="journal" />}
-            onPress={() => router.push({ params: { connectionId: id, title: name }, pathname: '/trades' })}
-            title="See its trades"
-          />
-        )}
         {kind === 'api' && !isPaused && (
-          <ListRow leading={<IconCircle name="upload" />} onPress={() => openImport(id)} title="Import a file" />
+          <ListRow
+            leading={<IconCircle name="upload" />}
+            onPress={() => openImport(id)}
+            title="Import a file"
+          />
         )}
         {guide && !isPaused && (
           <ListRow
@@ -63,7 +63,11 @@ export function ConnectionDetail({ connection, onRefresh }: ConnectionDetailProp
           titleColor="danger"
         />
       </ListCard>
-      <RemoveConnectionSheet connection={connection} isVisible={isRemoving} onClose={() => setIsRemoving(false)} />
+      <RemoveConnectionSheet
+        connection={connection}
+        isVisible={isRemoving}
+        onClose={() => setIsRemoving(false)}
+      />
     </Screen>
   );
 }

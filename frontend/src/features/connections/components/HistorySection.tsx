@@ -87,7 +87,11 @@ export function HistorySection({ connection, guide }: HistorySectionProps) {
           />
         ))}
         {shortfalls.map((shortfall) => (
-          <ListRow key={shortfall.title} leading={<IconCircle name="warning" tone="warning" />} {...shortfall} />
+          <ListRow
+            key={shortfall.title}
+            leading={<IconCircle name="warning" tone="warning" />}
+            {...shortfall}
+          />
         ))}
         {guide?.needsSymbols && hasKey && (
           <ListRow

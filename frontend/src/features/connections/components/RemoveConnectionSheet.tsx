@@ -44,7 +44,9 @@ export function RemoveConnectionSheet({ connection, isVisible, onClose }: Remove
         <ListCard>
           <ListRow
             subtitle={
-              keepTrades ? 'They stay in your journal.' : 'They are deleted for good, with their tags and notes.'
+              keepTrades
+                ? 'They stay in your journal.'
+                : 'They are deleted for good, with their tags and notes.'
             }
             title={`Keep its ${trades}`}
             trailing={<Toggle isOn={keepTrades} label="Keep its trades" onChange={setKeepTrades} />}

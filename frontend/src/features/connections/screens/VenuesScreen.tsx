@@ -24,7 +24,10 @@ export function VenuesScreen() {
       {isAtLimit ? (
         <ConnectionLimitNotice />
       ) : (
-        <Notice icon="shield" message="We take read-only keys only. Evenkeel can never trade or move money." />
+        <Notice
+          icon="shield"
+          message="We take read-only keys only. Evenkeel can never trade or move money."
+        />
       )}
       <QueryView query={venues} skeleton={<SkeletonRows rowCount={6} />}>
         {({ fileBrokerNames, items }) => (

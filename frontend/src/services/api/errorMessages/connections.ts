@@ -5,7 +5,8 @@ export const CONNECTION_ERROR_MESSAGES = {
   connectionPaused: 'This broker is paused because Free includes one. Go Pro, or remove your other brokers.',
   flexQueryInvalid:
     'We can’t use this Flex query. Check its ID, and that it gives Trades as XML with all fields and the default date format.',
-  keyCannotRead: 'This key can’t read your trades. Make a new one with the reading rights from the set-up steps.',
+  keyCannotRead:
+    'This key can’t read your trades. Make a new one with the reading rights from the set-up steps.',
   keyExpired: 'This key has expired. Make a new read-only key.',
   keyInvalid:
     'Your broker doesn’t recognise this key. Check that you copied all of it and that it hasn’t been deleted, or make a new one.',
