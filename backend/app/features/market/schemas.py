@@ -1,7 +1,10 @@
 from datetime import date, datetime
 from uuid import UUID
 
+from pydantic import computed_field
+
 from app.core.schemas import ApiModel
+from app.data.assets import find_asset
 from app.engines.market.types import AssetClass, BarSeries, Timeframe, convert_to_datetime
 
 
@@ -68,3 +71,8 @@ class NewsItem(ApiModel):
     url: str | None
     published_at: datetime
     is_simulated: bool
+
+    @computed_field
+    def display_symbol(self) -> str | None:
+        asset = find_asset(self.symbol or "")
+        return asset.display_symbol if asset else None

@@ -1,0 +1,3 @@
+import { NewsScreen } from '@/features/market/screens/NewsScreen';
+
+export default NewsScreen;

@@ -1,0 +1,3 @@
+import { SearchScreen } from '@/features/market/screens/SearchScreen';
+
+export default SearchScreen;

@@ -1,0 +1,3 @@
+import { WatchlistScreen } from '@/features/watchlist/screens/WatchlistScreen';
+
+export default WatchlistScreen;

@@ -1,0 +1,17 @@
+import type { AssetClass, Timeframe } from '@/services/api/generated';
+
+export const ASSET_CLASS_LABELS: Record<AssetClass, string> = {
+  stock: 'Stocks',
+  crypto: 'Crypto',
+  forex: 'Forex',
+  etf: 'ETFs',
+  index: 'Indices',
+  commodity: 'Commodities',
+};
+
+export const TIMEFRAME_LABELS: Record<Timeframe, string> = {
+  '5m': '5 min',
+  '15m': '15 min',
+  '1h': '1 hour',
+  '1d': 'Daily',
+};
