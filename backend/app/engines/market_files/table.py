@@ -2,8 +2,9 @@
 
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
-from datetime import UTC, tzinfo
+from datetime import tzinfo
 from functools import cached_property
+from zoneinfo import ZoneInfo
 
 import numpy as np
 from numpy.typing import NDArray
@@ -93,7 +94,7 @@ class MarketTable:
 
     def parse_times(self, column: str, texts: list[str], options: TimeOptions) -> TimestampColumn:
         try:
-            times = parse_timestamps(texts, options.timezone or UTC, None, options.date_order)
+            times = parse_timestamps(texts, options.timezone or ZoneInfo("UTC"), None, options.date_order)
         except AmbiguousDateOrderError as error:
             raise MarketFileError(f"{error} Pass --date-order.") from error
         self.reject_cells([instant is None for instant in times.instants], column, "is not a date or a time")

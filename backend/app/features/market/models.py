@@ -4,6 +4,7 @@ from sqlalchemy import BigInteger, Double, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.core.database import Base, UuidPrimaryKey
+from app.data.assets import find_asset
 from app.engines.market.types import Timeframe
 
 
@@ -52,6 +53,11 @@ class Headline(Base):
     source: Mapped[str]
     url: Mapped[str | None]
     is_simulated: Mapped[bool]
+
+    @property
+    def display_symbol(self) -> str | None:
+        asset = find_asset(self.symbol or "")
+        return asset.display_symbol if asset else None
 
 
 class EarningsDate(Base):

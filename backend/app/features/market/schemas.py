@@ -1,10 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from pydantic import computed_field
-
 from app.core.schemas import ApiModel
-from app.data.assets import find_asset
 from app.engines.market.types import AssetClass, BarSeries, Timeframe, convert_to_datetime
 
 
@@ -66,13 +63,9 @@ class Quote(ApiModel):
 class NewsItem(ApiModel):
     id: UUID
     symbol: str | None
+    display_symbol: str | None
     title: str
     source: str
     url: str | None
     published_at: datetime
     is_simulated: bool
-
-    @computed_field
-    def display_symbol(self) -> str | None:
-        asset = find_asset(self.symbol or "")
-        return asset.display_symbol if asset else None

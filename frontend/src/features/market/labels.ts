@@ -15,3 +15,8 @@ export const TIMEFRAME_LABELS: Record<Timeframe, string> = {
   '1h': '1 hour',
   '1d': 'Daily',
 };
+
+export const TIMEFRAME_OPTIONS = (Object.keys(TIMEFRAME_LABELS) as Timeframe[]).map((value) => ({
+  label: TIMEFRAME_LABELS[value],
+  value,
+}));

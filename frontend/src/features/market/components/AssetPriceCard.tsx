@@ -9,7 +9,7 @@ import { useLiveQuote } from '@/features/live/useLiveQuote';
 import { AssetChart } from '@/features/market/components/AssetChart';
 import { FreshnessLabel } from '@/features/market/components/FreshnessLabel';
 import { getQuoteFreshness, useCurrentTime, useMarketPolling } from '@/features/market/freshness';
-import { TIMEFRAME_LABELS } from '@/features/market/labels';
+import { TIMEFRAME_LABELS, TIMEFRAME_OPTIONS } from '@/features/market/labels';
 import { QueryView } from '@/features/shared/QueryView';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useListQuotesQuery, type AssetDetail, type Quote, type Timeframe } from '@/services/api/generated';
@@ -42,7 +42,7 @@ export function AssetPriceCard({ asset, onTimeframeChange, timeframe }: AssetPri
         <SegmentedControl
           label="Timeframe"
           onChange={onTimeframeChange}
-          options={asset.timeframes.map((value) => ({ label: TIMEFRAME_LABELS[value], value }))}
+          options={TIMEFRAME_OPTIONS.filter(({ value }) => asset.timeframes.includes(value))}
           value={timeframe}
         />
       ) : (
