@@ -32,6 +32,8 @@ class FakeBinance:
         query = dict(parse_qsl(address.query))
         if self.is_down:
             raise ccxt.ExchangeNotAvailable("503")
+        if address.path.endswith("/exchangeInfo"):
+            return {"symbols": [MARKET]}
         if address.path.endswith("/ticker/24hr"):
             return [{"symbol": "BTCUSDT", "lastPrice": "123.5", "bidPrice": "123.4"}]
         self.candle_request_count += 1
@@ -53,7 +55,6 @@ def providers(providers, exchange):
     client = create_exchange_client("binance")
     client.enableRateLimit = False
     client.fetch = exchange.fetch
-    client.set_markets([client.parse_market(MARKET)])
     return dataclasses.replace(providers, market_feed=ExchangeMarketFeed(client))
 
 

@@ -4,6 +4,7 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
+import anyio
 from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
@@ -72,10 +73,10 @@ async def _serve_socket(socket: WebSocket) -> None:
         await hub.is_listening.wait()
     with hub.register_subscriber(await _authenticate(socket, token)) as subscriber:
         subscriber.enqueue_message(format_server_message("ready"))
-        async with asyncio.TaskGroup() as tasks:
-            tasks.create_task(_receive_subscriptions(socket, subscriber))
-            tasks.create_task(_send_messages(socket, subscriber))
-            tasks.create_task(_check_token_periodically(socket, token))
+        async with anyio.create_task_group() as tasks:
+            tasks.start_soon(_receive_subscriptions, socket, subscriber)
+            tasks.start_soon(_send_messages, socket, subscriber)
+            tasks.start_soon(_check_token_periodically, socket, token)
 
 
 @router.websocket("/live")

@@ -26,7 +26,9 @@ _SETTLEMENT_DELAY = timedelta(seconds=5)
 
 
 def create_exchange_client(exchange_id: str) -> ccxt.Exchange:
-    return getattr(ccxt, exchange_id)({"options": {"defaultType": "spot"}})
+    return getattr(ccxt, exchange_id)(
+        {"options": {"defaultType": "spot", "fetchMarkets": {"types": ["spot"]}}}
+    )
 
 
 @contextmanager

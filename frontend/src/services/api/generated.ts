@@ -7,12 +7,12 @@ export const addTagTypes = [
   'auth',
   'connections',
   'health',
+  'reports',
   'ruleTest',
   'market',
   'ruleCatalog',
   'ruleSentence',
   'scan',
-  'reports',
   'watchlist',
 ] as const;
 const injectedRtkApi = api
@@ -92,6 +92,10 @@ const injectedRtkApi = api
       checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ['health'],
+      }),
+      getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
+        query: () => ({ url: `/home` }),
+        providesTags: ['plans', 'reports', 'trades'],
       }),
       runRuleTest: build.mutation<RunRuleTestApiResponse, RunRuleTestApiArg>({
         query: (queryArg) => ({ url: `/rules/test`, method: 'POST', body: queryArg.ruleTestRequest }),
@@ -389,6 +393,8 @@ export type DismissHistoryGapsApiArg = {
 };
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
+export type GetHomeApiResponse = /** status 200 Successful Response */ HomeSummary;
+export type GetHomeApiArg = void;
 export type RunRuleTestApiResponse = /** status 200 Successful Response */ RuleTest;
 export type RunRuleTestApiArg = {
   ruleTestRequest: RuleTestRequest;
@@ -763,6 +769,16 @@ export type VenueList = {
 export type ConnectionUpdate = {
   extraSymbols: string[];
 };
+export type Checklist = {
+  hasReport: boolean;
+  hasPlan: boolean;
+  hasTrade: boolean;
+};
+export type HomeSummary = {
+  isNewYorkOpen: boolean;
+  /** Null once it is complete, or 30 days after sign-up. */
+  checklist: Checklist | null;
+};
 export type RuleTestGroup = {
   count: number;
   pnl: string;
@@ -972,6 +988,7 @@ export type CandleSeries = {
 export type NewsItem = {
   id: string;
   symbol: string | null;
+  displaySymbol: string | null;
   title: string;
   source: string;
   url: string | null;
@@ -1580,6 +1597,8 @@ export const {
   useDismissHistoryGapsMutation,
   useCheckHealthQuery,
   useLazyCheckHealthQuery,
+  useGetHomeQuery,
+  useLazyGetHomeQuery,
   useRunRuleTestMutation,
   useGetPlanUsageQuery,
   useLazyGetPlanUsageQuery,
