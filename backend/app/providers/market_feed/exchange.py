@@ -26,9 +26,10 @@ _SETTLEMENT_DELAY = timedelta(seconds=5)
 
 
 def create_exchange_client(exchange_id: str) -> ccxt.Exchange:
-    return getattr(ccxt, exchange_id)(
-        {"options": {"defaultType": "spot", "fetchMarkets": {"types": ["spot"]}}}
-    )
+    # These clients would also load derivative markets, and default to them.
+    spot_options = {"defaultType": "spot", "fetchMarkets": {"types": ["spot"]}}
+    options = spot_options if exchange_id in ("binance", "bybit", "okx") else {}
+    return getattr(ccxt, exchange_id)({"options": options})
 
 
 @contextmanager
