@@ -1,4 +1,4 @@
-"""Serves the dev API, worker and scheduler on a seeded temporary database: `python -m dev.e2e_server PORT`."""
+"""Serves the dev API, worker and scheduler on a seeded temporary database. The argument is the port."""
 
 import signal
 import sys

@@ -1,5 +1,7 @@
 """Builds a runtime whose external services are stand-ins."""
 
+from dataclasses import replace
+
 from pydantic import SecretStr
 
 from app.core.providers import Providers
@@ -10,7 +12,7 @@ from app.providers.language_model.factory import create_language_model
 from app.providers.market_feed.factory import create_market_feed
 from dev.stand_ins.apple_identity import FakeAppleIdentity
 from dev.stand_ins.brokers import FakeBrokerRegistry
-from dev.stand_ins.email import LogEmailSender
+from dev.stand_ins.email import LogEmailSender, SharedLogEmailSender
 from dev.stand_ins.market_feed import SimulatedMarketFeed
 from dev.stand_ins.receipts import FakeReceiptVerifier
 
@@ -39,4 +41,6 @@ def create_dev_providers(simulate_market: bool) -> Providers:
 
 def create_dev_runtime() -> Runtime:
     settings = DevSettings()
-    return create_runtime(settings, create_dev_providers(settings.simulate_market))
+    runtime = create_runtime(settings, create_dev_providers(settings.simulate_market))
+    email_sender = SharedLogEmailSender(runtime.redis, runtime.build_redis_key("last-email"))
+    return replace(runtime, providers=replace(runtime.providers, email_sender=email_sender))

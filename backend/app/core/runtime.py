@@ -33,9 +33,10 @@ class Runtime:
     @contextmanager
     def open_context(self) -> Iterator["Context"]:
         """Open a transaction that commits on exit, or rolls back on an exception."""
-        with Session(self.engine, expire_on_commit=False) as session, session.begin():
+        with Session(self.engine, expire_on_commit=False) as session:
             context = Context(self, session, self.clock.get_time())
             yield context
+            session.commit()
         for callback in context.commit_callbacks:
             try:
                 callback()

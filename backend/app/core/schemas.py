@@ -10,7 +10,7 @@ from app.engines.json_model import JsonModel
 
 ItemT = TypeVar("ItemT")
 
-_TIMEZONE_NAMES = available_timezones() - {"Factory", "localtime"}
+TIMEZONE_NAMES = available_timezones() - {"Factory", "localtime"}
 
 
 class ApiModel(JsonModel):
@@ -28,7 +28,7 @@ def format_decimal(value: Decimal) -> str:
 
 
 def _validate_timezone(name: str) -> str:
-    if name not in _TIMEZONE_NAMES:
+    if name not in TIMEZONE_NAMES:
         raise ValueError(f"timezone {name!r} is not an IANA time zone name")
     return name
 

@@ -1,5 +1,6 @@
 """Password hashes and session tokens."""
 
+import hmac
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -31,6 +32,11 @@ def hash_password(password: str) -> str:
 def verify_password(password: str, password_hash: str | None) -> bool:
     """Return whether `password` matches. Without a hash it returns False after the same delay."""
     return bool(PASSWORD_HASHER.verify(password, password_hash))
+
+
+def compute_keyed_hash(text: str, secret: SecretStr) -> str:
+    """Return a digest that cannot be tested against guesses without `secret`."""
+    return hmac.digest(secret.get_secret_value().encode(), text.encode(), "sha256").hex()
 
 
 def _load_key(secret: SecretStr) -> jwt.Key:

@@ -1,12 +1,14 @@
 """Settings that every process needs. Each provider declares its own beside its adapter."""
 
 from pydantic import Field, SecretStr
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
 
 class StoreSettings(BaseSettings):
     """The addresses of PostgreSQL and Redis."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     database_url: str
     redis_url: str

@@ -13,3 +13,6 @@ class SettingsChange:
 
 SETTINGS_CHANGED: Event[SettingsChange] = Event()
 TIER_CHANGED: Event[User] = Event()
+EMAIL_VERIFIED: Event[User] = Event()
+# Emitted before the rows are deleted. Tables with a `UserId` column need no handler.
+ACCOUNT_DELETING: Event[User] = Event()

@@ -5,7 +5,7 @@ from pydantic import Field
 
 from app.core.schemas import ApiModel, CurrencyCode, DecimalInput, DecimalString, TimezoneName
 from app.features.accounts.tiers import Tier, TierLimits
-from app.features.credits.schemas import CreditBalance
+from app.features.credits.schemas import CreditBalance, CreditGrant
 
 
 class Account(ApiModel):
@@ -17,6 +17,8 @@ class Account(ApiModel):
     limits: TierLimits
     report_credits: int = Field(description="All credits that can be spent now.")
     credits: CreditBalance
+    unseen_credit_grants: list[CreditGrant]
+    has_password: bool
     invite_code: str
     timezone: str
     base_currency: str
@@ -29,3 +31,8 @@ class AccountUpdate(ApiModel):
     timezone: TimezoneName | None = None
     base_currency: CurrencyCode | None = None
     account_size: Annotated[DecimalInput, Field(gt=0)] | None = None
+
+
+class SettingOptions(ApiModel):
+    timezones: list[str]
+    currencies: list[str]

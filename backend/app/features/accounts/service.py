@@ -5,16 +5,36 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from app.core.runtime import Context
+from app.core.schemas import TIMEZONE_NAMES
+from app.data.assets import list_assets
+from app.engines.market.types import AssetClass
 from app.features.accounts.errors import EmailTakenError
-from app.features.accounts.events import SETTINGS_CHANGED, TIER_CHANGED, SettingsChange
+from app.features.accounts.events import (
+    ACCOUNT_DELETING,
+    EMAIL_VERIFIED,
+    SETTINGS_CHANGED,
+    TIER_CHANGED,
+    SettingsChange,
+)
 from app.features.accounts.models import User
-from app.features.accounts.schemas import Account, AccountUpdate
+from app.features.accounts.schemas import Account, AccountUpdate, SettingOptions
 from app.features.accounts.tiers import Tier
-from app.features.credits.service import get_credit_balance
+from app.features.credits.service import get_credit_balance, list_unseen_grants
 
 # Without 0, 1, I, L and O, which are confused when typed.
 _INVITE_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 _INVITE_CODE_LENGTH = 8
+# Zones outside these areas are legacy aliases.
+_TIMEZONE_AREAS = (
+    "Africa/",
+    "America/",
+    "Asia/",
+    "Atlantic/",
+    "Australia/",
+    "Europe/",
+    "Indian/",
+    "Pacific/",
+)
 
 
 def create_user(context: Context, email: str, password_hash: str | None, timezone: str) -> User:
@@ -44,6 +64,10 @@ def find_user_by_email(context: Context, email: str) -> User | None:
     return context.session.scalar(select(User).where(User.email == email.lower()))
 
 
+def find_user_by_invite_code(context: Context, invite_code: str) -> User | None:
+    return context.session.scalar(select(User).where(User.invite_code == invite_code.upper()))
+
+
 def describe_account(context: Context, user: User) -> Account:
     balance = get_credit_balance(context, user)
     return Account(
@@ -55,6 +79,8 @@ def describe_account(context: Context, user: User) -> Account:
         limits=user.limits,
         report_credits=balance.total,
         credits=balance,
+        unseen_credit_grants=list_unseen_grants(context, user.id),
+        has_password=user.password_hash is not None,
         invite_code=user.invite_code,
         timezone=user.timezone,
         base_currency=user.base_currency,
@@ -79,3 +105,25 @@ def change_tier(context: Context, user: User, tier: Tier) -> None:
     if user.tier != tier:
         user.tier = tier
         TIER_CHANGED.emit(context, user)
+
+
+def mark_email_verified(context: Context, user: User) -> None:
+    if user.email_verified_at is None:
+        user.email_verified_at = context.now
+        EMAIL_VERIFIED.emit(context, user)
+
+
+def delete_account(context: Context, user: User) -> None:
+    ACCOUNT_DELETING.emit(context, user)
+    context.session.delete(user)
+
+
+def list_setting_options() -> SettingOptions:
+    """The currencies are those that a bundled forex pair can convert."""
+    pairs = [asset.symbol for asset in list_assets() if asset.asset_class is AssetClass.FOREX]
+    return SettingOptions(
+        timezones=sorted(
+            name for name in TIMEZONE_NAMES if name == "UTC" or name.startswith(_TIMEZONE_AREAS)
+        ),
+        currencies=sorted({code for pair in pairs for code in (pair[:3], pair[3:])}),
+    )

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 
 from sqlalchemy import UniqueConstraint
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
 from app.core.database import Base, UserId, UuidPrimaryKey
 
@@ -31,3 +31,5 @@ class CreditEntry(Base):
     # Set on a weekly grant and on the entry that spends it.
     expires_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
+    # Whether the app has shown the notice of a free grant.
+    is_seen: Mapped[bool] = mapped_column(default=False)

@@ -1,8 +1,10 @@
 from datetime import datetime
+from uuid import UUID
 
 from pydantic import Field
 
 from app.core.schemas import ApiModel
+from app.features.credits.models import CreditKind
 
 
 class CreditBalance(ApiModel):
@@ -12,3 +14,13 @@ class CreditBalance(ApiModel):
     pack: int
     referral: int
     next_weekly_grant_at: datetime | None = Field(description="Null on a tier without a weekly credit.")
+
+
+class CreditGrant(ApiModel):
+    id: UUID
+    kind: CreditKind
+    amount: int
+
+
+class SeenGrants(ApiModel):
+    ids: list[UUID] = Field(max_length=1000)

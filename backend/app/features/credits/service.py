@@ -7,7 +7,7 @@ one releases it.
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, or_, select
+from sqlalchemy import ColumnElement, delete, func, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from app.core.locks import acquire_lock
@@ -16,7 +16,7 @@ from app.engines.calendar_periods import get_next_week_start
 from app.features.accounts.models import User
 from app.features.credits.errors import NoCreditsError
 from app.features.credits.models import CreditEntry, CreditKind
-from app.features.credits.schemas import CreditBalance
+from app.features.credits.schemas import CreditBalance, CreditGrant
 
 # Exceeds the 26 hours between the furthest time zones, so that moving west cannot repeat a Monday.
 _TIMEZONE_CHANGE_MARGIN = timedelta(days=2)
@@ -78,13 +78,38 @@ def release_credit(context: Context, user_id: UUID, report_id: UUID) -> None:
     )
 
 
+def list_unseen_grants(context: Context, user_id: UUID) -> list[CreditGrant]:
+    """Return the free grants that the user has not been told about."""
+    entries = context.session.scalars(
+        select(CreditEntry)
+        .where(
+            CreditEntry.user_id == user_id,
+            CreditEntry.kind.in_([CreditKind.WEEKLY, CreditKind.REFERRAL]),
+            CreditEntry.amount > 0,
+            CreditEntry.is_seen.is_(False),
+            _is_unexpired(context),
+        )
+        .order_by(CreditEntry.created_at)
+    )
+    return [CreditGrant.model_validate(entry) for entry in entries]
+
+
+def mark_grants_seen(context: Context, user_id: UUID, grant_ids: list[UUID]) -> None:
+    context.session.execute(
+        update(CreditEntry)
+        .where(CreditEntry.user_id == user_id, CreditEntry.id.in_(grant_ids))
+        .values(is_seen=True)
+    )
+
+
+def _is_unexpired(context: Context) -> ColumnElement[bool]:
+    return or_(CreditEntry.expires_at.is_(None), CreditEntry.expires_at > context.now)
+
+
 def _sum_entries_by_kind(context: Context, user_id: UUID) -> dict[CreditKind, int]:
     rows = context.session.execute(
         select(CreditEntry.kind, func.sum(CreditEntry.amount))
-        .where(
-            CreditEntry.user_id == user_id,
-            or_(CreditEntry.expires_at.is_(None), CreditEntry.expires_at > context.now),
-        )
+        .where(CreditEntry.user_id == user_id, _is_unexpired(context))
         .group_by(CreditEntry.kind)
     )
     return dict.fromkeys(CreditKind, 0) | dict(rows.all())

@@ -1,5 +1,7 @@
 from app.providers.email.protocol import EmailSender
+from app.providers.email.smtp import SmtpEmailSender, SmtpSettings
 
 
 def create_email_sender() -> EmailSender:
-    raise NotImplementedError
+    """Raise if `SMTP_HOST` or `SMTP_SENDER` is missing."""
+    return SmtpEmailSender(SmtpSettings())
