@@ -13,8 +13,7 @@ from dev.seeds.watchlist import seed_watchlists
 
 
 def seed_database(runtime: Runtime) -> None:
-    if runtime.providers.market_feed is not None:
-        seed_market(runtime)
+    seed_market(runtime)
     with runtime.open_context() as context:
         if find_user_by_email(context, PRO_EMAIL) is not None:
             return

@@ -3,6 +3,7 @@ const { expo } = require('../app.json');
 module.exports = {
   name: expo.name,
   slug: expo.slug,
+  version: expo.version,
   scheme: expo.scheme,
   backgroundColor: expo.backgroundColor,
   orientation: expo.orientation,

@@ -1,7 +1,7 @@
 import * as Sentry from '@sentry/react-native';
 
 /** Keeps where an error happened and on what device. Messages, breadcrumbs and requests can quote keys or trades. */
-export function redactEvent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
+function redactEvent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   const {
     contexts,
     debug_meta,

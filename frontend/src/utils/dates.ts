@@ -30,8 +30,8 @@ export function formatDateTime(instant: Instant, timezone: string): string {
 }
 
 /** Returns "just now", "24 min ago" or "3 h ago", and the date after a day. */
-export function formatAge(instant: Instant, timezone: string): string {
-  const minutes = differenceInMinutes(Date.now(), instant);
+export function formatAge(instant: Instant, timezone: string, now = Date.now()): string {
+  const minutes = differenceInMinutes(now, instant);
   if (minutes < 1) return 'just now';
   if (minutes < 60) return `${minutes} min ago`;
   if (minutes < 24 * 60) return `${Math.floor(minutes / 60)} h ago`;

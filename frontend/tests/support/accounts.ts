@@ -13,6 +13,7 @@ export const FREE_ACCOUNT: Account = {
   },
   disclaimerAccepted: true,
   email: 'free@example.com',
+  hasPassword: true,
   id: '00000000-0000-4000-8000-000000000001',
   inviteCode: 'K7M2QX9A',
   isEmailVerified: true,
@@ -33,6 +34,7 @@ export const FREE_ACCOUNT: Account = {
   reportCredits: 1,
   tier: 'free',
   timezone: 'America/New_York',
+  unseenCreditGrants: [],
 };
 
 export const PRO_ACCOUNT: Account = {

@@ -13,7 +13,7 @@ EXPORT_FORMAT_VERSION = 1
 
 
 def export_account(context: Context, user: User) -> str:
-    """Return a JSON object with the user's rows of each table. PostgreSQL writes it, so numbers stay exact."""
+    """Return the user's rows of each table as JSON. PostgreSQL writes it, so numbers stay exact."""
     members = [f'"format_version": {EXPORT_FORMAT_VERSION}'] + [
         f"{json.dumps(table.name)}: {_export_rows(context, table, user.id)}"
         for table in Base.metadata.sorted_tables

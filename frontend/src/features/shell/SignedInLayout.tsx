@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { FreeReportNotice } from '@/features/account/components/FreeReportNotice';
 import { InboxListener } from '@/features/alerts/components/InboxListener';
 import { DisclaimerScreen } from '@/features/auth/screens/DisclaimerScreen';
 import { PurchaseRecovery } from '@/features/billing/components/PurchaseRecovery';
@@ -39,6 +40,7 @@ export function SignedInLayout() {
   return (
     <AccountContext value={account}>
       <Stack screenOptions={{ headerShown: false }} />
+      <FreeReportNotice />
       <InboxListener />
       <LiveConnection />
       <OutboxSender />

@@ -1,0 +1,3 @@
+import { InviteScreen } from '@/features/account/screens/InviteScreen';
+
+export default InviteScreen;

@@ -1,0 +1,3 @@
+import { VerifyEmailScreen } from '@/features/auth/screens/VerifyEmailScreen';
+
+export default VerifyEmailScreen;
