@@ -85,6 +85,24 @@ def upgrade() -> None:
         sa.UniqueConstraint("invite_code", name=op.f("uq_users_invite_code")),
     )
     op.create_table(
+        "verified_mailboxes",
+        sa.Column("digest", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("digest", name=op.f("pk_verified_mailboxes")),
+    )
+    op.create_table(
+        "apple_grants",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("grant", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_apple_grants_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_apple_grants")),
+        sa.UniqueConstraint("subject", name=op.f("uq_apple_grants_subject")),
+    )
+    op.create_index(op.f("ix_apple_grants_user_id"), "apple_grants", ["user_id"], unique=False)
+    op.create_table(
         "connections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -178,11 +196,28 @@ def upgrade() -> None:
         sa.Column("reference", sa.Text(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_seen", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_credit_entries_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_credit_entries")),
         sa.UniqueConstraint("user_id", "reference", name=op.f("uq_credit_entries_user_id_reference")),
+    )
+    op.create_table(
+        "email_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("emailVerification", "passwordReset", name="codepurpose", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("digest", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_email_codes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "purpose", name=op.f("pk_email_codes")),
     )
     op.create_table(
         "last_scans",
@@ -195,6 +230,25 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_last_scans")),
     )
+    op.create_table(
+        "outgoing_emails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_outgoing_emails_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_emails")),
+    )
+    op.create_index(
+        op.f("ix_outgoing_emails_next_attempt_at"), "outgoing_emails", ["next_attempt_at"], unique=False
+    )
+    op.create_index(op.f("ix_outgoing_emails_user_id"), "outgoing_emails", ["user_id"], unique=False)
     op.create_table(
         "plans",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -227,6 +281,22 @@ def upgrade() -> None:
     op.create_index(
         "uq_plans_default", "plans", ["user_id"], unique=True, postgresql_where=sa.text("is_default")
     )
+    op.create_table(
+        "referrals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("inviter_id", sa.Uuid(), nullable=False),
+        sa.Column("is_rewarded", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["inviter_id"], ["users.id"], name=op.f("fk_referrals_inviter_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_referrals_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_referrals")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_referrals_user_id")),
+    )
+    op.create_index(op.f("ix_referrals_inviter_id"), "referrals", ["inviter_id"], unique=False)
     op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -616,13 +686,22 @@ def downgrade() -> None:
         op.f("ix_reports_progressed_at"), table_name="reports", postgresql_where=sa.text("status = 'pending'")
     )
     op.drop_table("reports")
+    op.drop_index(op.f("ix_referrals_inviter_id"), table_name="referrals")
+    op.drop_table("referrals")
     op.drop_index("uq_plans_default", table_name="plans", postgresql_where=sa.text("is_default"))
     op.drop_index(op.f("ix_plans_user_id"), table_name="plans")
     op.drop_table("plans")
+    op.drop_index(op.f("ix_outgoing_emails_user_id"), table_name="outgoing_emails")
+    op.drop_index(op.f("ix_outgoing_emails_next_attempt_at"), table_name="outgoing_emails")
+    op.drop_table("outgoing_emails")
     op.drop_table("last_scans")
+    op.drop_table("email_codes")
     op.drop_table("credit_entries")
     op.drop_index(op.f("ix_connections_next_sync_at"), table_name="connections")
     op.drop_table("connections")
+    op.drop_index(op.f("ix_apple_grants_user_id"), table_name="apple_grants")
+    op.drop_table("apple_grants")
+    op.drop_table("verified_mailboxes")
     op.drop_table("users")
     op.drop_index(op.f("ix_headlines_published_at_id"), table_name="headlines")
     op.drop_table("headlines")

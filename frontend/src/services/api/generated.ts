@@ -25,6 +25,10 @@ const injectedRtkApi = api
         query: () => ({ url: `/account` }),
         providesTags: ['account'],
       }),
+      deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+        query: () => ({ url: `/account`, method: 'DELETE' }),
+        invalidatesTags: ['account'],
+      }),
       updateAccount: build.mutation<UpdateAccountApiResponse, UpdateAccountApiArg>({
         query: (queryArg) => ({ url: `/account`, method: 'PATCH', body: queryArg.accountUpdate }),
         invalidatesTags: ['account', 'performance', 'plans', 'trades'],
@@ -33,12 +37,56 @@ const injectedRtkApi = api
         query: () => ({ url: `/account/disclaimer`, method: 'POST' }),
         invalidatesTags: ['account'],
       }),
+      markCreditGrantsSeen: build.mutation<MarkCreditGrantsSeenApiResponse, MarkCreditGrantsSeenApiArg>({
+        query: (queryArg) => ({ url: `/account/seen-grants`, method: 'POST', body: queryArg.seenGrants }),
+        invalidatesTags: ['account'],
+      }),
+      getSettingOptions: build.query<GetSettingOptionsApiResponse, GetSettingOptionsApiArg>({
+        query: () => ({ url: `/account/options` }),
+        providesTags: ['account'],
+      }),
+      getAccountExport: build.query<GetAccountExportApiResponse, GetAccountExportApiArg>({
+        query: () => ({ url: `/account/export` }),
+        providesTags: ['account'],
+      }),
+      signInWithApple: build.mutation<SignInWithAppleApiResponse, SignInWithAppleApiArg>({
+        query: (queryArg) => ({ url: `/auth/apple`, method: 'POST', body: queryArg.appleSignIn }),
+        invalidatesTags: ['auth'],
+      }),
       signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
         query: (queryArg) => ({ url: `/auth/register`, method: 'POST', body: queryArg.registration }),
         invalidatesTags: ['auth'],
       }),
       signIn: build.mutation<SignInApiResponse, SignInApiArg>({
         query: (queryArg) => ({ url: `/auth/login`, method: 'POST', body: queryArg.credentials }),
+        invalidatesTags: ['auth'],
+      }),
+      requestVerification: build.mutation<RequestVerificationApiResponse, RequestVerificationApiArg>({
+        query: () => ({ url: `/auth/verification-request`, method: 'POST' }),
+        invalidatesTags: ['auth'],
+      }),
+      verifyEmail: build.mutation<VerifyEmailApiResponse, VerifyEmailApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/verification`,
+          method: 'POST',
+          body: queryArg.emailVerification,
+        }),
+        invalidatesTags: ['auth', 'account'],
+      }),
+      requestPasswordReset: build.mutation<RequestPasswordResetApiResponse, RequestPasswordResetApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/password-reset-request`,
+          method: 'POST',
+          body: queryArg.passwordResetRequest,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      resetPassword: build.mutation<ResetPasswordApiResponse, ResetPasswordApiArg>({
+        query: (queryArg) => ({ url: `/auth/password-reset`, method: 'POST', body: queryArg.passwordReset }),
+        invalidatesTags: ['auth'],
+      }),
+      changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
+        query: (queryArg) => ({ url: `/auth/password`, method: 'POST', body: queryArg.passwordChange }),
         invalidatesTags: ['auth'],
       }),
       listConnections: build.query<ListConnectionsApiResponse, ListConnectionsApiArg>({
@@ -197,6 +245,10 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['plans', 'scan'],
       }),
+      getReferrals: build.query<GetReferralsApiResponse, GetReferralsApiArg>({
+        query: () => ({ url: `/referrals` }),
+        providesTags: ['account'],
+      }),
       listReports: build.query<ListReportsApiResponse, ListReportsApiArg>({
         query: (queryArg) => ({
           url: `/reports`,
@@ -347,12 +399,26 @@ const injectedRtkApi = api
 export { injectedRtkApi as api };
 export type GetAccountApiResponse = /** status 200 Successful Response */ Account;
 export type GetAccountApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
 export type UpdateAccountApiResponse = /** status 200 Successful Response */ Account;
 export type UpdateAccountApiArg = {
   accountUpdate: AccountUpdate;
 };
 export type AcceptDisclaimerApiResponse = /** status 200 Successful Response */ Account;
 export type AcceptDisclaimerApiArg = void;
+export type MarkCreditGrantsSeenApiResponse = unknown;
+export type MarkCreditGrantsSeenApiArg = {
+  seenGrants: SeenGrants;
+};
+export type GetSettingOptionsApiResponse = /** status 200 Successful Response */ SettingOptions;
+export type GetSettingOptionsApiArg = void;
+export type GetAccountExportApiResponse = /** status 200 Successful Response */ unknown;
+export type GetAccountExportApiArg = void;
+export type SignInWithAppleApiResponse = /** status 200 Successful Response */ SessionToken;
+export type SignInWithAppleApiArg = {
+  appleSignIn: AppleSignIn;
+};
 export type SignUpApiResponse = /** status 201 Successful Response */ SessionToken;
 export type SignUpApiArg = {
   registration: Registration;
@@ -360,6 +426,24 @@ export type SignUpApiArg = {
 export type SignInApiResponse = /** status 200 Successful Response */ SessionToken;
 export type SignInApiArg = {
   credentials: Credentials;
+};
+export type RequestVerificationApiResponse = unknown;
+export type RequestVerificationApiArg = void;
+export type VerifyEmailApiResponse = unknown;
+export type VerifyEmailApiArg = {
+  emailVerification: EmailVerification;
+};
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  passwordResetRequest: PasswordResetRequest;
+};
+export type ResetPasswordApiResponse = /** status 200 Successful Response */ SessionToken;
+export type ResetPasswordApiArg = {
+  passwordReset: PasswordReset;
+};
+export type ChangePasswordApiResponse = /** status 200 Successful Response */ SessionToken;
+export type ChangePasswordApiArg = {
+  passwordChange: PasswordChange;
 };
 export type ListConnectionsApiResponse = /** status 200 Successful Response */ PageConnectionSummary;
 export type ListConnectionsApiArg = void;
@@ -459,6 +543,8 @@ export type DeletePlanApiResponse = unknown;
 export type DeletePlanApiArg = {
   planId: string;
 };
+export type GetReferralsApiResponse = /** status 200 Successful Response */ ReferralSummary;
+export type GetReferralsApiArg = void;
 export type ListReportsApiResponse = /** status 200 Successful Response */ PageReportPreview;
 export type ListReportsApiArg = {
   cursor?: string | null;
@@ -583,6 +669,12 @@ export type CreditBalance = {
   /** Null on a tier without a weekly credit. */
   nextWeeklyGrantAt: string | null;
 };
+export type CreditKind = 'weekly' | 'monthly' | 'pack' | 'referral';
+export type CreditGrant = {
+  id: string;
+  kind: CreditKind;
+  amount: number;
+};
 export type Account = {
   id: string;
   email: string;
@@ -593,6 +685,8 @@ export type Account = {
   /** All credits that can be spent now. */
   reportCredits: number;
   credits: CreditBalance;
+  unseenCreditGrants: CreditGrant[];
+  hasPassword: boolean;
   inviteCode: string;
   timezone: string;
   baseCurrency: string;
@@ -600,6 +694,9 @@ export type Account = {
 };
 export type ErrorResponse = {
   code:
+    | 'appleEmailMissing'
+    | 'appleSignInRefused'
+    | 'appleSignInUnavailable'
     | 'assetNotFound'
     | 'bodyTooLarge'
     | 'connectionLimit'
@@ -609,7 +706,9 @@ export type ErrorResponse = {
     | 'flexQueryInvalid'
     | 'imageTooLarge'
     | 'internalError'
+    | 'invalidCode'
     | 'invalidCredentials'
+    | 'invalidInviteCode'
     | 'invalidRequest'
     | 'keyCannotRead'
     | 'keyExpired'
@@ -627,14 +726,17 @@ export type ErrorResponse = {
     | 'reportStateConflict'
     | 'scanLimitReached'
     | 'scannerNotSetUp'
+    | 'selfInvite'
     | 'serviceUnavailable'
     | 'tooManyPlans'
     | 'tradeNotEditable'
     | 'unauthorized'
     | 'unreadableImage'
+    | 'unverifiedAccountExists'
     | 'venueRateLimited'
     | 'venueUnavailable'
-    | 'watchlistFull';
+    | 'watchlistFull'
+    | 'wrongPassword';
   message: string;
   fields: {
     [key: string]: string;
@@ -645,17 +747,47 @@ export type AccountUpdate = {
   baseCurrency?: string | null;
   accountSize?: string | null;
 };
+export type SeenGrants = {
+  ids: string[];
+};
+export type SettingOptions = {
+  timezones: string[];
+  currencies: string[];
+};
 export type SessionToken = {
   token: string;
+};
+export type AppleSignIn = {
+  identityToken: string;
+  authorizationCode: string;
+  nonce: string;
+  timezone?: string;
+  inviteCode?: string | null;
 };
 export type Registration = {
   email: string;
   password: string;
   timezone: string;
+  inviteCode?: string | null;
 };
 export type Credentials = {
   email: string;
   password: string;
+};
+export type EmailVerification = {
+  code: string;
+};
+export type PasswordResetRequest = {
+  email: string;
+};
+export type PasswordReset = {
+  email: string;
+  code: string;
+  newPassword: string;
+};
+export type PasswordChange = {
+  currentPassword: string;
+  newPassword: string;
 };
 export type Venue =
   | 'binance'
@@ -1168,6 +1300,13 @@ export type PlanUpdate = {
   isDefault?: true | null;
   rules?: (ConditionDraft | OptionalRuleDraft)[] | null;
 };
+export type ReferralSummary = {
+  inviteCode: string;
+  inviteUrl: string;
+  creditsPerReferral: number;
+  pendingCount: number;
+  rewardedCount: number;
+};
 export type ReportStatus = 'pending' | 'done' | 'failed';
 export type ReportStage = 'queued' | 'readingImage' | 'measuring' | 'writing';
 export type ReportFailure =
@@ -1580,10 +1719,22 @@ export type WatchlistOrder = {
 export const {
   useGetAccountQuery,
   useLazyGetAccountQuery,
+  useDeleteAccountMutation,
   useUpdateAccountMutation,
   useAcceptDisclaimerMutation,
+  useMarkCreditGrantsSeenMutation,
+  useGetSettingOptionsQuery,
+  useLazyGetSettingOptionsQuery,
+  useGetAccountExportQuery,
+  useLazyGetAccountExportQuery,
+  useSignInWithAppleMutation,
   useSignUpMutation,
   useSignInMutation,
+  useRequestVerificationMutation,
+  useVerifyEmailMutation,
+  useRequestPasswordResetMutation,
+  useResetPasswordMutation,
+  useChangePasswordMutation,
   useListConnectionsQuery,
   useLazyListConnectionsQuery,
   useConnectVenueMutation,
@@ -1624,6 +1775,8 @@ export const {
   useLazyGetPlanQuery,
   useUpdatePlanMutation,
   useDeletePlanMutation,
+  useGetReferralsQuery,
+  useLazyGetReferralsQuery,
   useListReportsQuery,
   useLazyListReportsQuery,
   useGetReportQuery,
