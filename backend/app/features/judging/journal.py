@@ -1,18 +1,17 @@
 """Loads trades as the rule engine's facts, with the state of the account at each entry."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, case, select
+from sqlalchemy import ColumnElement, Text, case, cast, select
 
 from app.core.runtime import Context
 from app.engines.calendar_periods import get_day_start, get_local_date, get_monday
 from app.engines.positions.money import divide
-from app.engines.positions.types import ZERO, Side
+from app.engines.positions.types import ZERO, InstrumentKind, Side
 from app.engines.rules.discipline import MAX_COOLDOWN
 from app.engines.rules.facts import HistoryFacts, Realization, Stage, TradeFacts
 from app.engines.rules.history import BEGINNING_OF_TIME, replay_history
@@ -22,36 +21,48 @@ from app.features.trades.models import LEGS_ADAPTER, Trade, TradeStatus
 
 _STAGES = {TradeStatus.PLANNED: Stage.PLANNED, TradeStatus.OPEN: Stage.OPEN, TradeStatus.CLOSED: Stage.CLOSED}
 
-_COLUMNS = (
-    Trade.id,
-    Trade.setup_plan_id,
-    Trade.side,
-    Trade.symbol,
-    Trade.asset_symbol,
-    Trade.kind,
-    Trade.status,
-    Trade.peak_qty,
-    Trade.peak_value,
-    Trade.entry,
-    Trade.opened_at,
-    Trade.closed_at,
-    Trade.has_time_of_day,
-    Trade.has_open_time,
-    Trade.pnl,
-    Trade.base_pnl,
-    Trade.base_rate,
-    Trade.reports_stops,
-    (Trade.stop.is_not(None) | Trade.initial_stop.is_not(None) | Trade.has_widened_stop).label("has_stop"),
-    Trade.initial_stop,
-    Trade.initial_risk,
+
+class _TradeRow(NamedTuple):
+    """The columns that judging reads. Its attributes are several times faster than those of a `Row`."""
+
+    id: UUID
+    setup_plan_id: UUID | None
+    side: Side
+    symbol: str
+    asset_symbol: str | None
+    kind: InstrumentKind
+    status: TradeStatus
+    peak_qty: Decimal
+    peak_value: Decimal
+    entry: Decimal
+    opened_at: datetime
+    closed_at: datetime | None
+    has_time_of_day: bool
+    has_open_time: bool
+    pnl: Decimal | None
+    base_pnl: Decimal | None
+    base_rate: Decimal | None
+    reports_stops: bool
+    has_stop: bool
+    initial_stop: Decimal | None
+    initial_risk: Decimal | None
+    risk: Decimal | None
+    target: Decimal | None
+    has_widened_stop: bool
+    has_averaged_down: bool
+    planned_at: datetime | None
+    partial_exit_legs: str | None
+
+
+_EXPRESSIONS: dict[str, ColumnElement[Any]] = {
+    "has_stop": Trade.stop.is_not(None) | Trade.initial_stop.is_not(None) | Trade.has_widened_stop,
     # Funding accrues after the entry, so it is no part of the risk that was taken.
-    (Trade.initial_risk + Trade.fees - Trade.funding).label("risk"),
-    Trade.target,
-    Trade.has_widened_stop,
-    Trade.has_averaged_down,
-    Trade.planned_at,
-    case((Trade.has_partial_exits, Trade.legs)).label("legs"),
-)
+    "risk": Trade.initial_risk + Trade.fees - Trade.funding,
+    "partial_exit_legs": case((Trade.has_partial_exits, cast(Trade.legs, Text))),
+}
+_COLUMNS = [
+    _EXPRESSIONS[name] if name in _EXPRESSIONS else getattr(Trade, name) for name in _TradeRow._fields
+]
 
 
 @dataclass(slots=True)
@@ -69,17 +80,17 @@ def _convert_to_base(amount: Decimal | None, base_rate: Decimal | None) -> Decim
     return None if amount is None or base_rate is None else amount * base_rate
 
 
-def _list_realizations(row: Row[Any]) -> tuple[Realization, ...]:
-    if row.legs is None:
+def _list_realizations(row: _TradeRow) -> tuple[Realization, ...]:
+    if row.partial_exit_legs is None:
         return () if row.closed_at is None else (Realization(row.closed_at, row.base_pnl),)
     return tuple(
         Realization(leg.executed_at, _convert_to_base(leg.pnl, row.base_rate))
-        for leg in LEGS_ADAPTER.validate_python(row.legs)
+        for leg in LEGS_ADAPTER.validate_json(row.partial_exit_legs)
         if not leg.is_entry
     )
 
 
-def _build_facts(row: Row[Any]) -> TradeFacts:
+def _build_facts(row: _TradeRow) -> TradeFacts:
     return TradeFacts(
         symbol=row.symbol,
         asset_symbol=row.asset_symbol,
@@ -106,9 +117,9 @@ def _build_facts(row: Row[Any]) -> TradeFacts:
     )
 
 
-def _select_rows(context: Context, user: User, *criteria: ColumnElement[bool]) -> Sequence[Row[Any]]:
+def _select_rows(context: Context, user: User, *criteria: ColumnElement[bool]) -> list[_TradeRow]:
     query = select(*_COLUMNS).where(Trade.user_id == user.id, *criteria)
-    return context.session.connection().execute(query).all()
+    return [_TradeRow._make(row) for row in context.session.connection().execute(query).all()]
 
 
 def _find_checkpoint(context: Context, user: User, since: datetime) -> tuple[datetime, Decimal | None]:
@@ -125,7 +136,7 @@ def _find_checkpoint(context: Context, user: User, since: datetime) -> tuple[dat
     return (BEGINNING_OF_TIME, ZERO) if checkpoint is None else (checkpoint[0], checkpoint[1])
 
 
-def _select_active_rows(context: Context, user: User, start: datetime) -> list[Row[Any]]:
+def _select_active_rows(context: Context, user: User, start: datetime) -> list[_TradeRow]:
     """Return the trades that were not closed before `start`, in the order of their entries."""
     rows = [
         *_select_rows(context, user, Trade.closed_at >= start),

@@ -43,12 +43,16 @@ def load_previous_judgements(context: Context, user: User, since: datetime) -> d
     query = select(TradeJudgement.trade_id, *columns).where(
         TradeJudgement.user_id == user.id, TradeJudgement.opened_at >= since
     )
-    return {trade_id: PreviousJudgement(*values) for trade_id, *values in context.session.execute(query)}
+    return {
+        trade_id: PreviousJudgement(*values)
+        for trade_id, *values in context.session.connection().execute(query)
+    }
 
 
 def _serialize_verdicts(verdicts: Mapping[str, Verdict]) -> StoredVerdicts:
+    # `to_json` is slow on an enum member.
     return {
-        rule_id: [state, convert_to_float(measured), convert_to_float(limit), reason]
+        rule_id: [str(state), convert_to_float(measured), convert_to_float(limit), reason and str(reason)]
         for rule_id, (state, measured, limit, reason) in verdicts.items()
     }
 
