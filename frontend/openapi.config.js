@@ -10,7 +10,7 @@ module.exports = {
   useUnknown: true,
   encodePathParams: true,
   // These POST routes only compute, so the app treats them as queries.
-  endpointOverrides: [{ pattern: ['checkPlannedTrade'], type: 'query' }],
+  endpointOverrides: [{ pattern: ['checkPlannedTrade', 'getRuleSentence', 'runRuleTest'], type: 'query' }],
   // The generator sends every body as JSON, so features declare their multipart endpoints themselves.
   filterEndpoints: (_name, { operation }) => !operation.requestBody?.content?.['multipart/form-data'],
 };

@@ -20,8 +20,8 @@ test('a template is adjusted, tested on past trades and saved', async ({ page, s
   await page.getByRole('button', { name: /Breakout/ }).click();
   await page.getByText('Risk and limits').click();
   await page.getByRole('button', { name: 'Set size' }).click();
-  await page.getByLabel('Account size in USD').fill('10000');
-  await page.getByRole('button', { name: 'Save account size' }).click();
+  await page.getByLabel('Account size', { exact: true }).fill('10000');
+  await page.getByRole('button', { exact: true, name: 'Save' }).click();
   await expect(page.getByText('1 broken · 0% won')).toBeVisible();
   await expect(page.getByText('−$150')).toBeVisible();
   await page.getByLabel('Limit', { exact: true }).fill('1,5');
@@ -83,7 +83,9 @@ test('plans are readable offline', async ({ page, setOffline, signIn }) => {
   await signIn('pro@example.com');
   await page.goto('/plan');
   await expect(page.getByText('Trend reversal long')).toBeVisible();
-  await page.waitForFunction(() => localStorage.getItem('persist:responseCache')?.includes('Trend reversal long'));
+  await page.waitForFunction(() =>
+    localStorage.getItem('persist:responseCache')?.includes('Trend reversal long'),
+  );
   await setOffline(true);
   await page.reload();
 

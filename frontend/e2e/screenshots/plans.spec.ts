@@ -25,7 +25,9 @@ test('plan list and editor', async ({ page, setOffline, signIn }) => {
     if (topic === 'Trading hours') await captureScreenshot(page, 'plans-editor-window');
     await page.getByRole('button', { name: new RegExp(`^${rule}`) }).click();
     await expect(page.getByText(/Tested on your/)).toBeVisible();
-    await captureScreenshot(page, `plans-editor-${topic.split(' ')[0]?.toLowerCase()}`, { isFullHeight: true });
+    await captureScreenshot(page, `plans-editor-${topic.split(' ')[0]?.toLowerCase()}`, {
+      isFullHeight: true,
+    });
   }
 
   await page.getByRole('button', { name: 'Plan settings' }).click();

@@ -10,6 +10,7 @@ import { buildParameterSchema } from '@/features/plans/parameterForm';
 import { buildParameter, CATALOG } from './fixtures';
 
 const PARAMETERS = [
+  buildParameter({ key: 'limit', kind: 'limit' }),
   buildParameter({ key: 'count', kind: 'integer', maximum: 50, minimum: 1 }),
   buildParameter({ key: 'low', kind: 'number' }),
   buildParameter({ atLeastKey: 'low', key: 'high', kind: 'number' }),
@@ -17,7 +18,7 @@ const PARAMETERS = [
   buildParameter({ differentKey: 'start', key: 'end', kind: 'time' }),
   buildParameter({ key: 'days', kind: 'weekdays' }),
 ];
-const VALUES = { count: '3', days: [1], end: '16:00', high: '3', low: '0,5', start: '09:30' };
+const VALUES = { count: '3', days: [1], end: '16:00', high: '3', limit: '1', low: '0,5', start: '09:30' };
 const CONDITION_VALUES = buildConditionValues(NEW_CONDITION);
 
 function parseCondition(changes: Partial<ConditionValues>) {
@@ -26,7 +27,13 @@ function parseCondition(changes: Partial<ConditionValues>) {
 }
 
 test('typed parameters become numbers', () => {
-  expect(buildParameterSchema(PARAMETERS, 100).parse(VALUES)).toEqual({ ...VALUES, count: 3, high: 3, low: 0.5 });
+  expect(buildParameterSchema(PARAMETERS, 100).parse(VALUES)).toEqual({
+    ...VALUES,
+    count: 3,
+    high: 3,
+    limit: 1,
+    low: 0.5,
+  });
 });
 
 test.each([
@@ -34,7 +41,8 @@ test.each([
   ['count', '0', 'Enter at least 1.'],
   ['count', '51', 'Enter at most 50.'],
   ['count', '2.5', 'Enter a whole number.'],
-  ['low', '0.12345', 'Use at most 4 decimals.'],
+  ['low', '0.12345', 'Use at most 4 decimals, and no thousands separator.'],
+  ['limit', '1,000', 'Use at most 2 decimals, and no thousands separator.'],
   ['high', '0.4', 'This can’t be below “low”.'],
   ['end', '09:30', 'This can’t be the same as “start”.'],
   ['days', [], 'Choose at least one day.'],
@@ -52,7 +60,10 @@ test.each<[string, Partial<ConditionValues>]>([
   ['right.value', { right: { ...CONDITION_VALUES.right, value: '101' } }],
   ['right.source', { right: CONDITION_VALUES.left }],
   ['withinBars', { comparison: 'crossesAbove', withinBars: '51' }],
-  ['left.params.fast', { left: { line: 'macd', params: { fast: '26', slow: '12' }, source: 'macd', value: '' } }],
+  [
+    'left.params.fast',
+    { left: { line: 'macd', params: { fast: '26', slow: '12' }, source: 'macd', value: '' } },
+  ],
 ])('an impossible condition has an error at %s', (path, changes) => {
   expect(parseCondition(changes).error?.issues.map((issue) => issue.path.join('.'))).toEqual([path]);
 });

@@ -81,7 +81,9 @@ class LimitParameters(Parameters):
         Control(ControlKind.CHOICE, "Limit as", options=(("percent", "% of account"), ("amount", "Amount"))),
     ] = "percent"
     value: Annotated[
-        ExactNumber, Field(ge=Decimal("0.01"), le=MAX_AMOUNT), Control(ControlKind.LIMIT, "Limit", step=0.25)
+        ExactNumber,
+        Field(ge=Decimal("0.01"), le=MAX_AMOUNT, decimal_places=2),
+        Control(ControlKind.LIMIT, "Limit", step=0.25),
     ]
 
     @field_validator("value")

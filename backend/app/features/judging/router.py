@@ -8,7 +8,7 @@ from app.features.judging.schemas import PlanUsage, RuleTest, RuleTestRequest
 router = APIRouter(prefix="/rules")
 
 
-@router.post("/test", tags=["ruleTest"])
+@router.post("/test", tags=["trades"])
 def run_rule_test(context: RequestContext, user: CurrentUser, request: RuleTestRequest) -> RuleTest:
     return rule_test.run_rule_test(context, user, request)
 

@@ -25,7 +25,7 @@ def get_rule_catalog(user: CurrentUser) -> RuleCatalog:
     return build_catalog(user.base_currency)
 
 
-@router.post("/rules/sentence", tags=["ruleSentence"])
+@router.post("/rules/sentence", tags=["plans"])
 def get_rule_sentence(user: CurrentUser, request: RuleSentenceRequest) -> RuleSentence:
     """Validate a rule that is being edited, and word it."""
     return RuleSentence(sentence=build_sentence(request.rule, user.base_currency))

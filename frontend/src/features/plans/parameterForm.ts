@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { CatalogParameter, OptionalRule } from '@/services/api/generated';
 
-import { buildNumberSchema, MAX_RULE_DECIMALS } from './numberSchema';
+import { buildNumberSchema } from './numberSchema';
 
 export type ParameterValues = Record<string, string | number[]>;
 export type Parameters = OptionalRule['params'];
@@ -19,8 +19,10 @@ function buildFieldSchema(parameter: CatalogParameter) {
     case 'integer':
       return buildNumberSchema({ ...parameter, maxDecimals: 0 });
     case 'limit':
+      // This also keeps "1,000" from being read as 1 with a decimal comma.
+      return buildNumberSchema({ ...parameter, maxDecimals: 2 });
     case 'number':
-      return buildNumberSchema({ ...parameter, maxDecimals: MAX_RULE_DECIMALS });
+      return buildNumberSchema({ ...parameter, maxDecimals: 4 });
     case 'weekdays':
       return z.array(z.number()).min(1, 'Choose at least one day.');
     default:

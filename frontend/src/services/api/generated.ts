@@ -8,10 +8,8 @@ export const addTagTypes = [
   'connections',
   'health',
   'reports',
-  'ruleTest',
   'market',
   'ruleCatalog',
-  'ruleSentence',
   'scan',
   'watchlist',
 ] as const;
@@ -145,9 +143,9 @@ const injectedRtkApi = api
         query: () => ({ url: `/home` }),
         providesTags: ['plans', 'reports', 'trades'],
       }),
-      runRuleTest: build.mutation<RunRuleTestApiResponse, RunRuleTestApiArg>({
+      runRuleTest: build.query<RunRuleTestApiResponse, RunRuleTestApiArg>({
         query: (queryArg) => ({ url: `/rules/test`, method: 'POST', body: queryArg.ruleTestRequest }),
-        invalidatesTags: ['ruleTest'],
+        providesTags: ['trades'],
       }),
       getPlanUsage: build.query<GetPlanUsageApiResponse, GetPlanUsageApiArg>({
         query: () => ({ url: `/rules/usage` }),
@@ -214,9 +212,9 @@ const injectedRtkApi = api
         query: () => ({ url: `/rules/catalog` }),
         providesTags: ['ruleCatalog'],
       }),
-      getRuleSentence: build.mutation<GetRuleSentenceApiResponse, GetRuleSentenceApiArg>({
+      getRuleSentence: build.query<GetRuleSentenceApiResponse, GetRuleSentenceApiArg>({
         query: (queryArg) => ({ url: `/rules/sentence`, method: 'POST', body: queryArg.ruleSentenceRequest }),
-        invalidatesTags: ['ruleSentence'],
+        providesTags: ['plans'],
       }),
       listPlans: build.query<ListPlansApiResponse, ListPlansApiArg>({
         query: () => ({ url: `/plans` }),
@@ -1750,7 +1748,8 @@ export const {
   useLazyCheckHealthQuery,
   useGetHomeQuery,
   useLazyGetHomeQuery,
-  useRunRuleTestMutation,
+  useRunRuleTestQuery,
+  useLazyRunRuleTestQuery,
   useGetPlanUsageQuery,
   useLazyGetPlanUsageQuery,
   useListLevelsQuery,
@@ -1767,7 +1766,8 @@ export const {
   useLazyListNewsQuery,
   useGetRuleCatalogQuery,
   useLazyGetRuleCatalogQuery,
-  useGetRuleSentenceMutation,
+  useGetRuleSentenceQuery,
+  useLazyGetRuleSentenceQuery,
   useListPlansQuery,
   useLazyListPlansQuery,
   useCreatePlanMutation,

@@ -1,5 +1,6 @@
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
+import { TIMEFRAME_OPTIONS } from '@/features/market/labels';
 import type { ConditionRule, RuleCatalog } from '@/services/api/generated';
 
 import {
@@ -17,13 +18,6 @@ import { OperandFields } from './OperandFields';
 import { Stepper } from './Stepper';
 
 type Condition = ConditionRule['params'];
-
-const TIMEFRAMES = [
-  { label: '5m', value: '5m' },
-  { label: '15m', value: '15m' },
-  { label: '1h', value: '1h' },
-  { label: '1D', value: '1d' },
-] as const;
 
 const COMPARISONS = [
   { label: 'Is above', value: 'above' },
@@ -65,7 +59,7 @@ export function ConditionFields({ catalog, condition, onEdit }: ConditionFieldsP
       <SegmentedControl
         label="Timeframe"
         onChange={(timeframe) => setValue('timeframe', timeframe)}
-        options={TIMEFRAMES}
+        options={TIMEFRAME_OPTIONS}
         value={values.timeframe}
       />
       <OperandFields

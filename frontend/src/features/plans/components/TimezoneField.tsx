@@ -1,11 +1,17 @@
-import { SelectField } from '@/components/ui/SelectField';
-import { useAccount } from '@/hooks/useAccount';
+import { useState } from 'react';
+
+import { FieldButton } from '@/components/ui/FieldButton';
+import { TimezoneSheet } from '@/features/shared/TimezoneSheet';
 import { formatTimezone } from '@/utils/dates';
 
 type TimezoneFieldProps = { label: string; onChange: (timezone: string) => void; value: string };
 
 export function TimezoneField({ label, onChange, value }: TimezoneFieldProps) {
-  const timezones = [...new Set([value, useAccount().timezone])];
-  const options = timezones.map((timezone) => ({ label: formatTimezone(timezone), value: timezone }));
-  return <SelectField label={label} onChange={onChange} options={options} value={value} />;
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <FieldButton label={label} onPress={() => setIsOpen(true)} text={formatTimezone(value)} />
+      <TimezoneSheet isVisible={isOpen} onClose={() => setIsOpen(false)} onSelect={onChange} value={value} />
+    </>
+  );
 }
