@@ -1,6 +1,7 @@
 """Builds the runtime, the API and the worker from the providers that an entry point hands in."""
 
 import asyncio
+import gc
 from collections.abc import Callable
 
 from celery import Celery
@@ -63,6 +64,7 @@ def create_api(runtime: Runtime) -> FastAPI:
         allow_methods=["*"],
         allow_headers=["*"],
     )
+    _freeze_startup_objects()
     return api
 
 
@@ -81,7 +83,14 @@ def create_worker(runtime: Runtime) -> Celery:
                 "schedule": job.interval,
                 "options": {"queue": job.queue.value, "expires": job.interval.total_seconds()},
             }
+    _freeze_startup_objects()
     return celery
+
+
+def _freeze_startup_objects() -> None:
+    """Exempt imported modules from garbage collection, which otherwise doubles the time of bulk work."""
+    gc.collect()
+    gc.freeze()
 
 
 def _bind_runtime(handler: JobHandler, runtime: Runtime) -> Callable[..., None]:

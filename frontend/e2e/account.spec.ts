@@ -52,7 +52,7 @@ test('the time zone is changed in Account', async ({ page, signIn }) => {
 
   await page.goto('/account');
   await page.getByRole('button', { name: /Time zone/ }).click();
-  await page.getByLabel('Search').fill('tokyo');
+  await page.getByRole('textbox', { name: 'Search' }).fill('tokyo');
   await page.getByRole('button', { name: /Tokyo/ }).click();
 
   await expect(page.getByRole('button', { name: /Time zone/ })).toContainText('Tokyo');

@@ -7,6 +7,7 @@ import { FreeReportNotice } from '@/features/account/components/FreeReportNotice
 import { InboxListener } from '@/features/alerts/components/InboxListener';
 import { DisclaimerScreen } from '@/features/auth/screens/DisclaimerScreen';
 import { PurchaseRecovery } from '@/features/billing/components/PurchaseRecovery';
+import { SyncWatcher } from '@/features/connections/components/SyncWatcher';
 import { OutboxSender } from '@/features/journal/components/OutboxSender';
 import { LiveConnection } from '@/features/live/components/LiveConnection';
 import { QueryView } from '@/features/shared/QueryView';
@@ -45,6 +46,7 @@ export function SignedInLayout() {
       <LiveConnection />
       <OutboxSender />
       <PurchaseRecovery />
+      <SyncWatcher />
     </AccountContext>
   );
 }
