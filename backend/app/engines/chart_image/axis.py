@@ -11,8 +11,8 @@ from app.engines.chart_image.types import Box, ColorImage
 from app.engines.market.types import FloatArray
 
 _PRICE_PATTERN = re.compile(r"[-–—_~=+|$€£¥ ]*(\d[\d.,]*\d|\d) ?([kK]?)[-–—_~=|., ]*")
-_DIGIT_CONFUSIONS = str.maketrans("OoQlI:;", "00011..", "'’‘")
-_MIN_TICK_COUNT = 3
+_DIGIT_CONFUSIONS = str.maketrans("OoQlI", "00011", "'’‘")
+_MIN_TICK_COUNT = 2
 _MAX_TICK_COUNT = 40
 
 
@@ -25,6 +25,7 @@ class PriceAxis:
     # Encloses the labels that agree with the fit.
     box: Box
     tick_count: int
+    text_height: float
     # The typical distance between ticks, in pixels.
     tick_spacing: float
     # The share of the column's numbers within `box` that agree with the fit.
@@ -105,8 +106,10 @@ def _fit_column(column: list[Label], grid_rows: FloatArray) -> PriceAxis | None:
         for rows in (_snap_to_grid(centers, grid_rows, 1.4 * text_height), centers)
     ]
     rows, values, is_logarithmic, inliers = max(candidates, key=lambda candidate: len(candidate[3]))
-    if len(inliers) < _MIN_TICK_COUNT:
-        return None
+    if len(inliers) <= 2:
+        if not _is_tick_pair(column[:2], prices[:2]):
+            return None
+        inliers = [0, 1]
     slope, intercept = np.polyfit(rows[inliers], values[inliers], 1)
     boxes = [column[index].box for index in inliers]
     return PriceAxis(
@@ -115,8 +118,20 @@ def _fit_column(column: list[Label], grid_rows: FloatArray) -> PriceAxis | None:
         is_logarithmic,
         Box(min(box.left for box in boxes), boxes[0].top, max(box.right for box in boxes), boxes[-1].bottom),
         tick_count=len(inliers),
+        text_height=text_height,
         tick_spacing=float(np.median(np.diff(rows[inliers]))),
         inlier_share=len(inliers) / (inliers[-1] - inliers[0] + 1),
+    )
+
+
+def _is_tick_pair(labels: list[Label], prices: FloatArray) -> bool:
+    """Any two numbers fit a line, so they count only when they are clear, alike and well apart."""
+    upper, lower = labels
+    return bool(
+        min(upper.confidence, lower.confidence) >= 85
+        and len(upper.text) == len(lower.text) >= 4
+        and lower.box.top - upper.box.bottom > 1.5 * upper.box.height
+        and prices[1] < prices[0] < 1.5 * prices[1]
     )
 
 

@@ -6,6 +6,7 @@ import cv2
 import numpy as np
 
 from app.engines.chart_image.pixels import (
+    bridge_vertical_gaps,
     find_local_maximum,
     find_vertical_runs,
     label_components,
@@ -27,6 +28,8 @@ class ColorLayers:
     masks: list[Mask]
     # Thin vertical strokes of any color. Wicks are often fainter than their bodies, or gray.
     wicks: Mask
+    # Labels and tags, which may hide part of the series.
+    occluders: Mask
 
 
 def split_color_layers(plot: ColorImage, background: ColorImage, is_text: Mask) -> ColorLayers:
@@ -45,14 +48,18 @@ def split_color_layers(plot: ColorImage, background: ColorImage, is_text: Mask) 
         is_near_peak = (np.arange(_HUE_COUNT) - peak + _HUE_RADIUS) % _HUE_COUNT <= 2 * _HUE_RADIUS
         masks.append(is_colored & is_near_peak[hue])
     is_stroke_core = contrast > find_local_maximum(contrast, 3) // 2
-    return ColorLayers(
-        [
-            _clean_layer(mask & is_stroke_core, contrast)
-            for mask in masks
-            if np.count_nonzero(mask) >= _MIN_LAYER_PIXEL_COUNT
-        ],
-        _find_wicks(contrast),
-    )
+    gray_ink = masks[0]
+    tags = open_mask(gray_ink | is_text, 0.06 * plot.shape[1], 12) & bridge_vertical_gaps(gray_ink, 45)
+    wicks = _find_wicks(contrast)
+    wicks |= bridge_vertical_gaps(wicks | is_colored, plot.shape[0] // 20) & tags
+    cleaned_masks = []
+    for mask in masks:
+        if np.count_nonzero(mask) >= _MIN_LAYER_PIXEL_COUNT:
+            strokes = _remove_horizontal_lines(mask & is_stroke_core)
+            volume = _find_volume(strokes, contrast)
+            wicks &= ~volume
+            cleaned_masks.append(_remove_fills(_remove_buttons(strokes & ~volume, is_text), contrast))
+    return ColorLayers([_fill_hollow_bodies(mask) for mask in cleaned_masks], wicks, is_text | tags)
 
 
 def _find_hue_peaks(weights: list[float]) -> list[int]:
@@ -65,18 +72,29 @@ def _find_hue_peaks(weights: list[float]) -> list[int]:
     return peaks
 
 
-def _clean_layer(mask: Mask, contrast: GrayImage) -> Mask:
+def _remove_horizontal_lines(mask: Mask) -> Mask:
+    """Remove solid and dashed lines, except where they cross a candle."""
     height, width = mask.shape
-    if not mask.any():
-        return mask
-    # Translucent fills share the hue of the solid stroke that they belong to.
-    mask = mask & (contrast > 0.45 * np.percentile(contrast[mask], 98))
     is_thin = mask & ~open_mask(mask, 1, max(5, height / 130))
     is_line_row = np.count_nonzero(is_thin, axis=1) > 0.22 * width
-    mask &= ~(is_thin & is_line_row[:, None])
-    mask = _remove_volume(mask, contrast)
-    mask &= ~open_mask(mask, 0.2 * width, 1) & ~_find_vertical_lines(mask)
-    return _fill_hollow_bodies(mask)
+    return np.asarray(mask & ~(is_thin & is_line_row[:, None]))
+
+
+def _remove_buttons(mask: Mask, is_text: Mask) -> Mask:
+    """Remove filled shapes that are wider than tall and hold text, or are too wide for a candle."""
+    labels, stats = label_components(_fill_hollow_bodies(mask | is_text))
+    _, _, width, height, area = stats.T
+    has_text = np.bincount(labels[is_text], minlength=len(stats)) > 0
+    is_filled = (area > 0.75 * width * height) & (width > height) & (height > 10)
+    return np.asarray(mask & ~(is_filled & (has_text | (width > 0.07 * mask.shape[1])))[labels])
+
+
+def _remove_fills(mask: Mask, contrast: GrayImage) -> Mask:
+    """Remove translucent areas, wide panels and tall separators."""
+    if not mask.any():
+        return mask
+    solid = mask & (contrast > 0.42 * np.percentile(contrast[mask], 98))
+    return np.asarray(solid & ~open_mask(solid, 0.2 * mask.shape[1], 1) & ~_find_vertical_lines(solid))
 
 
 def _find_vertical_lines(mask: Mask) -> Mask:
@@ -88,22 +106,25 @@ def _find_vertical_lines(mask: Mask) -> Mask:
     return np.asarray(mask & is_line)
 
 
-def _remove_volume(mask: Mask, contrast: GrayImage) -> Mask:
-    """Remove bars and fills that stand on a common baseline, but keep brighter ink drawn over them."""
+def _find_volume(mask: Mask, contrast: GrayImage) -> Mask:
+    """Return the bars and fills that stand on a common baseline, without brighter ink drawn over them."""
     height, width = mask.shape
-    columns, tops, bottoms = find_vertical_runs(mask)
-    if len(columns) == 0:
-        return mask
-    baseline = np.convolve(np.bincount(bottoms, minlength=height + 5), np.ones(5), "same").argmax()
-    is_bar = np.abs(bottoms - baseline) <= 3
-    is_widespread = np.ptp(columns[is_bar]) > 0.4 * np.ptp(columns)
-    if not is_widespread or is_bar.sum() < max(0.06 * width, 0.35 * len(np.unique(columns))):
-        return mask
-    result = mask.copy()
-    for column, top, bottom in zip(columns[is_bar], tops[is_bar], bottoms[is_bar], strict=True):
-        run = contrast[top:bottom, column]
-        result[top:bottom, column] = run > 1.4 * run[-6:].max()
-    return result
+    volume = np.zeros_like(mask)
+    # Grid lines and averages that are drawn over the bars cut them into pieces.
+    columns, tops, bottoms = find_vertical_runs(bridge_vertical_gaps(mask, 7))
+    min_column_count = max(0.06 * width, 0.25 * len(np.unique(columns)))
+    bottom_counts = np.convolve(np.bincount(bottoms, minlength=height + 5), np.ones(5), "same")
+    is_peak = (bottom_counts > np.roll(bottom_counts, 1)) & (bottom_counts >= np.roll(bottom_counts, -1))
+    for baseline in np.flatnonzero(is_peak & (bottom_counts >= min_column_count)):
+        is_bar = np.abs(bottoms - baseline) <= 3
+        is_widespread = np.ptp(columns[is_bar]) > 0.5 * np.ptp(columns)
+        # A flat stretch of the series also shares a bottom row, but it is thin.
+        if not is_widespread or np.median((bottoms - tops)[is_bar]) < 6:
+            continue
+        bar_contrast = np.percentile(contrast[np.maximum(tops, bottoms - 3)[is_bar], columns[is_bar]], 75)
+        for column, top, bottom in zip(columns[is_bar], tops[is_bar], bottoms[is_bar], strict=True):
+            volume[top:bottom, column] = contrast[top:bottom, column] < 1.35 * bar_contrast
+    return volume
 
 
 def _fill_hollow_bodies(mask: Mask) -> Mask:
@@ -116,4 +137,6 @@ def _fill_hollow_bodies(mask: Mask) -> Mask:
 def _find_wicks(contrast: GrayImage) -> Mask:
     stroke_limit = np.ones((1, max(5, contrast.shape[1] // 130) | 1), np.uint8)
     is_narrow = cv2.morphologyEx(contrast, cv2.MORPH_TOPHAT, stroke_limit) >= 0.75 * _MIN_CONTRAST
-    return open_mask(is_narrow & ~_find_vertical_lines(is_narrow), 1, 3)
+    wicks = open_mask(is_narrow & ~_find_vertical_lines(is_narrow), 1, 3)
+    is_crossing = bridge_vertical_gaps(wicks, contrast.shape[0] // 70) & (contrast >= _MIN_CONTRAST)
+    return np.asarray(wicks | is_crossing)

@@ -6,14 +6,15 @@ import numpy as np
 
 from app.engines.chart_image.axis import PriceAxis
 from app.engines.chart_image.color_layers import split_color_layers
-from app.engines.chart_image.pixels import estimate_background
+from app.engines.chart_image.pixels import estimate_background, find_vertical_runs, measure_contrast
 from app.engines.chart_image.text import Label
 from app.engines.chart_image.tracing import PixelTrace, trace_series
 from app.engines.chart_image.types import Box, ColorImage, Mask
 from app.engines.market.types import FloatArray
 
 _MIN_PLOT_SIDE_LENGTH = 60
-_MIN_TEXT_CONFIDENCE = 60
+_MAX_PANEL_CONTRAST = 60
+_MAX_GRAY_CHROMA = 40
 
 
 @dataclass(frozen=True, slots=True)
@@ -26,14 +27,19 @@ class Plot:
 def find_plot(image: ColorImage, labels: list[Label], axis: PriceAxis | None) -> Plot | None:
     """Return the price series beside `axis`, or anywhere in `image` when `axis` is None."""
     height, width = image.shape[:2]
-    box = _locate_plot(axis, width, height) if axis else Box(0, 0, width, height)
+    box = _trim_to_panel(image, _locate_plot(axis, width, height) if axis else Box(0, 0, width, height))
     if min(box.width, box.height) < _MIN_PLOT_SIDE_LENGTH:
         return None
     pixels = np.ascontiguousarray(image[box.slices])
-    background = estimate_background(pixels, max(box.width, box.height) / 4)
-    layers = split_color_layers(pixels, background, _build_text_mask(labels, width, height)[box.slices])
+    background = estimate_background(pixels, max(box.width, box.height) / 4, ignores_colored_areas=True)
+    is_text = _build_text_mask(image, labels)[box.slices]
+    if axis:
+        is_text |= _find_price_tags(image, axis)[box.slices]
+    layers = split_color_layers(pixels, background, is_text)
     trace = trace_series(layers, _build_row_weights(box, axis))
     if trace is None:
+        return None
+    if axis and axis.convert_rows(box.top + trace.bottom).min() <= 0:
         return None
     plot = Plot(box, axis, trace)
     return plot if _is_price_series(plot) else None
@@ -44,28 +50,61 @@ def is_reliable(plot: Plot) -> bool:
     axis, trace = plot.axis, plot.trace
     if axis is None:
         return False
+    jumps = _measure_jumps(trace)
+    end_length = len(jumps) // 10 + 1
     reach_above = axis.box.top - (plot.box.top + trace.top.min())
     reach_below = plot.box.top + trace.bottom.max() - axis.box.bottom
     return bool(
-        axis.inlier_share >= (0.6 if axis.tick_count >= 4 else 1)
+        axis.inlier_share >= (0.55 if axis.tick_count >= 5 else 0.75)
+        and axis.tick_count >= 3
         and max(reach_above, reach_below) < 1.2 * axis.tick_spacing
         and trace.top.min() > 1
         and trace.bottom.max() < plot.box.height - 2
-        and trace.height > 0.5 * axis.box.height
+        and trace.height > 0.4 * axis.box.height
         and trace.slice_span * trace.slice_width > 0.55 * plot.box.width
-        and trace.explained_share > 0.85
+        and trace.explained_share > 0.8
         and trace.overhang < 0.03 * trace.height
-        and _measure_jumps(trace).max() < 0.15 * trace.height
+        # A jump near an end is more often a stray icon than a price gap.
+        and max(jumps[:end_length].max(), jumps[-end_length:].max()) < 0.12 * trace.height
+        and jumps.max() < 0.45 * trace.height
     )
 
 
 def _locate_plot(axis: PriceAxis, width: int, height: int) -> Box:
     # A price tag can hide the first or last label, so the plot may reach two ticks beyond those read.
-    reach = int(min(2 * axis.tick_spacing, max(0.35 * axis.box.height, axis.tick_spacing)))
+    reach = int(2 * axis.tick_spacing)
     top, bottom = max(0, axis.box.top - reach), min(height, axis.box.bottom + reach)
     if axis.box.left > width - axis.box.right:
         return Box(0, top, axis.box.right, bottom)
     return Box(axis.box.left, top, width, bottom)
+
+
+def _trim_to_panel(image: ColorImage, box: Box) -> Box:
+    """Shrink `box` to the background at its center, which leaves out a window frame, a bezel or a desk."""
+    step = 6
+    samples = image[box.slices][::step, ::step].astype(np.int16)
+    row_count, column_count = samples.shape[:2]
+    center = samples[
+        row_count // 4 : row_count - row_count // 4, column_count // 4 : column_count - column_count // 4
+    ]
+    is_panel = np.abs(samples - np.median(center, axis=(0, 1))).max(axis=2) < _MAX_PANEL_CONTRAST
+    left, right = _find_longest_span(is_panel.mean(axis=0) > 0.25)
+    top, bottom = _find_longest_span(is_panel[:, left:right].mean(axis=1) > 0.12)
+    return Box(
+        box.left + left * step,
+        box.top + top * step,
+        box.left + (right - 1) * step,
+        box.top + (bottom - 1) * step,
+    )
+
+
+def _find_longest_span(is_set: Mask) -> tuple[int, int]:
+    """Return the start and exclusive end of the longest run of True. One False, a thin line, is bridged."""
+    bridged = is_set.copy()
+    bridged[1:-1] |= is_set[:-2] & is_set[2:]
+    _, starts, ends = find_vertical_runs(bridged[:, None])
+    spans = zip(starts.tolist(), ends.tolist(), strict=True)
+    return max(spans, key=lambda span: span[1] - span[0], default=(0, 1))
 
 
 def _build_row_weights(box: Box, axis: PriceAxis | None) -> FloatArray:
@@ -74,18 +113,35 @@ def _build_row_weights(box: Box, axis: PriceAxis | None) -> FloatArray:
         return np.ones(box.height)
     rows = np.arange(box.top, box.bottom)
     distance = np.maximum(axis.box.top - rows, rows - axis.box.bottom) / axis.tick_spacing
-    return np.asarray(np.interp(distance, [0, 1], [1, 0.25]))
+    return np.asarray(np.interp(distance, [0, 1], [1, 0.45]))
 
 
-def _build_text_mask(labels: list[Label], width: int, height: int) -> Mask:
-    mask = np.zeros((height, width), np.bool_)
+def _build_text_mask(image: ColorImage, labels: list[Label]) -> Mask:
+    mask = np.zeros(image.shape[:2], np.bool_)
     for label in labels:
         # A few candles are often read as "Ili" or "+t".
         distinctive_count = sum(char.isalnum() and char not in "IiltTLJjf1" for char in label.text)
-        if label.confidence >= _MIN_TEXT_CONFIDENCE and distinctive_count >= 2:
-            box = label.box
-            mask[max(0, box.top - 2) : box.bottom + 2, max(0, box.left - 2) : box.right + 2] = True
+        if distinctive_count < 2 or label.confidence < (35 if distinctive_count >= 6 else 60):
+            continue
+        box = label.box
+        region = slice(max(0, box.top - 2), box.bottom + 2), slice(max(0, box.left - 2), box.right + 2)
+        is_gray_label = max(np.ptp(label.text_color), np.ptp(label.background_color)) < _MAX_GRAY_CHROMA
+        # Colored candles show through a gray label.
+        mask[region] |= np.ptp(image[region], axis=2) < 2 * _MAX_GRAY_CHROMA if is_gray_label else True
     return mask
+
+
+def _find_price_tags(image: ColorImage, axis: PriceAxis) -> Mask:
+    """Return the filled price tags on the axis, which often have a candle's color."""
+    strip = image[:, axis.box.left : axis.box.right]
+    background = np.full_like(strip, np.median(image[axis.box.slices], axis=(0, 1)))
+    is_filled = (measure_contrast(np.ascontiguousarray(strip), background) > 40).mean(axis=1) > 0.88
+    window = np.ones(int(1.4 * axis.text_height) | 1)
+    is_tag_row = np.convolve(is_filled, window, "same") > 0.2 * axis.text_height
+    margin = int(0.8 * axis.text_height)
+    tags = np.zeros(image.shape[:2], np.bool_)
+    tags[is_tag_row, max(0, axis.box.left - margin) : axis.box.right + margin] = True
+    return tags
 
 
 def _measure_jumps(trace: PixelTrace) -> FloatArray:

@@ -8,7 +8,7 @@ import cv2
 import numpy as np
 
 from app.engines.chart_image.pixels import resize_image
-from app.engines.chart_image.types import ColorImage
+from app.engines.chart_image.types import ColorImage, GrayImage
 from app.engines.market.types import FloatArray
 
 _DETECTION_SIDE_LENGTH = 1000
@@ -18,6 +18,8 @@ _MAX_SLOPE = 0.45
 _MAX_CONVERGENCE = 0.2
 # Below this slope at every edge, the image is a screenshot.
 _NEGLIGIBLE_SLOPE = 0.004
+# The most by which perspective makes the two directions depart from a right angle, as a slope.
+_MAX_SKEW = 0.15
 _HYPOTHESIS_SEGMENT_COUNT = 40
 
 
@@ -26,7 +28,7 @@ def straighten_photo(image: ColorImage) -> ColorImage | None:
     height, width = image.shape[:2]
     scale = min(1.0, _DETECTION_SIDE_LENGTH / max(height, width))
     gray = resize_image(np.asarray(cv2.cvtColor(image, cv2.COLOR_RGB2GRAY), np.uint8), scale)
-    detected = cv2.createLineSegmentDetector(cv2.LSD_REFINE_STD, quant=1.0).detect(gray)[0]
+    detected = cv2.createLineSegmentDetector().detect(gray)[0]
     if detected is None:
         return None
     center = np.array([width, height]) / 2
@@ -35,7 +37,10 @@ def straighten_photo(image: ColorImage) -> ColorImage | None:
     vertical = _fit_slope(segments[:, :, ::-1], center[0] * scale)
     if horizontal is None or np.abs(horizontal).sum() < _NEGLIGIBLE_SLOPE:
         return None
-    if vertical is None:
+    if vertical is None or abs(horizontal[0] + vertical[0]) > _MAX_SKEW or not vertical.any():
+        # The sloped lines of a screenshot are the series and drawings, which nothing vertical confirms.
+        if _has_uniform_background(gray):
+            return None
         vertical = np.array([-horizontal[0], 0])
     # The first two columns are the vanishing points, in homogeneous coordinates.
     projection = np.array(
@@ -46,6 +51,10 @@ def straighten_photo(image: ColorImage) -> ColorImage | None:
         ]
     )
     return _warp_image(image, np.linalg.inv(projection) @ _build_translation(-center))
+
+
+def _has_uniform_background(gray: GrayImage) -> bool:
+    return bool(np.bincount(gray.ravel()).max() > 0.35 * gray.size)
 
 
 def _fit_slope(segments: FloatArray, half_extent: float) -> FloatArray | None:

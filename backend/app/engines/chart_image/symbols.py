@@ -5,6 +5,7 @@ from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from functools import lru_cache
+from itertools import pairwise
 
 from app.engines.chart_image.text import Label
 from app.engines.chart_image.timeframes import parse_timeframe
@@ -22,14 +23,14 @@ _NAME_SUFFIX_PATTERN = re.compile(
     r"\b(the|[il]nc|incorporated|corp|corporation|company|co|com|ltd|plc|holdings?|group|trust|etf|index"
     r"|class [a-c]|common stock|technologies|technology|systems|communications|international|wholesale)\b"
 )
-_TITLE_SEPARATOR_PATTERN = re.compile(r" ?[·•|(),:«»*°+] ?| [-–—.] ?|[-–—] | (?=\d)")
+_NAME_END_PATTERN = re.compile(r"[·•|(,:«»*°+$]| [-–—.]|[-–—.] | \d| [A-Za-z][hm]\b| [a-zA-Z]{1,2}$")
 # Venues add these to a pair: "BTCUSDT.P", "EURUSDm", "EURUSD.pro".
 _PAIR_PATTERN = re.compile(
     r"\b([A-Z0-9]{2,5}) ?[/-]? ?(USDT|USDC|USD|EUR|GBP|JPY|CHF|CAD|AUD|NZD|BTC|ETH)(?![A-Z])"
 )
 _TICKER_PATTERN = re.compile(r"(?<![\w&/])(?:[A-Z][A-Z0-9l]{0,9})(?:[.-][AB]\b)?(?![\w&/'’])")
 _LETTER_CONFUSIONS = str.maketrans("0158", "OISB")
-_MIN_CONFIDENCE = 45
+_MIN_CONFIDENCE = 20
 # The best asset must outscore the next by this factor, or the image is a list of assets.
 _MIN_LEAD = 1.25
 
@@ -61,7 +62,7 @@ def find_symbol(lines: list[list[Label]], assets: Sequence[Asset], image_height:
     for line in lines:
         for position, label in enumerate(line):
             prominence = label.box.height**0.5 * (1.05 - label.box.top / image_height) ** 3
-            following = " ".join(other.text for other in line[position : position + 2])
+            following = _join_phrase(line[position:])
             for order, mention in enumerate(_find_mentions(label, following, index)):
                 found[mention.symbol].append(
                     (prominence / (1 + 0.15 * position + 0.5 * order), mention, line)
@@ -79,41 +80,55 @@ def find_symbol(lines: list[list[Label]], assets: Sequence[Asset], image_height:
     return ranked[0][1]
 
 
-def _find_mentions(label: Label, text_with_next: str, index: _AssetIndex) -> Iterator[_Mention]:
-    """Yield the assets in `label`. `text_with_next` adds the next label, for a pair printed in two sizes."""
-    pair = _PAIR_PATTERN.search(label.text) or _PAIR_PATTERN.match(text_with_next)
-    if pair:
+def _join_phrase(labels: list[Label]) -> str:
+    """Join the first of `labels` with those that follow it at no more than a word space."""
+    texts = [labels[0].text]
+    for previous, label in pairwise(labels):
+        if label.box.left - previous.box.right > 1.3 * labels[0].box.height:
+            break
+        texts.append(label.text)
+    return " ".join(texts)
+
+
+def _find_mentions(label: Label, phrase: str, index: _AssetIndex) -> Iterator[_Mention]:
+    """Yield the assets that `label` names. `phrase` is its text continued by the labels beside it."""
+    if pair := _PAIR_PATTERN.search(label.text) or _PAIR_PATTERN.match(phrase):
         # The base of an unlisted pair must not be taken for the stock with the same ticker.
         if symbol := _find_ticker(pair[1] + pair[2], index):
             yield _Mention(symbol, is_decisive=True)
         return
     if label.confidence < _MIN_CONFIDENCE:
         return
-    first_part = next(filter(_normalize_name, _TITLE_SEPARATOR_PATTERN.split(label.text)), "")
-    for name in dict.fromkeys(map(_normalize_name, (label.text, first_part, *_list_name_parts(label.text)))):
-        if name in index.by_name:
-            yield _Mention(index.by_name[name], name not in _VENUE_NAMES, is_name=True)
+    if name := _find_name(phrase, index):
+        yield _Mention(index.by_name[name], name not in _VENUE_NAMES, is_name=True)
     for match in _TICKER_PATTERN.finditer(label.text):
         if symbol := _find_ticker(match[0], index):
-            yield _Mention(symbol, _is_decisive_ticker(match, label))
+            is_in_name = (
+                name is not None and index.by_name[name] != symbol and _normalize_name(match[0]) in name
+            )
+            if not is_in_name:
+                yield _Mention(symbol, _is_decisive_ticker(match, label, phrase))
 
 
-def _list_name_parts(text: str) -> list[str]:
-    """Return the readings of `text` as a name that has digits, follows a ticker or follows an icon."""
-    return [
-        re.split(r" ?[·•|(,«»*°+]| [-–—]", text)[0],
-        *re.findall(r"^(?:[A-Z.]{1,5}|\W+\w?) +([^·•|(,«»*°+-]+)", text),
-    ]
+def _find_name(phrase: str, index: _AssetIndex) -> str | None:
+    """Return the longest catalog name that starts `phrase` and is not the start of a longer name."""
+    # A ticker or a misread logo may precede the name.
+    for text in (phrase, re.sub(r"^(?:[A-Z.]{1,5}|\S{1,2}) ", "", phrase)):
+        ends = [*(match.start() for match in _NAME_END_PATTERN.finditer(text)), len(text)]
+        names = (_normalize_name(text[:end]) for end in reversed(ends))
+        if name := next((name for name in names if name in index.by_name), None):
+            return name
+    return None
 
 
-def _is_decisive_ticker(match: re.Match[str], label: Label) -> bool:
-    ticker, before, after = match[0], label.text[: match.start()], label.text[match.end() :]
+def _is_decisive_ticker(match: re.Match[str], label: Label, phrase: str) -> bool:
+    ticker, before, after = match[0], label.text[: match.start()], phrase[match.end() :]
     # "F · 1D" and "MA, Daily" are titles, whereas "C 187.20" and "MA 20" are legend entries.
-    next_word = re.match(r"\W+(\w+)", after)
-    if not before and next_word and parse_timeframe(next_word[1]) and not parse_timeframe(ticker):
+    interval = re.match(r"\W+(\w+)", after)
+    if not before and interval and _is_title_interval(interval):
         return True
     is_in_sentence = re.search(r"[A-Za-z]{3} $", before) is not None
-    min_confidence = 80 if len(ticker) == 2 else _MIN_CONFIDENCE
+    min_confidence = 70 if len(ticker) == 2 else _MIN_CONFIDENCE
     return (
         len(ticker) > 1
         and label.confidence >= min_confidence
@@ -123,10 +138,17 @@ def _is_decisive_ticker(match: re.Match[str], label: Label) -> bool:
     )
 
 
+def _is_title_interval(match: re.Match[str]) -> bool:
+    """Return whether the word in `match` is an interval, or minutes after a separator as in "RY · 5"."""
+    has_separator = re.match(r" ?[·•-]", match[0]) is not None
+    return parse_timeframe(match[1] + ("m" if has_separator and match[1].isdigit() else "")) is not None
+
+
 def _find_ticker(token: str, index: _AssetIndex) -> str | None:
     ticker = _normalize_ticker(token)
     # In a short token, a digit is more likely a digit than a misread letter: "S1" and "R2" are pivots.
     corrected = ticker.translate(_LETTER_CONFUSIONS) if len(ticker) >= 4 else ticker
+    corrected = re.sub(r"(?<=...)[UI]PY$", "JPY", corrected)
     return index.by_ticker.get(ticker) or index.by_ticker.get(corrected)
 
 
@@ -135,7 +157,8 @@ def _normalize_ticker(ticker: str) -> str:
 
 
 def _normalize_name(name: str) -> str:
-    return re.sub(r"[^a-z0-9]", "", _NAME_SUFFIX_PATTERN.sub("", name.lower()))
+    # In sans-serif type, "I" and "l" are the same shape.
+    return re.sub(r"[^a-z0-9]", "", _NAME_SUFFIX_PATTERN.sub("", name.lower())).replace("l", "i")
 
 
 @lru_cache(maxsize=4)
@@ -153,7 +176,8 @@ def _build_index(assets: tuple[Asset, ...]) -> _AssetIndex:
             by_ticker |= dict.fromkeys((f"{base}USD", f"{base}USDT", f"{base}USDC"), asset.symbol)
             names += [f"{asset.name} {quote}" for quote in ("TetherUS", "Tether", "US Dollar", "USD")]
         for name in map(_normalize_name, names):
-            if len(name) >= 3 and name.upper() != asset.symbol:
+            if len(name) >= 3 and name != _normalize_name(asset.symbol):
                 by_name.setdefault(name, asset.symbol)
+    by_name |= {_normalize_name(asset.name): asset.symbol for asset in assets if "/" in asset.name}
     by_ticker |= {_normalize_ticker(asset.symbol): asset.symbol for asset in assets}
     return _AssetIndex(by_ticker, by_name)

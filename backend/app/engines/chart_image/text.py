@@ -1,15 +1,23 @@
 """Reads every label in an image. The text is only ever matched against patterns and the asset catalog."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
 
 import cv2
 import numpy as np
 
 from app.engines.chart_image.ocr import recognize_line
-from app.engines.chart_image.pixels import estimate_background, measure_contrast, resize_image
+from app.engines.chart_image.pixels import (
+    estimate_background,
+    measure_contrast,
+    measure_gray_contrast,
+    resize_image,
+)
 from app.engines.chart_image.text_detection import TextRegion, find_text_regions
-from app.engines.chart_image.types import Box, ColorImage
+from app.engines.chart_image.types import Box, ColorImage, GrayImage
 from app.engines.market.types import FloatArray
+
+_ContrastMeasure = Callable[[ColorImage, ColorImage], GrayImage]
 
 _BACKGROUND_WINDOW_SIZE = 75
 _OCR_TEXT_HEIGHT = 30
@@ -31,11 +39,34 @@ class Label:
 
 
 def read_labels(image: ColorImage) -> list[Label]:
-    contrast = measure_contrast(image, estimate_background(image, _BACKGROUND_WINDOW_SIZE))
-    regions = sorted(find_text_regions(contrast), key=lambda region: _rank_region(region, image))
-    costs = np.cumsum([region.box.width / region.box.height + _OCR_CALL_COST for region in regions])
-    labels = [_read_region(image, region) for region in regions[: int((costs <= _OCR_WIDTH_BUDGET).sum())]]
-    return [label for label in labels if label.text]
+    background = estimate_background(image, _BACKGROUND_WINDOW_SIZE, ignores_colored_areas=False)
+    regions = find_text_regions(measure_contrast(image, background))
+    # A second search in gray ink finds the labels that candles and colored lines touch.
+    gray_regions = [
+        region
+        for region in find_text_regions(measure_gray_contrast(image, background))
+        if region.glyph_count >= 2 and not any(_is_same_region(region.box, other.box) for other in regions)
+    ]
+    candidates: list[tuple[TextRegion, _ContrastMeasure]] = [(region, measure_contrast) for region in regions]
+    candidates += [(region, measure_gray_contrast) for region in gray_regions]
+    candidates.sort(key=lambda candidate: _rank_region(candidate[0], image))
+    costs = np.cumsum([region.box.width / region.box.height + _OCR_CALL_COST for region, _ in candidates])
+    affordable = candidates[: int((costs <= _OCR_WIDTH_BUDGET).sum())]
+    return _drop_overlapping([_read_region(image, region, measure) for region, measure in affordable])
+
+
+def _is_same_region(first: Box, second: Box) -> bool:
+    return first.measure_overlap(second) > 0.75 * max(first.area, second.area)
+
+
+def _drop_overlapping(labels: list[Label]) -> list[Label]:
+    """Keep the longest confident reading of each piece of text."""
+    kept: list[Label] = []
+    for label in sorted(labels, key=lambda label: -label.confidence * len(label.text) ** 0.5):
+        box = label.box
+        if label.text and all(box.measure_overlap(other.box) < 0.5 * box.area for other in kept):
+            kept.append(label)
+    return kept
 
 
 def group_lines(labels: list[Label]) -> list[list[Label]]:
@@ -57,12 +88,12 @@ def _rank_region(region: TextRegion, image: ColorImage) -> float:
     return float(edge_distance + (0.15 if region.glyph_count == 1 else 0) + 0.004 * box.width / box.height)
 
 
-def _read_region(image: ColorImage, region: TextRegion) -> Label:
+def _read_region(image: ColorImage, region: TextRegion, measure: _ContrastMeasure) -> Label:
     box = region.box
     crop = _crop_text(image, box)
     border = np.concatenate([crop[0], crop[-1], crop[:, 0], crop[:, -1]])
     background_color = np.median(border, axis=0)
-    contrast = measure_contrast(crop, np.full_like(crop, background_color))
+    contrast = measure(crop, np.full_like(crop, background_color))
     peak = max(float(np.percentile(contrast, 97)), 1)
     darkness = np.clip((contrast / peak - 0.12) / 0.88, 0, 1)
     line = resize_image((255 - 255 * darkness).astype(np.uint8), _OCR_TEXT_HEIGHT / box.height)

@@ -29,7 +29,9 @@ def find_text_regions(contrast: GrayImage) -> list[TextRegion]:
     mask &= ~(open_mask(mask, 160, 1) & ~open_mask(mask, 1, 5)) & ~open_mask(mask, 1, _MAX_GLYPH_HEIGHT)
     stats = label_components(mask)[1][1:]
     width, height = stats[:, 2], stats[:, 3]
-    stats = stats[(height <= _MAX_GLYPH_HEIGHT) & (width <= 14 * height)]
+    # Frames and separators are large and almost empty, and would link the words around them.
+    is_stroke = (height > 24) & ((stats[:, 4] < 0.12 * width * height) | (height > 14 * width))
+    stats = stats[(height <= _MAX_GLYPH_HEIGHT) & (width <= 14 * height) & ~is_stroke]
     glyphs = stats[np.argsort(-stats[:, 4], kind="stable")[:_MAX_GLYPH_COUNT]]
     regions = (_build_region(glyphs[group]) for group in _group_linked(_link_glyphs(glyphs)))
     return [region for region in regions if region is not None]
@@ -47,9 +49,9 @@ def _link_glyphs(glyphs: ComponentStats) -> NDArray[np.bool_]:
     is_letter = (height <= row_height) & (height >= 0.62 * row_height) & is_aligned & (gap < 0.8 * row_height)
     is_descender = (
         (height <= row_height)
-        & (height >= 0.85 * row_height)
+        & (height >= 0.75 * row_height)
         & (np.abs(bottom_offset) <= 0.35 * row_height)
-        & (gap < 0.25 * row_height)
+        & (gap < 0.3 * row_height)
     )
     is_punctuation = (
         (np.maximum(height, width) < 0.55 * row_height)
@@ -90,7 +92,8 @@ def _build_region(glyphs: ComponentStats) -> TextRegion | None:
         int(bottom[is_letter].max()),
     )
     is_solid = (area > 0.93 * width * height)[is_letter].all()
-    if is_solid or box.width < 0.55 * box.height or box.height > 1.5 * height.max():
+    is_dot = is_letter.sum() == 1 and area.max() > 0.7 * box.area and box.width < 1.3 * box.height
+    if is_solid or is_dot or box.width < 0.55 * box.height or box.height > 1.5 * height.max():
         return None
     descent = bottom[~is_letter] - np.median(bottom[is_letter])
     return TextRegion(box, int(is_letter.sum()), has_comma=bool((descent >= 0.09 * box.height).any()))

@@ -24,8 +24,8 @@ _COUNTS = {
     "w": (1,),
     "M": (1,),
 }
-_DIGIT_CONFUSIONS = str.maketrans("IlitTSO", "1111150")
-_COUNT_FIRST_PATTERN = re.compile(r"(\d{1,3}|[IlitTS]|[Il][5S]|[13][SO])-?([A-Za-z]+)")
+_DIGIT_CONFUSIONS = str.maketrans("IlitTSsOA", "111115504")
+_COUNT_FIRST_PATTERN = re.compile(r"(\d{1,3}|[IlitTSsA]|[Il][5S]|[13][SO])-?([A-Za-z]+)")
 # MetaTrader writes M15, H1 and D1.
 _UNIT_FIRST_PATTERN = re.compile(r"(MN|[MHDW])([\dIliSO]{1,2})")
 _SPACED_UNIT_PATTERN = re.compile(
@@ -33,6 +33,10 @@ _SPACED_UNIT_PATTERN = re.compile(
 )
 # A selector that offers these chooses the visible period, which says nothing about the bar interval.
 _PERIOD_PATTERN = re.compile(r"\b(YTD|ALL|MAX|[15]Y|6M)\b|\b(All|Max|[15]y)\b")
+_BARE_MINUTES_PATTERN = re.compile(
+    r"[A-Za-z.!](?: *[·,:+*«°•-] *|  )(1|2|3|5|10|15|30|45|60|120|240)(?: *[·.,:+*«°•-] *|  )[‘']?[A-Z][A-Za-z]"
+)
+_TITLE_LINE_COUNT = 4
 _MIN_HIGHLIGHT_DISTANCE = 30
 
 
@@ -48,7 +52,7 @@ def parse_timeframe(token: str) -> str | None:
         return None
     unit = "M" if token == "1M" else _UNITS.get(unit_text.lower().removesuffix("s") or "s")
     count = int(count_text.translate(_DIGIT_CONFUSIONS))
-    # "Is", "Ms" and "MO" are words, not misread digits.
+    # "Is" and "As" are words, not misread digits.
     if unit is None or count not in _COUNTS[unit] or (unit == "s" and not count_text.isdigit()):
         return None
     return f"{count // 60}h" if unit == "m" and count % 60 == 0 else f"{count}{unit}"
@@ -68,7 +72,8 @@ def find_timeframe(lines: list[list[Label]], title_line: list[Label] | None) -> 
                 return timeframe
         else:
             lone_timeframes += [found for label, found in options if _is_unambiguous(label)]
-    return lone_timeframes[0] if lone_timeframes else None
+    bare_minutes = map(_read_bare_minutes, lines[:_TITLE_LINE_COUNT])
+    return next(filter(None, [*bare_minutes, *lone_timeframes]), None)
 
 
 def _find_timeframes(text: str) -> list[str]:
@@ -78,7 +83,7 @@ def _find_timeframes(text: str) -> list[str]:
 
 
 def _read_title(line: list[Label]) -> str | None:
-    text = "  ".join(label.text for label in line if label.confidence >= 30)
+    text = "  ".join(label.text for label in line)
     # The bar's prices follow the title, and their "H 1.08" is not an interval.
     text = re.split(r"\b[O0]:? ?\d+[.,]\d", text)[0]
     timeframes = _find_timeframes(text)
@@ -87,11 +92,13 @@ def _read_title(line: list[Label]) -> str | None:
     if timeframes:
         # thinkorswim prints the period and then the interval: "5 D 15m".
         return timeframes[-1]
-    # TradingView prints minutes as a bare number between separators: "Apple Inc · 30 · NASDAQ".
-    bare_number = re.search(
-        r"(?:[A-Za-z.!] ?[·,:+*«°•-] ?|[A-Za-z.!]  )(\d{1,3})(?: ?[·,:+*«°•-] ?|  )[A-Za-z]", text
-    )
-    return parse_timeframe(f"{bare_number[1]}m") if bare_number else None
+    return _read_bare_minutes(line)
+
+
+def _read_bare_minutes(line: list[Label]) -> str | None:
+    """Read the minutes that TradingView prints as a number between separators: "Apple · 30 · NASDAQ"."""
+    match = _BARE_MINUTES_PATTERN.search("  ".join(label.text for label in line))
+    return parse_timeframe(f"{match[1]}m") if match else None
 
 
 def _is_unambiguous(label: Label) -> bool:

@@ -33,7 +33,7 @@ class PixelTrace:
     bottom: FloatArray
     # The share of the chosen colors' ink, within the trace's bounds, that is part of the trace.
     explained_share: float
-    # How far ink of the chosen colors that touches the trace reaches beyond it, in pixels.
+    # How far the ink and labels that touch the trace reach beyond its high or low, in pixels.
     overhang: float
 
     @property
@@ -68,7 +68,8 @@ def trace_series(layers: ColorLayers, row_weights: FloatArray) -> PixelTrace | N
     path = max(better_pairs, key=lambda pair: pair.score, default=singles[0])
     if len(path.runs) < _MIN_SLICE_COUNT:
         return None
-    return _build_trace(path, _pool_columns(layers.wicks, slice_width), slice_width)
+    wicks, occluders = _pool_columns(layers.wicks, slice_width), _pool_columns(layers.occluders, slice_width)
+    return _build_trace(path.mask, _drop_detached_ends(path.runs), wicks, occluders, slice_width)
 
 
 def _pool_columns(mask: Mask, slice_width: int) -> Mask:
@@ -104,30 +105,39 @@ def _find_path(mask: Mask, row_weights: FloatArray) -> _Path:
     return _Path(float(scores.max()), mask, np.column_stack([columns, tops, bottoms])[chosen[::-1]])
 
 
-def _build_trace(path: _Path, wicks: Mask, slice_width: int) -> PixelTrace:
-    """Extend each run of `path` along its wicks, and measure how much ink the result leaves out."""
-    is_traced = np.zeros_like(path.mask)
+def _drop_detached_ends(runs: NDArray[np.intp]) -> NDArray[np.intp]:
+    """Drop a short piece at either end, such as an icon, that lies beyond an unusually wide gap."""
+    steps = np.diff(runs[:, 0])
+    usual_step = np.sort(steps)[-max(4, len(steps) // 20)]
+    breaks = np.flatnonzero(steps > 2 * usual_step + 2) + 1
+    end_length = len(runs) // 8
+    start = breaks[breaks <= end_length].max(initial=0)
+    return runs[start : breaks[breaks >= len(runs) - end_length].min(initial=len(runs))]
+
+
+def _build_trace(mask: Mask, runs: NDArray[np.intp], wicks: Mask, occluders: Mask, slice_width: int) -> PixelTrace:
+    """Extend each of `runs` along its wicks, and measure how much ink the result leaves out."""
+    is_traced = np.zeros_like(mask)
     tops, bottoms = [], []
-    is_ink = path.mask | wicks
-    max_gap = max(3, path.mask.shape[0] // 200)
-    for column, top, bottom in path.runs:
+    is_ink = mask | wicks
+    max_gap = max(3, mask.shape[0] // 200)
+    for column, top, bottom in runs:
         tops.append(top - _measure_extension(is_ink[:top, column][::-1], max_gap))
         bottoms.append(bottom + _measure_extension(is_ink[bottom:, column], max_gap))
         is_traced[tops[-1] : bottoms[-1], column] = True
 
-    indexes = path.runs[:, 0]
+    indexes = runs[:, 0]
     bounds = slice(min(tops), max(bottoms)), slice(indexes[0], indexes[-1] + 1)
-    labels, stats = label_components(path.mask)
-    touched = stats[np.unique(labels[is_traced & path.mask])]
+    labels, stats = label_components(is_ink | occluders)
+    touched = stats[np.unique(labels[is_traced & mask])]
     overhang = max(min(tops) - touched[:, 1].min(), (touched[:, 1] + touched[:, 3]).max() - max(bottoms), 0)
-    explained_share = np.count_nonzero(is_traced & path.mask) / np.count_nonzero(path.mask[bounds])
     return PixelTrace(
         indexes,
         slice_width,
-        np.array(tops, np.float64),
-        np.array(bottoms, np.float64) - 1,
-        float(explained_share),
-        float(overhang),
+        top=np.array(tops, np.float64),
+        bottom=np.array(bottoms, np.float64) - 1,
+        explained_share=float(np.count_nonzero(is_traced & mask) / np.count_nonzero(mask[bounds])),
+        overhang=float(overhang),
     )
 
 

@@ -43,6 +43,16 @@ class Box:
         return (self.top + self.bottom - 1) / 2
 
     @property
+    def area(self) -> int:
+        return self.width * self.height
+
+    def measure_overlap(self, other: "Box") -> int:
+        """Return the area that this box shares with `other`."""
+        width = min(self.right, other.right) - max(self.left, other.left)
+        height = min(self.bottom, other.bottom) - max(self.top, other.top)
+        return max(width, 0) * max(height, 0)
+
+    @property
     def slices(self) -> tuple[slice, slice]:
         return slice(self.top, self.bottom), slice(self.left, self.right)
 
