@@ -1,7 +1,7 @@
 """Fits the mapping from pixel rows to prices to a column of numeric labels."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import combinations
 
 import numpy as np
@@ -30,6 +30,8 @@ class PriceAxis:
     tick_spacing: float
     # The share of the column's numbers within `box` that agree with the fit.
     inlier_share: float
+    # Whether other ticks lie above in the same column, so that this may be an indicator's scale.
+    has_pane_above: bool = False
 
     def convert_rows(self, rows: FloatArray) -> FloatArray:
         values = self.slope * rows + self.intercept
@@ -51,16 +53,25 @@ def parse_price(text: str, has_comma: bool) -> float | None:
 def find_price_axes(image: ColorImage, labels: list[Label]) -> list[PriceAxis]:
     """Return the axes that the numeric `labels` support, the likeliest price axis first."""
     grid_rows = _find_grid_rows(image)
-    axes: list[PriceAxis] = []
-    for column in _group_columns([label for label in labels if parse_price(label.text, False) is not None]):
-        # Each pane has its own scale in the same column.
-        while axis := _fit_column(column, grid_rows):
-            axes.append(axis)
-            column = [label for label in column if not axis.box.top <= label.box.center_y <= axis.box.bottom]
-    height = image.shape[0]
-    return sorted(
-        axes, key=lambda axis: -axis.box.height * axis.tick_count**0.5 * (1.2 - axis.box.top / height) ** 2
+    numbers = [label for label in labels if parse_price(label.text, has_comma=False) is not None]
+    columns = [panes for column in _group_columns(numbers) if (panes := _fit_panes(column, grid_rows))]
+    columns.sort(
+        key=lambda panes: -max(axis.box.height * axis.tick_count * axis.inlier_share**2 for axis in panes)
     )
+    return [axis for panes in columns for axis in panes]
+
+
+def _fit_panes(column: list[Label], grid_rows: FloatArray) -> list[PriceAxis]:
+    """Return the scales of the panes that share `column`. The top pane, which holds the prices, is first."""
+    axes: list[PriceAxis] = []
+    while axis := _fit_column(column, grid_rows):
+        if not any(axis.box.measure_overlap(other.box) for other in axes):
+            axes.append(axis)
+        column = [label for label in column if not axis.box.top <= label.box.center_y <= axis.box.bottom]
+    # A header's stacked figures, such as the day's high and low, can pass for a short scale.
+    panes = [axis for axis in axes if axis.box.height > 0.3 * axes[0].box.height]
+    panes.sort(key=lambda axis: axis.box.top)
+    return [replace(axis, has_pane_above=index > 0) for index, axis in enumerate(panes)]
 
 
 def _group_columns(labels: list[Label]) -> list[list[Label]]:
@@ -107,9 +118,10 @@ def _fit_column(column: list[Label], grid_rows: FloatArray) -> PriceAxis | None:
     ]
     rows, values, is_logarithmic, inliers = max(candidates, key=lambda candidate: len(candidate[3]))
     if len(inliers) <= 2:
-        if not _is_tick_pair(column[:2], prices[:2]):
-            return None
-        inliers = [0, 1]
+        pairs = ([index, index + 1] for index in range(len(column) - 1))
+        inliers = next((pair for pair in pairs if _is_tick_pair([column[index] for index in pair], prices[pair])), [])
+    if not inliers:
+        return None
     slope, intercept = np.polyfit(rows[inliers], values[inliers], 1)
     boxes = [column[index].box for index in inliers]
     return PriceAxis(

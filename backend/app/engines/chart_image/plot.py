@@ -57,6 +57,7 @@ def is_reliable(plot: Plot) -> bool:
     return bool(
         axis.inlier_share >= (0.55 if axis.tick_count >= 5 else 0.75)
         and axis.tick_count >= 3
+        and not axis.has_pane_above
         and max(reach_above, reach_below) < 1.2 * axis.tick_spacing
         and trace.top.min() > 1
         and trace.bottom.max() < plot.box.height - 2
@@ -121,7 +122,9 @@ def _build_text_mask(image: ColorImage, labels: list[Label]) -> Mask:
     for label in labels:
         # A few candles are often read as "Ili" or "+t".
         distinctive_count = sum(char.isalnum() and char not in "IiltTLJjf1" for char in label.text)
-        if distinctive_count < 2 or label.confidence < (35 if distinctive_count >= 6 else 60):
+        # A row of volume bars is read as a long, tall and doubtful word.
+        is_long_word = distinctive_count >= 6 and label.box.height < 0.025 * max(image.shape)
+        if distinctive_count < 2 or label.confidence < (35 if is_long_word else 60):
             continue
         box = label.box
         region = slice(max(0, box.top - 2), box.bottom + 2), slice(max(0, box.left - 2), box.right + 2)
@@ -174,5 +177,5 @@ def _is_price_series(plot: Plot) -> bool:
         and trace.height > max(0.08 * plot.box.height, (2.5 if has_axis else 4) * thickness)
         and trace.explained_share > (0.3 if has_axis else 0.7)
         and _measure_jumps(trace).sum() < (3 if has_axis else 0.8) * trace.height
-        and _count_reversals(trace) >= (8 if has_axis else 12)
+        and _count_reversals(trace) >= (8 if has_axis else 12) / (2 if trace.has_two_colors else 1)
     )

@@ -22,7 +22,7 @@ cv2.setNumThreads(1)
 
 _MAX_WORKING_PIXEL_COUNT = 2_400_000
 _MIN_SIDE_LENGTH = 100
-_TRIED_AXIS_COUNT = 2
+_TRIED_AXIS_COUNT = 3
 # The net move, as a share of the visible range, from which a window counts as trending.
 _TREND_THRESHOLD = 0.27
 _PRICE_SIGNIFICANT_DIGITS = 6
@@ -62,6 +62,9 @@ def _prepare_image(image: ColorImage) -> ColorImage:
     scale = (_MAX_WORKING_PIXEL_COUNT / (image.shape[0] * image.shape[1])) ** 0.5
     if scale < 1:
         image = resize_image(image, scale)
+    elif scale >= 2:
+        # Enlarging separates the touching glyphs of very small type.
+        image = resize_image(image, 2)
     straightened = straighten_photo(image)
     return image if straightened is None else straightened
 

@@ -13,20 +13,18 @@ from app.engines.market.types import Asset, AssetClass
 
 # Tickers that trading apps also print as indicators, buttons and units. They count only beside a name.
 _INTERFACE_WORDS = frozenset(
-    """ALL AM ARE ASK ATR BB BID BOLL BUY CCI CME CLOSE DAY DE EMA ES ET HI HIGH ICE IT KEY LIVE LOG LOW LTE
-    MA MACD MAX MO MS NET NEW NOW OBV ON OPEN PM POST PRE ROC RSI SAR SELL SL SMA SO TECH TIME TP USDC USDT
-    VOL WMA WR""".split()  # noqa: SIM905
+    "ALL ARE ASK ATR BID BUY CCI CME DAY EMA ICE KEY LOW MAX MID NET NOW ROC SMA TECH VOL".split()  # noqa: SIM905
 )
 # Listed companies that charts also name as the venue or the app.
 _VENUE_NAMES = frozenset({"nasdaq", "coinbase", "cboe", "robinhood", "cme", "interactivebrokers", "binance"})
 _NAME_SUFFIX_PATTERN = re.compile(
-    r"\b(the|[il]nc|incorporated|corp|corporation|company|co|com|ltd|plc|holdings?|group|trust|etf|index"
+    r"(?<=\w{4})(inc|corp)$|\b(the|[il]nc|incorporated|corp|corporation|company|co|com|ltd|plc|holdings?|group|trust|etf|index"
     r"|class [a-c]|common stock|technologies|technology|systems|communications|international|wholesale)\b"
 )
 _NAME_END_PATTERN = re.compile(r"[·•|(,:«»*°+$]| [-–—.]|[-–—.] | \d| [A-Za-z][hm]\b| [a-zA-Z]{1,2}$")
 # Venues add these to a pair: "BTCUSDT.P", "EURUSDm", "EURUSD.pro".
 _PAIR_PATTERN = re.compile(
-    r"\b([A-Z0-9]{2,5}) ?[/-]? ?(USDT|USDC|USD|EUR|GBP|JPY|CHF|CAD|AUD|NZD|BTC|ETH)(?![A-Z])"
+    r"\b([A-Z0-9]{2,8}?) ?[/-]? ?(USDT|USDC|USD|EUR|GBP|JPY|CHF|CAD|AUD|NZD|BTC|ETH)(?![A-Z])"
 )
 _TICKER_PATTERN = re.compile(r"(?<![\w&/])(?:[A-Z][A-Z0-9l]{0,9})(?:[.-][AB]\b)?(?![\w&/'’])")
 _LETTER_CONFUSIONS = str.maketrans("0158", "OISB")
@@ -107,7 +105,7 @@ def _find_mentions(label: Label, phrase: str, index: _AssetIndex) -> Iterator[_M
                 name is not None and index.by_name[name] != symbol and _normalize_name(match[0]) in name
             )
             if not is_in_name:
-                yield _Mention(symbol, _is_decisive_ticker(match, label, phrase))
+                yield _Mention(symbol, _is_decisive_ticker(match, phrase))
 
 
 def _find_name(phrase: str, index: _AssetIndex) -> str | None:
@@ -121,21 +119,14 @@ def _find_name(phrase: str, index: _AssetIndex) -> str | None:
     return None
 
 
-def _is_decisive_ticker(match: re.Match[str], label: Label, phrase: str) -> bool:
-    ticker, before, after = match[0], label.text[: match.start()], phrase[match.end() :]
+def _is_decisive_ticker(match: re.Match[str], phrase: str) -> bool:
+    ticker, before, after = match[0], phrase[: match.start()], phrase[match.end() :]
     # "F · 1D" and "MA, Daily" are titles, whereas "C 187.20" and "MA 20" are legend entries.
     interval = re.match(r"\W+(\w+)", after)
     if not before and interval and _is_title_interval(interval):
         return True
     is_in_sentence = re.search(r"[A-Za-z]{3} $", before) is not None
-    min_confidence = 70 if len(ticker) == 2 else _MIN_CONFIDENCE
-    return (
-        len(ticker) > 1
-        and label.confidence >= min_confidence
-        and ticker not in _INTERFACE_WORDS
-        and not is_in_sentence
-        and parse_timeframe(ticker) is None
-    )
+    return len(ticker) >= 3 and ticker not in _INTERFACE_WORDS and not is_in_sentence
 
 
 def _is_title_interval(match: re.Match[str]) -> bool:

@@ -59,7 +59,14 @@ def _link_glyphs(glyphs: ComponentStats) -> NDArray[np.bool_]:
         & (top_offset < row_height)
         & (gap < 0.6 * row_height)
     )
-    links = (is_letter | is_descender | is_punctuation) & (row_height >= _MIN_GLYPH_HEIGHT)
+    # The spaced dots of "AAPL · 1 · NASDAQ" keep a lone character in its line, where OCR reads it better.
+    is_separator = (
+        (np.maximum(height, width) < 0.3 * row_height)
+        & (np.abs(height - width) <= 1)
+        & (np.abs(top_offset - 0.48 * row_height) < 0.17 * row_height)
+        & (gap < row_height)
+    )
+    links = (is_letter | is_descender | is_punctuation | is_separator) & (row_height >= _MIN_GLYPH_HEIGHT)
     return np.asarray(links | links.T)
 
 

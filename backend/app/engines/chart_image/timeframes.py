@@ -33,8 +33,13 @@ _SPACED_UNIT_PATTERN = re.compile(
 )
 # A selector that offers these chooses the visible period, which says nothing about the bar interval.
 _PERIOD_PATTERN = re.compile(r"\b(YTD|ALL|MAX|[15]Y|6M)\b|\b(All|Max|[15]y)\b")
-_BARE_MINUTES_PATTERN = re.compile(
-    r"[A-Za-z.!](?: *[·,:+*«°•-] *|  )(1|2|3|5|10|15|30|45|60|120|240)(?: *[·.,:+*«°•-] *|  )[‘']?[A-Z][A-Za-z]"
+_BARE_MINUTES = r"(1|2|3|5|10|15|30|45|60|120|240)"
+_SEPARATOR = r"(?: *[·.,:+*«°•-] *|  )"
+_VENUE = r"(?i:c[bh]oe|nasdaq|nyse|arca|cme|binance|coinbase|bitstamp|bybit|oanda|fxcm)"
+# OCR sometimes drops the separators, and then only a venue's name tells the number from part of a name.
+_BARE_MINUTES_PATTERNS = (
+    re.compile(rf"[A-Za-z!]{_SEPARATOR}{_BARE_MINUTES}{_SEPARATOR}[‘']?[A-Z][A-Za-z]"),
+    re.compile(rf"[A-Za-z!]\W+{_BARE_MINUTES}\W+{_VENUE}"),
 )
 _TITLE_LINE_COUNT = 4
 _MIN_HIGHLIGHT_DISTANCE = 30
@@ -97,7 +102,8 @@ def _read_title(line: list[Label]) -> str | None:
 
 def _read_bare_minutes(line: list[Label]) -> str | None:
     """Read the minutes that TradingView prints as a number between separators: "Apple · 30 · NASDAQ"."""
-    match = _BARE_MINUTES_PATTERN.search("  ".join(label.text for label in line))
+    text = "  ".join(label.text for label in line)
+    match = next(filter(None, (pattern.search(text) for pattern in _BARE_MINUTES_PATTERNS)), None)
     return parse_timeframe(f"{match[1]}m") if match else None
 
 

@@ -12,8 +12,10 @@ from app.engines.chart_image.types import Mask
 from app.engines.market.types import FloatArray
 
 _SLICE_COUNT = 260
-# A run of this share of the plot's height earns the full reward of 1, and a jump of it costs 1.
+# A run of this share of the plot's height earns the full reward of 1.
 _UNIT_HEIGHT_SHARE = 0.045
+# Per unit height.
+_JUMP_COST = 0.7
 _SKIPPED_SLICE_COST = 0.02
 # A second color must raise the score by this factor. Otherwise it is an overlay on a one-color series.
 _PAIR_GAIN = 1.2
@@ -29,6 +31,7 @@ class PixelTrace:
 
     slice_indexes: NDArray[np.intp]
     slice_width: int
+    has_two_colors: bool
     top: FloatArray
     bottom: FloatArray
     # The share of the chosen colors' ink, within the trace's bounds, that is part of the trace.
@@ -69,7 +72,7 @@ def trace_series(layers: ColorLayers, row_weights: FloatArray) -> PixelTrace | N
     if len(path.runs) < _MIN_SLICE_COUNT:
         return None
     wicks, occluders = _pool_columns(layers.wicks, slice_width), _pool_columns(layers.occluders, slice_width)
-    return _build_trace(path.mask, _drop_detached_ends(path.runs), wicks, occluders, slice_width)
+    return _build_trace(path, wicks, occluders, slice_width, has_two_colors=bool(better_pairs))
 
 
 def _pool_columns(mask: Mask, slice_width: int) -> Mask:
@@ -94,7 +97,7 @@ def _find_path(mask: Mask, row_weights: FloatArray) -> _Path:
             continue
         jumps = np.maximum(tops[current, None] - bottoms[earlier], tops[earlier] - bottoms[current, None])
         skip_costs = _SKIPPED_SLICE_COST * (column - 1 - columns[earlier])
-        totals = scores[earlier] - skip_costs - np.maximum(jumps, 0) / unit
+        totals = scores[earlier] - skip_costs - _JUMP_COST * np.maximum(jumps, 0) / unit
         best_totals = totals.max(axis=1)
         scores[current] += np.maximum(best_totals, 0)
         predecessors[current] = np.where(best_totals > 0, earlier.start + totals.argmax(axis=1), -1)
@@ -115,8 +118,11 @@ def _drop_detached_ends(runs: NDArray[np.intp]) -> NDArray[np.intp]:
     return runs[start : breaks[breaks >= len(runs) - end_length].min(initial=len(runs))]
 
 
-def _build_trace(mask: Mask, runs: NDArray[np.intp], wicks: Mask, occluders: Mask, slice_width: int) -> PixelTrace:
-    """Extend each of `runs` along its wicks, and measure how much ink the result leaves out."""
+def _build_trace(
+    path: _Path, wicks: Mask, occluders: Mask, slice_width: int, has_two_colors: bool
+) -> PixelTrace:
+    """Extend each run of `path` along its wicks, and measure how much ink the result leaves out."""
+    mask, runs = path.mask, _drop_detached_ends(path.runs)
     is_traced = np.zeros_like(mask)
     tops, bottoms = [], []
     is_ink = mask | wicks
@@ -134,6 +140,7 @@ def _build_trace(mask: Mask, runs: NDArray[np.intp], wicks: Mask, occluders: Mas
     return PixelTrace(
         indexes,
         slice_width,
+        has_two_colors,
         top=np.array(tops, np.float64),
         bottom=np.array(bottoms, np.float64) - 1,
         explained_share=float(np.count_nonzero(is_traced & mask) / np.count_nonzero(mask[bounds])),

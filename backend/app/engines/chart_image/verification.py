@@ -1,18 +1,19 @@
 """Checks a reading against an asset's stored bars."""
 
+import math
 from collections.abc import Mapping
 from enum import StrEnum
 
 import numpy as np
+from numpy.typing import NDArray
 
 from app.engines.chart_image.types import ChartReading
 from app.engines.market.types import BarSeries, FloatArray, Timeframe
 
 _SAMPLE_COUNT = 48
 _MIN_WINDOW_LENGTH = 15
-_MAX_WINDOW_LENGTH = 1500
 _WINDOW_GROWTH = 1.04
-_MAX_SEARCHED_BAR_COUNT = 3000
+_MAX_SEARCHED_BAR_COUNT = 1500
 # The root mean square difference, as a share of the pictured range, up to which a window matches.
 _MAX_PRICE_ERROR = 0.06
 # Without prices, unrelated random walks often look alike, so the shape must match more closely.
@@ -50,23 +51,26 @@ def check_reading(reading: ChartReading, bars_by_timeframe: Mapping[Timeframe, B
 def _has_matching_window(pictured: FloatArray, bars: BarSeries, has_prices: bool) -> bool:
     """Slide `pictured` along `bars` at every zoom level, as candles and as a line of closes."""
     max_error = (_MAX_PRICE_ERROR if has_prices else _MAX_SHAPE_ERROR) * np.ptp(pictured)
-    length = _MIN_WINDOW_LENGTH
-    while length <= min(len(bars), _MAX_WINDOW_LENGTH):
+    for length in _list_window_lengths(len(bars)):
         # Counting back from the newest bar always includes the window that ends with it.
-        starts = np.arange(len(bars) - length, -1, -max(1, length // 100))
+        starts = np.arange(len(bars) - length, -1, -max(1, length // 50))
         for values in ((bars.high + bars.low) / 2, bars.close):
             windows = _resample(values, starts, length)
             if not has_prices:
                 windows = _rescale_windows(windows, pictured)
             if np.sqrt(((windows - pictured) ** 2).mean(axis=1)).min() <= max_error:
                 return True
-        if length == len(bars):
-            break
-        length = min(len(bars), max(length + 1, int(length * _WINDOW_GROWTH)))
     return False
 
 
-def _resample(values: FloatArray, starts: np.ndarray, length: int) -> FloatArray:
+def _list_window_lengths(bar_count: int) -> list[int]:
+    if bar_count < _MIN_WINDOW_LENGTH:
+        return []
+    step_count = math.ceil(math.log(bar_count / _MIN_WINDOW_LENGTH, _WINDOW_GROWTH))
+    return sorted({round(length) for length in np.geomspace(_MIN_WINDOW_LENGTH, bar_count, step_count + 1)})
+
+
+def _resample(values: FloatArray, starts: NDArray[np.intp], length: int) -> FloatArray:
     """Return, for each window of `length` values, the means of `_SAMPLE_COUNT` equal parts."""
     edges = starts[:, None] + np.linspace(0, length, _SAMPLE_COUNT + 1)
     totals = np.interp(edges, np.arange(len(values) + 1), np.concatenate([[0], np.cumsum(values)]))
