@@ -61,7 +61,9 @@ def test_png_text_and_trailing_data_are_removed():
     text = PngImagePlugin.PngInfo()
     text.add_text("Comment", "private-note")
 
-    assert b"private" not in sanitize_image(encode(build_noise(), "PNG", pnginfo=text) + b"private-tail").content
+    assert (
+        b"private" not in sanitize_image(encode(build_noise(), "PNG", pnginfo=text) + b"private-tail").content
+    )
 
 
 def test_jpeg_comment_is_removed():

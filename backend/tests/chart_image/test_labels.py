@@ -121,7 +121,12 @@ def test_timeframe_token_is_parsed(token, expected):
 
 @pytest.mark.parametrize(
     ("title", "expected"),
-    [("Apple Inc · 30 · NASDAQ", "30m"), ("SPY 5 D 15m", "15m"), ("EURUSD, H4", "4h"), ("AAPL|Vol 22.5M", None)],
+    [
+        ("Apple Inc · 30 · NASDAQ", "30m"),
+        ("SPY 5 D 15m", "15m"),
+        ("EURUSD, H4", "4h"),
+        ("AAPL|Vol 22.5M", None),
+    ],
 )
 def test_timeframe_is_read_from_the_title(title, expected):
     lines = build_lines(title)

@@ -20,7 +20,10 @@ def reading():
 
 @pytest.fixture(scope="module")
 def reading_without_prices(reading):
-    high, low = ((rows - reading.price_min) / (reading.price_max - reading.price_min) for rows in (reading.trace.high, reading.trace.low))
+    high, low = (
+        (rows - reading.price_min) / (reading.price_max - reading.price_min)
+        for rows in (reading.trace.high, reading.trace.low)
+    )
     return replace(reading, price_min=None, price_max=None, trace=PriceTrace(high, low))
 
 

@@ -26,7 +26,7 @@ class PriceAxis:
     box: Box
     tick_count: int
     text_height: float
-    # The typical distance between ticks, in pixels.
+    # The distance between ticks in pixels. On a logarithmic axis it is the lowest and widest one.
     tick_spacing: float
     # The share of the column's numbers within `box` that agree with the fit.
     inlier_share: float
@@ -119,10 +119,13 @@ def _fit_column(column: list[Label], grid_rows: FloatArray) -> PriceAxis | None:
     rows, values, is_logarithmic, inliers = max(candidates, key=lambda candidate: len(candidate[3]))
     if len(inliers) <= 2:
         pairs = ([index, index + 1] for index in range(len(column) - 1))
-        inliers = next((pair for pair in pairs if _is_tick_pair([column[index] for index in pair], prices[pair])), [])
+        inliers = next(
+            (pair for pair in pairs if _is_tick_pair([column[index] for index in pair], prices[pair])), []
+        )
     if not inliers:
         return None
     slope, intercept = np.polyfit(rows[inliers], values[inliers], 1)
+    spacings = np.diff(rows[inliers])
     boxes = [column[index].box for index in inliers]
     return PriceAxis(
         float(slope),
@@ -131,7 +134,7 @@ def _fit_column(column: list[Label], grid_rows: FloatArray) -> PriceAxis | None:
         Box(min(box.left for box in boxes), boxes[0].top, max(box.right for box in boxes), boxes[-1].bottom),
         tick_count=len(inliers),
         text_height=text_height,
-        tick_spacing=float(np.median(np.diff(rows[inliers]))),
+        tick_spacing=float(spacings[-1] if is_logarithmic else np.median(spacings)),
         inlier_share=len(inliers) / (inliers[-1] - inliers[0] + 1),
     )
 

@@ -137,6 +137,7 @@ def _fill_hollow_bodies(mask: Mask) -> Mask:
 def _find_wicks(contrast: GrayImage) -> Mask:
     stroke_limit = np.ones((1, max(5, contrast.shape[1] // 130) | 1), np.uint8)
     is_narrow = cv2.morphologyEx(contrast, cv2.MORPH_TOPHAT, stroke_limit) >= 0.75 * _MIN_CONTRAST
-    wicks = open_mask(is_narrow & ~_find_vertical_lines(is_narrow), 1, 3)
+    is_grid_column = (contrast >= _MIN_CONTRAST // 2).mean(axis=0) > 0.7
+    wicks = open_mask(is_narrow & ~is_grid_column & ~_find_vertical_lines(is_narrow), 1, 3)
     is_crossing = bridge_vertical_gaps(wicks, contrast.shape[0] // 70) & (contrast >= _MIN_CONTRAST)
     return np.asarray(wicks | is_crossing)

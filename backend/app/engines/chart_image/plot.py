@@ -120,11 +120,7 @@ def _build_row_weights(box: Box, axis: PriceAxis | None) -> FloatArray:
 def _build_text_mask(image: ColorImage, labels: list[Label]) -> Mask:
     mask = np.zeros(image.shape[:2], np.bool_)
     for label in labels:
-        # A few candles are often read as "Ili" or "+t".
-        distinctive_count = sum(char.isalnum() and char not in "IiltTLJjf1" for char in label.text)
-        # A row of volume bars is read as a long, tall and doubtful word.
-        is_long_word = distinctive_count >= 6 and label.box.height < 0.025 * max(image.shape)
-        if distinctive_count < 2 or label.confidence < (35 if is_long_word else 60):
+        if not _is_surely_text(label, max(image.shape)):
             continue
         box = label.box
         region = slice(max(0, box.top - 2), box.bottom + 2), slice(max(0, box.left - 2), box.right + 2)
@@ -132,6 +128,14 @@ def _build_text_mask(image: ColorImage, labels: list[Label]) -> Mask:
         # Colored candles show through a gray label.
         mask[region] |= np.ptp(image[region], axis=2) < 2 * _MAX_GRAY_CHROMA if is_gray_label else True
     return mask
+
+
+def _is_surely_text(label: Label, image_side_length: int) -> bool:
+    """Tell text from a cluster of candles or volume bars, which OCR reads as a tall word such as "Ili"."""
+    distinctive_count = sum(char.isalnum() and char not in "IiltTLJjf1" for char in label.text)
+    if label.box.height > 0.025 * image_side_length:
+        return distinctive_count >= 3 and label.confidence >= 60
+    return distinctive_count >= 2 and label.confidence >= (35 if distinctive_count >= 5 else 55)
 
 
 def _find_price_tags(image: ColorImage, axis: PriceAxis) -> Mask:
@@ -154,11 +158,12 @@ def _measure_jumps(trace: PixelTrace) -> FloatArray:
 
 
 def _count_reversals(trace: PixelTrace) -> int:
-    """Count the changes of direction that retrace a visible share of the range."""
+    """Count the changes of direction around the regression line that are a visible share of the range."""
     threshold = max(2.0, 0.015 * trace.height)
-    middle = ((trace.top + trace.bottom) / 2).tolist()
-    extreme, direction, reversal_count = middle[0], 1, 0
-    for row in middle:
+    middle = (trace.top + trace.bottom) / 2
+    residuals = (middle - np.polyfit(trace.slice_indexes, middle, 1)[0] * trace.slice_indexes).tolist()
+    extreme, direction, reversal_count = residuals[0], 1, 0
+    for row in residuals:
         if (row - extreme) * direction > 0:
             extreme = row
         elif abs(row - extreme) > threshold:

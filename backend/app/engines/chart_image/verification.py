@@ -3,21 +3,22 @@
 import math
 from collections.abc import Mapping
 from enum import StrEnum
+from itertools import product
 
 import numpy as np
-from numpy.typing import NDArray
 
 from app.engines.chart_image.types import ChartReading
 from app.engines.market.types import BarSeries, FloatArray, Timeframe
 
-_SAMPLE_COUNT = 48
+_SAMPLE_COUNT = 32
 _MIN_WINDOW_LENGTH = 15
-_WINDOW_GROWTH = 1.04
+_WINDOW_GROWTH = 1.06
+_REFINED_WINDOW_COUNT = 5
 _MAX_SEARCHED_BAR_COUNT = 1500
 # The root mean square difference, as a share of the pictured range, up to which a window matches.
 _MAX_PRICE_ERROR = 0.06
 # Without prices, unrelated random walks often look alike, so the shape must match more closely.
-_MAX_SHAPE_ERROR = 0.025
+_MAX_SHAPE_ERROR = 0.02
 # The picture may be newer than the newest stored bar.
 _PRICE_RANGE_MARGIN = 1.15
 
@@ -36,10 +37,15 @@ def check_reading(reading: ChartReading, bars_by_timeframe: Mapping[Timeframe, B
     all_bars = [bars for bars in bars_by_timeframe.values() if len(bars)]
     if reading.trace is None or not all_bars:
         return Agreement.UNKNOWN
-    pictured = _resample(reading.trace.middle, np.array([0]), len(reading.trace.middle))[0]
+    middle = reading.trace.middle
+    pictured = _resample(middle, np.array([[0.0, len(middle)]]))[0]
     has_prices = reading.price_min is not None
-    if any(_has_matching_window(pictured, bars[-_MAX_SEARCHED_BAR_COUNT:], has_prices) for bars in all_bars):
-        return Agreement.MATCHED
+    max_error = (_MAX_PRICE_ERROR if has_prices else _MAX_SHAPE_ERROR) * np.ptp(pictured)
+    for bars in all_bars:
+        # Candles are traced through their middles, and a line through the closes.
+        for values in ((bars.high + bars.low) / 2, bars.close):
+            if _find_least_error(pictured, values[-_MAX_SEARCHED_BAR_COUNT:], has_prices) <= max_error:
+                return Agreement.MATCHED
     if not has_prices:
         return Agreement.UNKNOWN
     lowest = min(bars.low.min() for bars in all_bars) / _PRICE_RANGE_MARGIN
@@ -48,33 +54,42 @@ def check_reading(reading: ChartReading, bars_by_timeframe: Mapping[Timeframe, B
     return Agreement.PLAUSIBLE if lowest <= pictured[-1] <= highest else Agreement.CONTRADICTED
 
 
-def _has_matching_window(pictured: FloatArray, bars: BarSeries, has_prices: bool) -> bool:
-    """Slide `pictured` along `bars` at every zoom level, as candles and as a line of closes."""
-    max_error = (_MAX_PRICE_ERROR if has_prices else _MAX_SHAPE_ERROR) * np.ptp(pictured)
-    for length in _list_window_lengths(len(bars)):
-        # Counting back from the newest bar always includes the window that ends with it.
-        starts = np.arange(len(bars) - length, -1, -max(1, length // 50))
-        for values in ((bars.high + bars.low) / 2, bars.close):
-            windows = _resample(values, starts, length)
-            if not has_prices:
-                windows = _rescale_windows(windows, pictured)
-            if np.sqrt(((windows - pictured) ** 2).mean(axis=1)).min() <= max_error:
-                return True
-    return False
+def _find_least_error(pictured: FloatArray, values: FloatArray, has_prices: bool) -> float:
+    """Slide `pictured` along `values` at every zoom level, then refine the best windows."""
+    if len(values) < _MIN_WINDOW_LENGTH:
+        return math.inf
+    windows = _list_windows(len(values))
+    best = windows[np.argsort(_measure_errors(pictured, values, windows, has_prices))[:_REFINED_WINDOW_COUNT]]
+    edge_shifts = np.array(list(product(np.linspace(-0.04, 0.04, 13), repeat=2)))
+    shifted = best[:, None] + np.diff(best)[:, None] * edge_shifts
+    refined = np.clip(shifted.reshape(-1, 2), 0, len(values))
+    return float(_measure_errors(pictured, values, refined, has_prices).min())
 
 
-def _list_window_lengths(bar_count: int) -> list[int]:
-    if bar_count < _MIN_WINDOW_LENGTH:
-        return []
+def _list_windows(bar_count: int) -> FloatArray:
+    """Return the start and end of each window. Every length includes the one that ends with the last bar."""
     step_count = math.ceil(math.log(bar_count / _MIN_WINDOW_LENGTH, _WINDOW_GROWTH))
-    return sorted({round(length) for length in np.geomspace(_MIN_WINDOW_LENGTH, bar_count, step_count + 1)})
+    windows = []
+    for length in np.geomspace(_MIN_WINDOW_LENGTH, bar_count, step_count + 1):
+        ends = np.arange(bar_count, length - 0.5, -max(1, length / 30))
+        windows.append(np.column_stack([ends - length, ends]))
+    return np.concatenate(windows)
 
 
-def _resample(values: FloatArray, starts: NDArray[np.intp], length: int) -> FloatArray:
-    """Return, for each window of `length` values, the means of `_SAMPLE_COUNT` equal parts."""
-    edges = starts[:, None] + np.linspace(0, length, _SAMPLE_COUNT + 1)
+def _measure_errors(
+    pictured: FloatArray, values: FloatArray, windows: FloatArray, has_prices: bool
+) -> FloatArray:
+    samples = _resample(values, windows)
+    if not has_prices:
+        samples = _rescale_windows(samples, pictured)
+    return np.asarray(np.sqrt(((samples - pictured) ** 2).mean(axis=1)))
+
+
+def _resample(values: FloatArray, windows: FloatArray) -> FloatArray:
+    """Return the means of `_SAMPLE_COUNT` equal parts of each window. Its start and end may be fractional."""
+    edges = np.linspace(windows[:, 0], windows[:, 1], _SAMPLE_COUNT + 1, axis=1)
     totals = np.interp(edges, np.arange(len(values) + 1), np.concatenate([[0], np.cumsum(values)]))
-    return np.asarray(np.diff(totals, axis=1) * _SAMPLE_COUNT / length)
+    return np.asarray(np.diff(totals, axis=1) / np.diff(edges, axis=1))
 
 
 def _rescale_windows(windows: FloatArray, target: FloatArray) -> FloatArray:
