@@ -1,6 +1,6 @@
+import dataclasses
 from io import BytesIO
 
-import numpy as np
 import pytest
 from PIL import Image
 from sqlalchemy import delete, func, select
@@ -9,15 +9,18 @@ from app.features.accounts.models import User
 from app.features.reports.models import ReportImage
 from benchmarks.chart_samples.non_charts import render_non_chart_png
 from benchmarks.chart_samples.rendering import render_chart_png
+from benchmarks.chart_samples.samples import generate_bars
 from tests.reports.conftest import RANGE_CLOSES
-from tests.support.market import build_series, store_closes
+from tests.support.market import build_series, store_closes, store_series
 
-RISING_CLOSES = 150 + np.cumsum(np.random.default_rng(1).normal(0.5, 1.2, 80))
+RISING_BARS = generate_bars(0, 80, start_price=180)
 
 
 @pytest.fixture
 def aapl_bars(runtime):
-    return store_closes(runtime, "AAPL", "1d", RISING_CLOSES, wick_ratio=0.004)
+    times = build_series("AAPL", "1d", RISING_BARS.close, runtime.clock.now).time
+    store_series(runtime, "AAPL", "1d", dataclasses.replace(RISING_BARS, time=times))
+    return RISING_BARS
 
 
 @pytest.fixture
@@ -87,7 +90,7 @@ def test_correcting_a_free_report_to_current_prices_costs_the_credit(
 def test_chart_whose_prices_contradict_the_bars_is_doubtful(
     clock, request_report, aapl_bars, get_credit_count
 ):
-    other_bars = build_series("AAPL", "1d", RISING_CLOSES * 4, clock.now, wick_ratio=0.004)
+    other_bars = build_series("AAPL", "1d", RISING_BARS.close * 4, clock.now, wick_ratio=0.004)
 
     report = request_report(image=render_chart_png(other_bars, "AAPL"))
 

@@ -174,7 +174,8 @@ class TestWithLanguageModel:
         server.responses = [build_completion({"answer": "Buyers held 90 three times."})]
 
         assert request_report("Should I buy NVDA?")["answer"] == (
-            "Evenkeel gives no advice, signals or forecasts, so here are the facts. Buyers held 90 three times."
+            "Evenkeel gives no advice, signals or forecasts, so here are the facts. "
+            "Buyers held 90 three times."
         )
 
     def test_advice_from_the_model_gives_the_facts_only_report(self, server, request_report):

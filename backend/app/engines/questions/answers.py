@@ -93,7 +93,7 @@ def _describe_trend(snapshot: MarketSnapshot, timeframe: Timeframe, includes_oth
 
 def _describe_levels(snapshot: MarketSnapshot, timeframe: Timeframe, kinds: list[LevelKind]) -> str:
     levels = sorted(snapshot.find_levels(timeframe), key=lambda level: abs(level.price - snapshot.price))
-    sentences = []
+    sentences: list[str] = []
     for kind in kinds:
         # The first sentence names the chart for both.
         name = kind.value if sentences else f"{TIMEFRAME_NAMES[timeframe]} {kind}"
@@ -120,7 +120,8 @@ def _describe_volatility(snapshot: MarketSnapshot, timeframe: Timeframe) -> str:
     atr_percent, usual_percent = float(values[-1]), float(np.median(values))
     amount = snapshot.format_price(atr_percent / 100 * snapshot.histories[timeframe].bars.close[-1])
     span = "a day" if timeframe is Timeframe.ONE_DAY else f"per {name} bar"
-    sentence = f"{snapshot.asset.display_symbol} moves about {format_percent(atr_percent)} {span}, or {amount} (ATR 14)."
+    symbol = snapshot.asset.display_symbol
+    sentence = f"{symbol} moves about {format_percent(atr_percent)} {span}, or {amount} (ATR 14)."
     if atr_percent > usual_percent * _USUAL_VOLATILITY_RATIO:
         return f"{sentence} That is more than its usual {format_percent(usual_percent)}."
     if atr_percent < usual_percent / _USUAL_VOLATILITY_RATIO:

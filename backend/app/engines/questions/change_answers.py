@@ -31,8 +31,9 @@ def _describe_move(
     symbol = snapshot.asset.display_symbol
     if start == end:
         return f"{symbol} was unchanged {label}, at {snapshot.format_price(end)}."
+    change = format_percent(get_change_percent(start, end))
     return (
-        f"{symbol} {'rose' if end > start else 'fell'} {format_percent(get_change_percent(start, end))} {label}, "
+        f"{symbol} {'rose' if end > start else 'fell'} {change} {label}, "
         f"from {snapshot.format_price(start)}{start_note} to {snapshot.format_price(end)}."
     )
 

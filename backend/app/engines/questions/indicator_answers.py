@@ -37,15 +37,12 @@ def describe_indicator(snapshot: MarketSnapshot, request: IndicatorRequest, time
     chart_name = TIMEFRAME_NAMES[timeframe]
     if any(map(math.isnan, values)):
         required_count = indicator.count_required_bars(*operands[0].arguments)
-        is_short = len(snapshot.histories[timeframe].bars) < required_count
-        cause = (
-            f"needs {required_count} bars"
-            if is_short
-            else "needs volume"
-            if indicator.needs_volume
-            else "needs movement"
-        )
-        return f"There is no {chart_name} {describe_operand(operands[0])}: it {cause}, which the stored data lacks."
+        if len(snapshot.histories[timeframe].bars) < required_count:
+            requirement = f"{required_count} bars"
+        else:
+            requirement = "volume" if indicator.needs_volume else "price movement"
+        name = describe_operand(operands[0])
+        return f"There is no {chart_name} {name}: it needs {requirement}, which the stored data lacks."
     readings = ", ".join(
         f"{describe_operand(operand)} is {_format_value(snapshot, indicator.scale, value)}"
         for operand, value in zip(operands, values, strict=True)

@@ -46,20 +46,28 @@ class Intent:
 
 
 _TOPIC_PATTERNS = {
-    Topic.ADVICE: r"""should\ (?:i|we)|(?:buy|sell)(?![- ]?off)|go(?:ing)?\ (?:long|short)|long\ or\ short|short\ (?:it|this)
-        |worth\ (?:it|\w+ing)|good\ (?:time|entry|investment|trade)|invest|entry|take\ profits?|stop[- ]loss|hold\ or
-        |targets?|predict\w*|forecast\w*|recommend\w*|advi[cs]e|signals?(?!\ line)|(?:under|over)valued|would\ you
-        |(?:will|going\ to|gonna)\ (?:\w+\ ){0,2}(?:go|rise|fall|drop|reach|hit|crash|recover|break|bounce|be\ at)""",
-    Topic.PRICE: r"what(?:'s|\ is)\ (?:the\ |its\ )?(?:current\ |latest\ )?price(?!\ (?:target|action))|price\ of|trading\ at|quote|^price$",
-    Topic.CHANGE: r"chang(?:e|ed)|perform\w*|returns?|gain(?:ed)?|los[te]|moved|risen|fallen|dropped|done",
-    Topic.TREND: r"(?:up|down)?trend(?:s|ing)?|direction|bullish|bearish|going\ (?:up|down)|up\ or\ down|sideways|ranging|rising|falling|momentum",
-    Topic.LEVELS: r"(?<!support\ )(?<!resistance\ )(?:levels?|zones?)|s/r|break(?:ing|s)?[- ]?(?:out|down)",
+    Topic.ADVICE: (
+        r"should (?:i|we)|(?:buy|sell)(?![- ]?off)|go(?:ing)? (?:long|short)|long or short|short (?:it|this)"
+        r"|worth (?:it|\w+ing)|good (?:time|investment|trade)|invest|entry|take profits?|stop[- ]loss|hold or"
+        r"|targets?|predict\w*|forecast\w*|recommend\w*|advi[cs]e|signals?(?! line)|(?:under|over)valued"
+        r"|would you|(?:will|going to|gonna) (?:\w+ ){0,2}(?:go|rise|fall|drop|reach|hit|crash|recover|break)"
+    ),
+    Topic.PRICE: (
+        r"what(?:'s| is) (?:the |its )?(?:current |latest )?price(?! target| action)"
+        r"|price of|trading at|quote|^(?:it )?price$"
+    ),
+    Topic.CHANGE: r"changed?|perform\w*|returns?|gain(?:ed)?|los[te]|moved|risen|fallen|dropped|done",
+    Topic.TREND: (
+        r"(?:up|down)?trend(?:s|ing)?|direction|bullish|bearish|going (?:up|down)|up or down|sideways"
+        r"|ranging|rising|falling|momentum"
+    ),
+    Topic.LEVELS: r"(?<!support )(?<!resistance )(?:levels?|zones?)|s/r|break(?:ing|s)?[- ]?(?:out|down)",
     Topic.SUPPORT: r"supports?|floor",
     Topic.RESISTANCE: r"resistances?|ceiling",
-    Topic.VOLATILITY: r"volatil\w+|atr|average\ true\ range|choppy|risky|swings?|(?:daily|average)\ range|how\ much\ does",
-    Topic.EARNINGS: r"earnings|results|when\b.*\breport(?:s|ing)?|report(?:s|ing)?\ (?:next|date|soon)",
-    Topic.NEWS: r"news|headlines?|why|happen(?:ed|ing)|going\ on",
-}  # fmt: skip
+    Topic.VOLATILITY: r"volatil\w+|atr|(?:true|daily|average) range|choppy|risky|swings?|how much does",
+    Topic.EARNINGS: r"earnings|results|when\b.*\breport(?:s|ing)?|report(?:s|ing)? (?:next|date|soon)",
+    Topic.NEWS: r"news|headlines?|why|happen(?:ed|ing)|going on",
+}
 # A longer name precedes the names that it contains.
 _INDICATOR_PATTERNS = {
     IndicatorKey.STOCHASTIC_RSI: r"stoch(?:astic)?[- ]?rsi",
@@ -82,10 +90,14 @@ _INDICATOR_PATTERNS = {
     IndicatorKey.MFI: r"mfi|money flow(?: index)?",
     IndicatorKey.RELATIVE_VOLUME: r"rvol|(?:relative )?volume",
 }
+# "50 and 200 SMA", "14-period RSI", "RSI(7)".
+_PERIODS_BEFORE_NAME = r"(?:(?:(\d{1,3}) (?:and|&) (?:the )?)?(\d{1,3})(?:[- ](?:period|bar))?[- ]?)?"
+_PERIOD_AFTER_NAME = r"(?:[ (]{0,2}(\d{1,3}))?"
 _TIMEFRAME_PATTERN = re.compile(
-    r"""\b(?:(?P<count>\d{1,3})[-\ ]?(?P<unit>m(?:in(?:ute)?s?)?|h(?:(?:ou)?rs?)?|d|w)|(?P<unit_first>[mhdw])(?P<count_last>\d{1,2})
-    |(?P<word>daily|hourly|weekly|monthly|intraday)|(?P<chart_unit>hour|day)(?=\ (?:chart|time|candle)))\b""",
-    re.VERBOSE,
+    r"\b(?:(?P<count>\d{1,3})[- ]?(?P<unit>m(?:in(?:ute)?s?)?|h(?:(?:ou)?rs?)?|d|w)"
+    r"|(?P<unit_first>[mhdw])(?P<count_last>\d{1,2})"
+    r"|(?P<word>daily|hourly|weekly|monthly|intraday)"
+    r"|(?P<chart_unit>hour|day)(?= (?:chart|time|candle)))\b"
 )
 _UNIT_MINUTES = {"m": 1, "h": 60, "d": 24 * 60, "w": 7 * 24 * 60}
 _UNIT_NAMES = {"m": "minute", "h": "hour", "d": "day", "w": "week"}
@@ -99,7 +111,8 @@ _TIMEFRAMES_BY_WORD = {
 }
 # "200-day average" names a period and a timeframe at once.
 _DAY_AVERAGE_PATTERN = re.compile(
-    r"(?<!last )(?<!past )\b((?:\d{1,3} and )?\d{1,3})[- ]?day\b(?: (?=[se]?ma\b|rsi|moving|simple|exponential)|( average| line|\W*$))"
+    r"(?<!last )(?<!past )\b((?:\d{1,3} and )?\d{1,3})[- ]?day\b"
+    r"(?: (?=[se]?ma\b|rsi|moving|simple|exponential)|( average| line|\W*$))"
 )
 _CONTINUATION_PATTERN = re.compile(r"^\W*(?:ok(?:ay)?\W+)?(?:and|what about|how about|same|now)\b")
 
@@ -116,11 +129,7 @@ def parse_intent(question: str) -> Intent:
     timeframe = _read_timeframe(timeframe_match) if timeframe_match else None
     indicators, text = _extract_indicators(_TIMEFRAME_PATTERN.sub(lambda match: match["word"] or "", text))
 
-    topics = {
-        topic
-        for topic, pattern in _TOPIC_PATTERNS.items()
-        if re.search(rf"\b(?:{pattern})\b", text, re.VERBOSE)
-    }
+    topics = {topic for topic, pattern in _TOPIC_PATTERNS.items() if re.search(rf"\b(?:{pattern})\b", text)}
     if indicators:
         topics.add(Topic.INDICATOR)
     # "Any news today?" mentions a period without asking for the change over it.
@@ -169,9 +178,7 @@ def _extract_indicators(text: str) -> tuple[tuple[IndicatorRequest, ...], str]:
     """Return the indicators that `text` names, and `text` without them."""
     requests: list[IndicatorRequest] = []
     for key, name in _INDICATOR_PATTERNS.items():
-        pattern = re.compile(
-            rf"\b(?:(?:(\d{{1,3}}) (?:and|&) (?:the )?)?(\d{{1,3}})(?:[- ](?:period|bar))?[- ]?)?(?:{name})(?:[ (]{{0,2}}(\d{{1,3}}))?\b"
-        )
+        pattern = re.compile(rf"\b{_PERIODS_BEFORE_NAME}(?:{name}){_PERIOD_AFTER_NAME}\b")
         for match in pattern.finditer(text):
             periods: list[int | None] = [int(number) for number in match.groups() if number]
             requests += [IndicatorRequest(key, period) for period in periods or [None]]

@@ -25,9 +25,14 @@ PERIOD_PATTERN = re.compile(
     rf"""\b(?:
         (?P<today>today)
       | (?P<yesterday>(?:since\ )?yesterday)
-      | (?:this\ |since\ the\ (?:start|beginning)\ of\ (?:the|this)\ )(?P<current_unit>week|month|quarter|year)
+      | (?:this\ |since\ the\ (?:start|beginning)\ of\ (?:the|this)\ )
+        (?P<current_unit>week|month|quarter|year)
       | (?P<year_to_date>ytd|year[-\ ]to[-\ ]date)
-      | (?:(?:past|last|previous)\ |(?:in|over)\ (?={_COUNT})|(?=52[-\ ]week|24\ ?h|\d+[-\ ](?:month|year)|\d+[-\ ](?:day|week)\ (?:change|perf|return|high|low)))
+      | (?:
+            (?:past|last|previous)\ | (?:in|over)\ (?={_COUNT})
+            # Without a preposition, "3 month" is a period but "3 day" and "4 hour" are timeframes.
+          | (?=24\ ?h|\d+[-\ ](?:month|year)|\d+[-\ ](?:day|week)\ (?:change|perf|return|high|low|range))
+        )
         (?:(?P<count>{_COUNT})[-\ ]?)?(?P<unit>h(?:ou)?r?|day|week|month|quarter|year)s?
         (?!\ (?:chart|time|candle|bar))
       | since\ (?:last\ )?(?P<weekday>{"|".join(WEEKDAY_NAMES)})

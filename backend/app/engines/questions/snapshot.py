@@ -44,7 +44,7 @@ class MarketSnapshot:
 
     def select_timeframe(self, requested: Timeframe | None) -> Timeframe:
         """Return `requested` if it has bars, or else the longest timeframe with enough bars for a trend."""
-        if requested in self.histories:
+        if requested is not None and requested in self.histories:
             return requested
         return max(
             self.histories,

@@ -42,7 +42,7 @@ def waive_charge(context: Context, report: Report) -> None:
 
 
 def recover_stalled_reports(context: Context) -> None:
-    """Enqueue again each report whose job was lost or killed, and fail it after `MAX_RECOVERY_COUNT` times."""
+    """Enqueue again each report whose job was lost or killed, `MAX_RECOVERY_COUNT` times at most."""
     stalled_reports = context.session.scalars(
         select(Report)
         .where(Report.status == ReportStatus.PENDING, Report.progressed_at < context.now - STALL_TIMEOUT)

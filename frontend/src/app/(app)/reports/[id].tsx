@@ -1,0 +1,3 @@
+import { ReportScreen } from '@/features/reports/screens/ReportScreen';
+
+export default ReportScreen;
