@@ -17,7 +17,8 @@ from collections.abc import Iterator
 from datetime import UTC, date, datetime, time, timedelta
 from decimal import Decimal
 
-from app.data.assets import Asset, find_asset
+from app.data.assets import find_asset
+from app.engines.market.types import Asset
 from app.engines.positions.types import Activity, Fill, Instrument, InstrumentKind
 from app.providers.brokers.credentials import CredentialCipher, Credentials
 from app.providers.brokers.errors import BrokerError, BrokerProblem

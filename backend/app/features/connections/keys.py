@@ -53,7 +53,8 @@ def _build_credentials(submission: KeySubmission) -> Credentials:
         reason = f"venue {submission.venue} takes files only"
         raise InvalidRequestError(reason, {"venue": reason})
 
-    values, reasons = {}, {}
+    values: dict[str, str] = {}
+    reasons: dict[str, str] = {}
     for field in guide.fields:
         choices = [option.value for option in field.options]
         value = getattr(submission, to_snake(field.name)) or next(iter(choices), "")

@@ -130,7 +130,7 @@ class ExchangeClient:
 
         # Several venues report errors inside HTTP 200, so the body's code takes precedence over the status.
         code = self._spec.find_error_code(body) if isinstance(body, dict) else None
-        if code in self._spec.problems_by_code:
+        if code is not None and code in self._spec.problems_by_code:
             raise BrokerError(self._spec.problems_by_code[code], f"venue error code {code!r}")
         if code is not None and (response.is_success or response.status_code == httpx.codes.BAD_REQUEST):
             raise UnknownVenueCodeError(code)
