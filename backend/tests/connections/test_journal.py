@@ -34,7 +34,9 @@ T00002-XJRTF-THZABF,O2,XXBTZEUR,2026-03-02 15:01:00.2500,sell,limit,110,55,0.05,
 default,71,BTC-USD,BUY,2026-03-02T15:00:00.250Z,0.5,BTC,100,0.05,-50.05,USD
 default,72,BTC-USD,SELL,2026-03-02T15:01:00.250Z,0.5,BTC,110,0.05,54.95,USD
 """,
-    Ibkr: """Trades,Header,DataDiscriminator,Asset Category,Currency,Symbol,Date/Time,Quantity,T. Price,Comm/Fee,Code
+    Ibkr: """Account Information,Header,Field Name,Field Value
+Account Information,Data,Account,U100
+Trades,Header,DataDiscriminator,Asset Category,Currency,Symbol,Date/Time,Quantity,T. Price,Comm/Fee,Code
 Trades,Data,Order,Stocks,USD,AAPL,"2026-03-02, 15:00:00",0.5,100,-0.05,O
 Trades,Data,Order,Stocks,USD,AAPL,"2026-03-02, 15:01:00",-0.5,110,-0.05,C
 """,
@@ -54,13 +56,17 @@ def import_export(runtime, user, venue_class):
 
 @pytest.mark.parametrize("venue_class", EXPORTS)
 class TestFileAndKey:
-    def test_sync_after_a_file_adds_no_duplicate(self, runtime, venue, client, user, connect_venue, import_export):
+    def test_sync_after_a_file_adds_no_duplicate(
+        self, runtime, venue, client, user, connect_venue, import_export
+    ):
         venue.executions = [BUY, SELL]
         import_export()
 
         connect_venue(client)
 
-        assert [(trade.qty, trade.pnl) for trade in list_journal(runtime, user)] == [(BUY.qty, Decimal("4.9"))]
+        assert [(trade.qty, trade.pnl) for trade in list_journal(runtime, user)] == [
+            (BUY.qty, Decimal("4.9"))
+        ]
 
     def test_file_completes_a_trade_that_opened_before_the_history(
         self, runtime, venue, client, user, connect_venue, import_export
@@ -70,7 +76,9 @@ class TestFileAndKey:
 
         import_export()
 
-        assert [(trade.qty, trade.pnl) for trade in list_journal(runtime, user)] == [(BUY.qty, Decimal("4.9"))]
+        assert [(trade.qty, trade.pnl) for trade in list_journal(runtime, user)] == [
+            (BUY.qty, Decimal("4.9"))
+        ]
 
 
 @pytest.mark.parametrize("venue_class", [Binance])

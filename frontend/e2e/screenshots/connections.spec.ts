@@ -11,7 +11,13 @@ const getTimeFromNow = (minutes: number) => new Date(Date.now() + minutes * 60_0
 const SYNCED = { ...OKX_CONNECTION, lastSyncAt: getTimeFromNow(-4), nextSyncAt: getTimeFromNow(11) };
 
 const STATES: Record<string, Partial<ConnectionSummary>> = {
-  error: { name: 'Kraken', problem: 'venueUnavailable', status: 'error', venue: 'kraken', historyStartAt: null },
+  error: {
+    name: 'Kraken',
+    problem: 'venueUnavailable',
+    status: 'error',
+    venue: 'kraken',
+    historyStartAt: null,
+  },
   file: { hasKey: false, kind: 'file', lastSyncAt: null, name: 'Schwab', tradeCount: 1240, venue: 'schwab' },
   gaps: {
     historyGaps: [{ endAt: '2026-05-20T15:00:00Z', startAt: '2026-04-02T15:00:00Z' }],

@@ -96,7 +96,10 @@ describe('detail', () => {
   });
 
   test('an expired key leads to the set-up', async () => {
-    const app = renderApp(DETAIL_PATH, createApi([{ ...OKX_CONNECTION, problem: 'keyExpired', status: 'revoked' }]));
+    const app = renderApp(
+      DETAIL_PATH,
+      createApi([{ ...OKX_CONNECTION, problem: 'keyExpired', status: 'revoked' }]),
+    );
     await screen.findByText(/This key has expired/);
 
     await pressButton('Reconnect');
