@@ -26,7 +26,7 @@ _MAX_COLUMN_COUNT = 256
 _MAX_CELL_COUNT = 10_000_000
 _DELIMITERS = ",;\t|"
 _CELL_REFERENCE = re.compile(rb"""\br\s*=\s*["']([A-Za-z]*)(\d{1,12})""")
-_XML_TABLE_TAGS = ("Trades", "TradeConfirms", "CorporateActions")
+_XML_TABLE_TAGS = ("Trades", "TradeConfirms", "CorporateActions", "OptionEAE")
 _UNREADABLE_MESSAGE = "This file is not a table. Export your trade history as CSV, xlsx, HTML or XML."
 
 

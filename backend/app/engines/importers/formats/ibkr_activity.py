@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator
 
+from app.data.contracts import find_contract, is_option_symbol
 from app.engines.importers.actions import match_trade_actions, skip_other_activity
 from app.engines.importers.columns import choose_values, divide_columns, map_columns, match_column
 from app.engines.importers.formats.ibkr_shared import parse_effect_codes, read_splits, read_stated_pnls
@@ -62,15 +63,16 @@ def _parse_trades(table: Table, account: str) -> None:
     values = table.read_numbers("proceeds", "Notional Value", "Proceeds", default=ZERO)
     is_share = match_column(categories, "Stock|Fund")
     multipliers = choose_values(is_share, ONE, derive_multipliers(symbols, values, quantities * prices))
+    effects = parse_effect_codes(table.read_text("Code"))
     columns = FillColumns(
         build_instruments(table, symbols, kinds, table.read_codes("Currency"), multipliers),
         table.read_times("Date/Time"),
         quantities,
         prices,
         fees=-table.sum_numbers("commission", "Comm/Fee"),
-        effects=parse_effect_codes(table.read_text("Code")),
+        effects=effects,
         accounts=table.read_text("Account") if table.has_column("Account") else table.fill_column(account),
-        stated_pnls=read_stated_pnls(table, "Realized P/L"),
+        stated_pnls=read_stated_pnls(table, "Realized P/L", effects),
     )
     add_fills(table, columns, is_newest_first=False)
 
@@ -81,9 +83,11 @@ def _parse_transaction_history(source: Source) -> None:
     skip_other_activity(table, ~match_trade_actions(actions), actions, table.read_text("Price"))
     quantities, prices = table.read_numbers("quantity", "Quantity"), table.read_numbers("price", "Price")
     currencies = table.fill_column(_find_field(source, "Base Currency").upper())
-    instruments = build_instruments(
-        table, table.read_codes("Symbol"), None, currencies, None, table.read_codes("Price Currency")
-    )
+    symbols = table.read_codes("Symbol")
+    # The amount covers any multiplier, so a ticker that is spelled like an unknown future raises no question.
+    is_unlisted = map_columns(lambda symbol: not (find_contract(symbol) or is_option_symbol(symbol)), symbols)
+    kinds = choose_values(is_unlisted.astype(bool), InstrumentKind.EQUITY, None)
+    instruments = build_instruments(table, symbols, kinds, currencies, None, table.read_codes("Price Currency"))
     # Amounts are in the base currency, and prices in the instrument's own.
     gross_amounts = table.read_numbers("amount", "Gross Amount")
     multipliers = map_columns(lambda instrument: instrument.multiplier, instruments)

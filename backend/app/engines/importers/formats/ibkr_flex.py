@@ -14,7 +14,7 @@ from app.engines.importers.records import FillColumns, add_fills
 from app.engines.importers.source import FileFormat, Header, Source, find_next_header
 from app.engines.importers.table import Table
 from app.engines.importers.types import DateOrder, SkipReason
-from app.engines.positions.types import ZERO, InstrumentKind
+from app.engines.positions.types import ZERO, Fill, InstrumentKind, PositionEffect
 
 _KIND_BY_CATEGORY = {
     "STK": InstrumentKind.EQUITY,
@@ -38,14 +38,26 @@ def _parse_csv(source: Source) -> None:
 
 
 def _parse_xml(source: Source) -> None:
-    trades, confirmations, corporate_actions = (Header(sheet, 0) for sheet in source.sheets)
+    trades, confirmations, corporate_actions, option_events = (Header(sheet, 0) for sheet in source.sheets)
     for header in (trades, confirmations):
         if len(header.sheet.rows) > 1:
             table = source.open_table(header)
             table.skip_rows(~table.match_text("^Trade(Confirm)?$", "Flex element"), SkipReason.REPEATS_FILL)
             _parse_trades(table)
+    _apply_cash_settlements(source.open_side_table(option_events), source.result.activity.fills)
     actions = source.open_side_table(corporate_actions)
     source.result.activity.splits += read_splits(actions, actions.read_text(*_ACCOUNT_NAMES))
+
+
+def _apply_cash_settlements(table: Table, fills: list[Fill]) -> None:
+    """Price the closing fill of each cash-settled option, which the table of trades lists at zero."""
+    table.ignore_rows(~table.match_text("Cash Settlement", "transactionType"))
+    symbols, amounts = table.read_codes("symbol"), table.read_numbers("proceeds", "proceeds", default=ZERO)
+    accounts = table.read_text(*_ACCOUNT_NAMES)
+    closes = {(fill.account, fill.instrument.symbol): fill for fill in fills if not fill.price}
+    for index in table.list_active_indexes():
+        if fill := closes.get((accounts[index], symbols[index])):
+            fill.price += abs(amounts[index] / fill.signed_qty) / fill.instrument.multiplier
 
 
 def _parse_trades(table: Table) -> None:
@@ -82,17 +94,19 @@ def _parse_trades(table: Table) -> None:
         time_texts = table.join_text(table.find_column("TradeDate"), table.find_column("TradeTime"))
     kinds = map_columns(_KIND_BY_CATEGORY.get, categories)
     multipliers = _read_multipliers(table, symbols, categories, quantities * prices)
+    effects = parse_effect_codes(table.read_text("Open/CloseIndicator", "Code"))
+    is_expiry = table.match_text("BookTrade", "TransactionType") & (prices == ZERO)
     columns = FillColumns(
         build_instruments(table, symbols, kinds, currencies, multipliers),
         table.parse_times(time_texts),
         quantities,
         prices,
         fees=fees.fees - table.sum_numbers("tax", "Taxes", "Tax"),
-        effects=parse_effect_codes(table.read_text("Open/CloseIndicator", "Code")),
+        effects=choose_values(is_expiry, PositionEffect.CLOSE, effects),
         ids=table.read_text("TradeID"),
         unpriced_fees=fees.unpriced_fees,
         accounts=table.read_text(*_ACCOUNT_NAMES),
-        stated_pnls=read_stated_pnls(table, "FifoPnlRealized"),
+        stated_pnls=read_stated_pnls(table, "FifoPnlRealized", effects),
     )
     add_fills(table, columns, is_newest_first=False)
 

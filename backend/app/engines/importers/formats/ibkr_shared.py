@@ -22,12 +22,15 @@ def parse_effect_codes(texts: Column) -> Column:
     return map_columns(_parse_effect, texts)
 
 
-def read_stated_pnls(table: Table, name: str) -> Column | None:
+def read_stated_pnls(table: Table, name: str, effects: Column) -> Column | None:
     """Return the realised P&L, except of assignments: those move an option's premium into the stock's P&L."""
     if not table.has_column(name):
         return None
     is_assignment = table.match_text(r"\b(A|Ex)\b", "Notes/Codes", "Notes", "Code")
-    return choose_values(is_assignment, None, table.read_numbers("P&L", name, default=ZERO))
+    pnls = table.read_numbers("P&L", name, default=ZERO)
+    # A fill whose cost basis the broker lacks has no open or close code, and a P&L of zero.
+    is_unknown = (pnls == ZERO) & (effects == PositionEffect.UNKNOWN)
+    return choose_values(is_assignment | is_unknown, None, pnls)
 
 
 def read_splits(table: Table, accounts: Column) -> list[Split]:
