@@ -6,6 +6,7 @@ from zoneinfo import available_timezones
 
 import typer
 
+from app.engines.garbage_collection import pause_garbage_collection
 from app.engines.importers.types import DateOrder, DecimalMark, ParseOptions
 from app.engines.positions.types import Position
 
@@ -84,7 +85,8 @@ def parse_trades(
     except errors.ImportFileError as error:
         typer.echo(f"{file}: {error}{hints.get(type(error), '')}", err=True)
         raise typer.Exit(1) from error
-    grouping = group_activity(parsed.activity)
+    with pause_garbage_collection():
+        grouping = group_activity(parsed.activity)
     invalid_rows = list_invalid_rows(parsed, grouping.orphan_closes)
     result = {
         "format": parsed.format_id,

@@ -64,6 +64,6 @@ def index_names(header: Sequence[str]) -> dict[str, int]:
         if name:
             indexes.setdefault(f"{name}2" if name in indexes else name, index)
     for index, name in enumerate(header):
-        if short_name := normalize_name(name.partition("(")[0]):
+        if short_name := normalize_name(re.split("[(（]", name)[0]):
             indexes.setdefault(short_name, index)
     return indexes

@@ -115,7 +115,10 @@ def _build_instrument(
         multiplier = contract.multiplier if contract else table.options.multipliers.get(name)
         if is_active and not multiplier:
             unknown_contracts.add(name)
-    currency = currency or find_quote_currency(symbol) or table.options.currency
+    currency = currency or find_quote_currency(symbol)
+    if not currency:
+        currency = table.options.currency
+        table.result.uses_currency_option |= is_active
     return Instrument(
         symbol,
         kind,

@@ -1,6 +1,7 @@
 """Reads numbers as brokers and spreadsheets spell them."""
 
 import re
+import unicodedata
 from collections.abc import Collection
 from decimal import Decimal
 
@@ -15,7 +16,7 @@ _NUMBER = re.compile(
     re.ASCII,
 )
 _PLAIN_NUMBER = re.compile(r"-?\d{1,15}(?:\.\d{1,24})?", re.ASCII)
-_SPELLINGS = str.maketrans("−–", "--", " \u00a0\u202f\u2009'’")
+_SPELLINGS = str.maketrans("−–", "--", " '’")
 # One mark before three digits separates either decimals or thousands.
 _AMBIGUOUS_DIGITS = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
 _DIGITS_BY_MARK = {
@@ -25,7 +26,7 @@ _DIGITS_BY_MARK = {
 
 
 def _match_number(text: str) -> re.Match[str] | None:
-    return _NUMBER.fullmatch(text.translate(_SPELLINGS))
+    return _NUMBER.fullmatch(unicodedata.normalize("NFKC", text).translate(_SPELLINGS))
 
 
 def _list_fitting_marks(digits: str) -> list[DecimalMark]:

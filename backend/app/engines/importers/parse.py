@@ -1,5 +1,6 @@
 """Recognises the format of a broker file and parses it."""
 
+from app.engines.garbage_collection import pause_garbage_collection
 from app.engines.importers.errors import FileLimitError, WrongExportError
 from app.engines.importers.formats import generic, ibkr_flex
 from app.engines.importers.records import number_simultaneous_fills
@@ -8,9 +9,10 @@ from app.engines.importers.sheets import MAX_ROW_COUNT, Sheet, read_sheets
 from app.engines.importers.source import FileFormat, Header, Source, iterate_headers
 from app.engines.importers.types import ParsedFile, ParseOptions
 from app.engines.importers.wrong_exports import find_export_advice
-from app.engines.positions.types import Activity, PositionEffect
+from app.engines.positions.types import PositionEffect
 
 
+@pause_garbage_collection()
 def parse_file(content: bytes, options: ParseOptions) -> ParsedFile:
     """Return the activity in `content`, with every data row used, skipped or invalid.
 
@@ -22,6 +24,8 @@ def parse_file(content: bytes, options: ParseOptions) -> ParsedFile:
     file_format.parse(Source(file_format, sheets, header, options, result))
     if result.row_count > MAX_ROW_COUNT:
         raise FileLimitError(f"This file has more than {MAX_ROW_COUNT:,} rows. Export a shorter period.")
+    if not result.row_count and file_format is not ibkr_flex.XML_FORMAT:
+        raise WrongExportError("This file has no rows of trades. Export a period in which you traded.")
     number_simultaneous_fills(result.activity.fills)
     if options.closing_fill_keys:
         for fill in result.activity.fills:
@@ -31,19 +35,8 @@ def parse_file(content: bytes, options: ParseOptions) -> ParsedFile:
     return result
 
 
-def parse_flex_statement(content: bytes, timezone: str) -> Activity:
-    """Return the activity of an Interactive Brokers Flex XML statement, whose times are in `timezone`."""
-    result = parse_file(content, ParseOptions(timezone=timezone))
-    if result.format_id != ibkr_flex.XML_FORMAT.id:
-        raise WrongExportError("The statement is not a Flex XML statement.")
-    if result.invalid_rows:
-        row = result.invalid_rows[0]
-        raise WrongExportError(f"Line {row.line} of the statement cannot be read: {row.message}.")
-    return result.activity
-
-
 def _recognize_format(sheets: list[Sheet]) -> tuple[FileFormat, Header]:
-    if sheets[0].rows[:1] and ibkr_flex.XML_FORMAT.match_header(Header(sheets[0], 0)):
+    if sheets and sheets[0].rows and ibkr_flex.XML_FORMAT.match_header(Header(sheets[0], 0)):
         # A statement without trades has no attributes, so its header is a single cell.
         return ibkr_flex.XML_FORMAT, Header(sheets[0], 0)
     headers = []
@@ -51,6 +44,9 @@ def _recognize_format(sheets: list[Sheet]) -> tuple[FileFormat, Header]:
         for file_format in FILE_FORMATS:
             if file_format.match_header(header):
                 return file_format, header
+        if not headers and generic.has_required_columns(header):
+            # A file that opens with a table of trades has no other sections to search.
+            return generic.FORMAT, header
         headers.append(header)
     if advice := next(filter(None, map(find_export_advice, headers)), None):
         raise WrongExportError(advice)

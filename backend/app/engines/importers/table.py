@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, tzinfo
 from decimal import Decimal
 from functools import cached_property
-from itertools import zip_longest
+from itertools import repeat, zip_longest
 from zoneinfo import ZoneInfo
 
 import numpy as np
@@ -51,7 +51,7 @@ class Times:
 
 def _is_data_row(row: list[str], header: list[str]) -> bool:
     """Tell data from blank lines, titles, totals and a repeated header."""
-    if len(row) - row.count("") > 3 and row[0][:1].isdigit():
+    if len(row) > 3 and row[0][:1].isdigit():
         return True
     cells = list(filter(str.strip, row))
     if not cells or row == header or (len(cells) == 1 and not cells[0][0].isdigit()):
@@ -88,6 +88,7 @@ class Table:
         self.lines = build_column([sheet.lines[index] for index in data_indexes])
         self.is_active: Mask = np.ones(len(self.rows), dtype=bool)
         self._cells = list(zip_longest(*self.rows, fillvalue=""))
+        self._columns: dict[int, Column] = {}
         result.row_count += len(self.rows)
         for index in range(len(self.header), len(self._cells)):
             self.reject_rows(self.read_column(index) != "", "the row has more cells than the header")
@@ -101,13 +102,17 @@ class Table:
         return self.find_column(*names) is not None
 
     def fill_column(self, value: object) -> Column:
-        return build_column([value] * len(self.rows))
+        column = np.empty(len(self.rows), dtype=object)
+        column.fill(value)
+        return column
 
     def read_column(self, index: int | None) -> Column:
         """Return the stripped cells of a column. A missing column is all empty."""
         if index is None or index >= len(self._cells):
             return self.fill_column("")
-        return build_column(list(map(str.strip, self._cells[index])))
+        if index not in self._columns:
+            self._columns[index] = build_column(list(map(str.strip, self._cells[index])))
+        return self._columns[index]
 
     def read_text(self, *names: str) -> Column:
         return self.read_column(self.find_column(*names))
@@ -148,7 +153,7 @@ class Table:
             is_invalid = np.array([text in invalid_texts for text in texts.tolist()], dtype=bool)
             self.reject_cells(is_invalid, label, texts, "is not a number")
             values.update(dict.fromkeys(invalid_texts, ONE))
-        return build_column([values.get(text, ONE) for text in texts.tolist()])
+        return build_column(list(map(values.get, texts.tolist(), repeat(ONE))))
 
     def _choose_decimal_mark(self, texts: dict[str, None]) -> DecimalMark:
         if mark := detect_decimal_mark(texts) or self._table_decimal_mark or self.options.decimal_mark:

@@ -115,6 +115,8 @@ class ParsedFile:
     has_time_of_day: bool = False
     # Whether any timestamp was read in `ParseOptions.timezone`.
     uses_timezone_option: bool = False
+    # Whether any instrument is in `ParseOptions.currency` for want of a stated one.
+    uses_currency_option: bool = False
     # The order applied to dates that are valid in more than one order.
     assumed_date_order: DateOrder | None = None
     # Set for a table of no known format.

@@ -20,14 +20,14 @@ def _settle_contract(instrument: Instrument) -> Instrument:
     """A contract quoted in USD is inverse, and one named "BTCPERP" settles in USDC."""
     pair = split_pair(instrument.symbol.partition("-")[0])
     if pair is None:
-        return replace(instrument, currency="USDC")
+        return instrument
     if pair[1] == "USD":
         return replace(instrument, currency=pair[0], price_currency="USD", is_inverse=True)
     return replace(instrument, currency=pair[1])
 
 
 def _build_contracts(table: Table, symbols: Column) -> Column:
-    instruments = build_instruments(table, symbols, table.fill_column(InstrumentKind.PERPETUAL))
+    instruments = build_instruments(table, symbols, table.fill_column(InstrumentKind.PERPETUAL), table.fill_column("USDC"))
     return map_columns(_settle_contract, instruments)
 
 

@@ -22,6 +22,10 @@ def score_header(header: Header) -> tuple[int, int]:
     return len(match_column_roles(header.indexes)), len(header.indexes)
 
 
+def has_required_columns(header: Header) -> bool:
+    return match_column_roles(header.indexes).keys() >= set(_REQUIRED_ROLES)
+
+
 class _MappedTable:
     def __init__(self, table: Table, columns: dict[ColumnRole, int]) -> None:
         self.table = table
