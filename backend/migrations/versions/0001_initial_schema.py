@@ -429,6 +429,84 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "file_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "venue",
+            sa.Enum(
+                "binance",
+                "bybit",
+                "okx",
+                "kraken",
+                "coinbase",
+                "ibkr",
+                "ctrader",
+                "degiro",
+                "etoro",
+                "fidelity",
+                "kucoin",
+                "metatrader",
+                "ninjatrader",
+                "robinhood",
+                "schwab",
+                "tastytrade",
+                "thinkorswim",
+                "trading212",
+                "tradingview",
+                "tradovate",
+                "webull",
+                "other",
+                name="venue",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("connection_id", sa.Uuid(), nullable=True),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("answers", sa.JSON(), nullable=False),
+        sa.Column("preview", sa.JSON(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "preview", "pending", "done", "failed", name="importstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "stage",
+            sa.Enum("queued", "reading", "saving", name="importstage", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("added_trade_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["connection_id"],
+            ["connections.id"],
+            name=op.f("fk_file_imports_connection_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_file_imports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_file_imports")),
+    )
+    op.create_index(op.f("ix_file_imports_connection_id"), "file_imports", ["connection_id"], unique=False)
+    op.create_index(
+        "ix_file_imports_unfinished",
+        "file_imports",
+        ["updated_at"],
+        unique=False,
+        postgresql_where=sa.text("status <> 'done'"),
+    )
+    op.create_index(
+        op.f("ix_file_imports_user_id_created_at"), "file_imports", ["user_id", "created_at"], unique=False
+    )
+    op.create_table(
         "plan_versions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -671,6 +749,12 @@ def downgrade() -> None:
     op.drop_table("report_images")
     op.drop_index(op.f("ix_plan_versions_user_id"), table_name="plan_versions")
     op.drop_table("plan_versions")
+    op.drop_index(op.f("ix_file_imports_user_id_created_at"), table_name="file_imports")
+    op.drop_index(
+        "ix_file_imports_unfinished", table_name="file_imports", postgresql_where=sa.text("status <> 'done'")
+    )
+    op.drop_index(op.f("ix_file_imports_connection_id"), table_name="file_imports")
+    op.drop_table("file_imports")
     op.drop_index(op.f("ix_activity_records_user_id_occurred_at"), table_name="activity_records")
     op.drop_index(
         "ix_activity_records_orphans",

@@ -1,3 +1,5 @@
+import csv
+import io
 from pathlib import Path
 
 from app.engines.importers.parse import parse_file
@@ -26,3 +28,25 @@ def summarize_trades(text, **options):
         (p.instrument.symbol, p.side, float(p.qty), None if p.pnl is None else round(float(p.pnl), 8))
         for p in list_positions(text, **options)
     ]
+
+
+def upload_file(client, content, **fields):
+    return client.post("/imports", files={"file": ("trades.csv", content)}, data=fields)
+
+
+def import_file(client, run_jobs, content, **fields):
+    """Upload and commit `content`, and return the finished import."""
+    path = f"/imports/{upload_file(client, content, **fields).raise_for_status().json()['id']}"
+    client.post(f"{path}/commit").raise_for_status()
+    run_jobs()
+    return client.get(path).json()
+
+
+def list_trades(client):
+    return client.get("/trades", params={"limit": 100}).json()["items"]
+
+
+def export_rows(client):
+    """Return the exported trades without their ids."""
+    rows = csv.DictReader(io.StringIO(client.get("/exports/trades").content.decode("utf-8-sig"), newline=""))
+    return [{name: cell for name, cell in row.items() if name != "Evenkeel ID"} for row in rows]

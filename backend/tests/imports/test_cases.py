@@ -58,7 +58,9 @@ def describe_expected_trade(trade):
 def test_case_gives_its_trades(name):
     positions = group_activity(parse_case(name).activity).positions
 
-    assert list(map(describe_position, positions)) == list(map(describe_expected_trade, CASES[name]["trades"]))
+    assert list(map(describe_position, positions)) == list(
+        map(describe_expected_trade, CASES[name]["trades"])
+    )
 
 
 @pytest.mark.parametrize("name", CASES)
@@ -68,7 +70,9 @@ def test_case_accounts_for_every_row(name):
 
     assert (parsed.format_id, parsed.row_count) == (expected["format"], expected["row_count"])
     assert [row.line for row in invalid_rows] == [row["line"] for row in expected["invalid_rows"]]
-    assert sorted(row.line for row in parsed.skipped_rows) == [row["line"] for row in expected["skipped_rows"]]
+    assert sorted(row.line for row in parsed.skipped_rows) == [
+        row["line"] for row in expected["skipped_rows"]
+    ]
 
 
 @pytest.mark.parametrize(

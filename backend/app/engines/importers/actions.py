@@ -57,7 +57,9 @@ def parse_signs(table: Table, texts: Column) -> Column:
 
 
 def read_signed_quantities(table: Table, side_texts: Column, *quantity_names: str) -> Column:
-    return parse_signs(table, side_texts) * abs(table.read_numbers("quantity", *quantity_names))
+    signs = parse_signs(table, side_texts)
+    quantities: Column = signs * abs(table.read_numbers("quantity", *quantity_names))
+    return quantities
 
 
 def match_trade_actions(texts: Column) -> Mask:
@@ -75,10 +77,11 @@ def parse_effects(texts: Column, is_sale_closing: bool = False) -> Column:
 def skip_other_activity(table: Table, mask: Mask, actions: Column, prices: Column) -> None:
     """Skip the rows of `mask` by the reason that their action shows.
 
-    An unknown action with a price may be a trade, so its row is rejected instead.
+    An empty action, or an unknown one with a price, may be a trade, so its row is rejected.
     """
     reasons = map_columns(lambda text: _find_value(_SKIP_PATTERNS, text), actions)
     for _, reason in _SKIP_PATTERNS:
         table.skip_rows(mask & (reasons == reason), reason)
-    table.reject_cells(mask & match_column(prices, "[1-9]"), "action", actions, "is not a known trade")
+    may_be_trade = match_column(prices, "[1-9]") | (actions == "")
+    table.reject_cells(mask & may_be_trade, "action", actions, "is not a known trade")
     table.skip_rows(mask, SkipReason.OTHER)

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from decimal import Decimal
 
-from app.engines.importers.columns import Column, build_column, choose_values, divide_columns
+from app.engines.importers.columns import Column, build_column, choose_values, divide_columns, map_columns
 from app.engines.positions.money import compute_pnl
 from app.engines.positions.types import ZERO, Side, UnpricedFee
 
@@ -43,8 +43,9 @@ def derive_fees(
 
 
 def reconcile_fees(stated_fees: Column, derived_fees: Column, signed_quantities: Column) -> Column:
-    """Return `derived_fees` where a rounded price explains their gap to `stated_fees`, so that P&L equals cash."""
-    is_rounding_gap = abs(derived_fees - stated_fees) <= _CENT + abs(signed_quantities) * _CENT / 2
+    """Return `derived_fees` where a rounded price explains the difference, so that P&L equals the cash."""
+    tolerances = map_columns(lambda qty: _CENT + abs(qty) * _CENT / 2, signed_quantities)
+    is_rounding_gap = abs(derived_fees - stated_fees) <= tolerances
     return choose_values(is_rounding_gap, derived_fees, stated_fees)
 
 
@@ -63,6 +64,7 @@ def compute_gross_pnls(
 
 
 def resolve_net_pnls(stated_pnls: Column, gross_pnls: Column, fees: Column) -> Column:
-    """Return net P&L from a column that may be before or after fees: it is before if it equals `gross_pnls`."""
-    is_gross = (abs(stated_pnls - gross_pnls) <= _CENT) & (abs(stated_pnls - gross_pnls) < abs(fees) / 2)
+    """Return net P&L from a column that is after fees, unless it equals `gross_pnls`."""
+    gaps: Column = abs(stated_pnls - gross_pnls)
+    is_gross = (gaps <= _CENT) & (gaps < abs(fees) / 2)
     return choose_values(is_gross, stated_pnls - fees, stated_pnls)

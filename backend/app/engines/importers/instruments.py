@@ -61,7 +61,7 @@ def derive_multipliers(symbols: Column, values: Column, unit_values: Column) -> 
 
 
 def find_bond_multipliers(symbols: Column, amounts: Column, unit_values: Column) -> Column:
-    """Return `BOND_MULTIPLIER` for a CUSIP whose cash amount is about 1% of quantity times price, else None."""
+    """Return `BOND_MULTIPLIER` for a CUSIP whose amount is about 1% of quantity times price, else None."""
     is_bond = match_column(symbols, r"^\d{3}\w{5}\d$") & (abs(amounts) * 10 < abs(unit_values))
     return choose_values(is_bond, BOND_MULTIPLIER, None)
 

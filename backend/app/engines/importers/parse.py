@@ -39,7 +39,7 @@ def _recognize_format(sheets: list[Sheet]) -> tuple[FileFormat, Header]:
     if sheets and sheets[0].rows and ibkr_flex.XML_FORMAT.match_header(Header(sheets[0], 0)):
         # A statement without trades has no attributes, so its header is a single cell.
         return ibkr_flex.XML_FORMAT, Header(sheets[0], 0)
-    headers = []
+    headers: list[Header] = []
     for header in iterate_headers(sheets):
         for file_format in FILE_FORMATS:
             if file_format.match_header(header):

@@ -16,7 +16,7 @@ _ADVICE_BY_SIGNATURE = {
         "This is eToro's account activity, a cash ledger without prices."
         " Export the whole Account Statement as xlsx, which includes Closed Positions."
     ),
-    "Position ID,Contract,Net Pos": "This report lists positions only. Export Tradovate's Fills report instead.",
+    "Position ID,Contract,Net Pos": "This report lists positions. Export Tradovate's Fills report instead.",
     "Order id,Trade Type,Balance Change": (
         "OKX files do not state contract sizes. Connect OKX with a read-only key instead."
     ),

@@ -82,7 +82,10 @@ def recover_imports(context: Context) -> None:
         FileImport.status == ImportStatus.PENDING, FileImport.updated_at < context.now - _QUEUE_TIMEOUT
     )
     for file_import in context.session.scalars(query.with_for_update(skip_locked=True)).all():
-        if file_import.stage is not ImportStage.QUEUED and file_import.updated_at > context.now - _RUN_TIMEOUT:
+        if (
+            file_import.stage is not ImportStage.QUEUED
+            and file_import.updated_at > context.now - _RUN_TIMEOUT
+        ):
             continue
         if file_import.attempt_count >= _MAX_ATTEMPT_COUNT:
             _finish_import(context, file_import, ImportStatus.FAILED)

@@ -38,7 +38,9 @@ def describe_question(error: QuestionError) -> schemas.ImportPreview:
             contracts = error.contracts[:_MAX_LISTED_COUNT]
             return schemas.ImportPreview(question=schemas.MultipliersQuestion(contracts=contracts))
         case MissingColumnsError():
-            return schemas.ImportPreview(question=schemas.ColumnsQuestion(), mapping=_describe_mapping(error.mapping))
+            return schemas.ImportPreview(
+                question=schemas.ColumnsQuestion(), mapping=_describe_mapping(error.mapping)
+            )
     raise error
 
 
@@ -50,7 +52,9 @@ def describe_preview(
     times = [fill.executed_at for fill in activity.fills]
     times += [time for trip in activity.round_trips for time in (trip.opened_at, trip.closed_at) if time]
     invalid_rows = list_invalid_rows(parsed, outcome.orphan_closes)
-    newest_positions = nlargest(_MAX_LISTED_COUNT, outcome.new_positions, lambda p: p.closed_at or p.opened_at)
+    newest_positions = nlargest(
+        _MAX_LISTED_COUNT, outcome.new_positions, lambda p: p.closed_at or p.opened_at
+    )
     return schemas.ImportPreview(
         format_name=parsed.format_name,
         mapping=parsed.mapping and _describe_mapping(parsed.mapping),
@@ -108,7 +112,9 @@ def _group_skipped_rows(parsed: ParsedFile) -> list[schemas.SkippedRowGroup]:
     for row in parsed.skipped_rows:
         lines_by_reason[row.reason].append(row.line)
     groups = [
-        schemas.SkippedRowGroup(reason=reason, row_count=len(lines), lines=sorted(lines)[:_MAX_LISTED_LINE_COUNT])
+        schemas.SkippedRowGroup(
+            reason=reason, row_count=len(lines), lines=sorted(lines)[:_MAX_LISTED_LINE_COUNT]
+        )
         for reason, lines in lines_by_reason.items()
     ]
     return sorted(groups, key=lambda group: -group.row_count)

@@ -26,14 +26,18 @@ def upload_import(
     connection_id: Annotated[UUID | None, Form(alias="connectionId")] = None,
 ) -> ImportDetail:
     file_name, content = file.filename or "", file.file.read()
-    return service.describe_import(service.create_import(context, user, file_name, content, timezone, connection_id))
+    return service.describe_import(
+        service.create_import(context, user, file_name, content, timezone, connection_id)
+    )
 
 
 @router.get("/imports", tags=["connections"])
 def list_imports(
     context: RequestContext, user: CurrentUser, connection_id: Annotated[UUID, Query(alias="connectionId")]
 ) -> Page[ImportSummary]:
-    return Page(items=list(map(ImportSummary.model_validate, service.list_imports(context, user, connection_id))))
+    return Page(
+        items=list(map(ImportSummary.model_validate, service.list_imports(context, user, connection_id)))
+    )
 
 
 @router.get("/imports/{import_id}", tags=["imports"])
@@ -42,7 +46,9 @@ def get_import(context: RequestContext, user: CurrentUser, import_id: UUID) -> I
 
 
 @router.put("/imports/{import_id}/answers", tags=["importPreviews"])
-def answer_import(context: RequestContext, user: CurrentUser, import_id: UUID, body: ImportAnswers) -> ImportDetail:
+def answer_import(
+    context: RequestContext, user: CurrentUser, import_id: UUID, body: ImportAnswers
+) -> ImportDetail:
     return service.describe_import(service.answer_import(context, user, import_id, body))
 
 

@@ -9,7 +9,7 @@ from app.engines.importers.types import ColumnRole, DateOrder, DecimalMark, Skip
 from app.engines.positions.types import InstrumentKind, Side
 from app.features.imports.models import ImportStage, ImportStatus
 
-_Key = Annotated[str, Field(max_length=400, pattern=r"^[^\x00]*$")]
+_Key = Annotated[str, Field(max_length=400)]
 
 
 class MappedColumn(ApiModel):
@@ -25,10 +25,12 @@ class ImportAnswers(ApiModel):
     currency: CurrencyCode
     date_order: DateOrder | None = None
     decimal_mark: DecimalMark | None = None
-    multipliers: Annotated[dict[_Key, Annotated[DecimalInput, Field(gt=0)]], Field(max_length=500)] = {}
+    multipliers: Annotated[dict[_Key, Annotated[DecimalInput, Field(gt=0)]], Field(max_length=500)] = Field(
+        default_factory=dict
+    )
     columns: Annotated[list[MappedColumn], Field(max_length=len(ColumnRole))] | None = None
     # Keys of first fills that close a position opened before the file starts.
-    closing_fill_keys: Annotated[list[_Key], Field(max_length=500)] = []
+    closing_fill_keys: Annotated[list[_Key], Field(max_length=500)] = Field(default_factory=list)
 
 
 class DateReading(ApiModel):
@@ -146,14 +148,14 @@ class ImportPreview(ApiModel):
     has_new_activity: bool = False
     invalid_row_count: int = 0
     # The lists of rows and trades hold 500 items at most.
-    invalid_rows: list[InvalidImportRow] = []
-    skipped_rows: list[SkippedRowGroup] = []
+    invalid_rows: list[InvalidImportRow] = Field(default_factory=list)
+    skipped_rows: list[SkippedRowGroup] = Field(default_factory=list)
     # Newest first.
-    new_trades: list[PreviewTrade] = []
-    first_fills: list[FirstFill] = []
-    broker_totals: list[BrokerTotal] = []
+    new_trades: list[PreviewTrade] = Field(default_factory=list)
+    first_fills: list[FirstFill] = Field(default_factory=list)
+    broker_totals: list[BrokerTotal] = Field(default_factory=list)
     # Fees in a third asset, which are not part of the P&L.
-    unpriced_fees: dict[str, DecimalString] = {}
+    unpriced_fees: dict[str, DecimalString] = Field(default_factory=dict)
 
 
 class ImportSummary(ApiModel):

@@ -46,7 +46,12 @@ def parse_content(content: bytes, answers: ImportAnswers) -> ParsedFile:
 
 
 def create_import(
-    context: Context, user: User, file_name: str, content: bytes, timezone: str | None, connection_id: UUID | None
+    context: Context,
+    user: User,
+    file_name: str,
+    content: bytes,
+    timezone: str | None,
+    connection_id: UUID | None,
 ) -> FileImport:
     """Store the file with its preview. `connection_id` names the broker of a file in no known format.
 
@@ -65,7 +70,9 @@ def create_import(
     _update_preview(context, user, file_import, answers)
     previous_timezone = None if timezone else _find_previous_timezone(context, user, file_import.venue)
     if previous_timezone not in (None, answers.timezone):
-        _update_preview(context, user, file_import, answers.model_copy(update={"timezone": previous_timezone}))
+        _update_preview(
+            context, user, file_import, answers.model_copy(update={"timezone": previous_timezone})
+        )
     _delete_old_previews(context, user)
     context.session.add(file_import)
     context.session.flush()
@@ -148,11 +155,16 @@ def _update_preview(context: Context, user: User, file_import: FileImport, answe
         preview = describe_question(error)
     except ImportFileError as error:
         raise FileRejectedError(str(error)) from error
-    file_import.answers, file_import.preview = answers.model_dump(mode="json"), preview.model_dump(mode="json")
+    file_import.answers, file_import.preview = (
+        answers.model_dump(mode="json"),
+        preview.model_dump(mode="json"),
+    )
 
 
 @pause_garbage_collection()
-def _build_preview(context: Context, user: User, file_import: FileImport, answers: ImportAnswers) -> ImportPreview:
+def _build_preview(
+    context: Context, user: User, file_import: FileImport, answers: ImportAnswers
+) -> ImportPreview:
     parsed = parse_content(file_import.content, answers)
     if parsed.venue != Venue.OTHER:
         file_import.venue = Venue(parsed.venue)
@@ -176,6 +188,8 @@ def _find_previous_timezone(context: Context, user: User, venue: Venue) -> str |
 
 def _delete_old_previews(context: Context, user: User) -> None:
     """Make room for one more preview."""
-    previews = select(FileImport.id).where(FileImport.user_id == user.id, FileImport.status == ImportStatus.PREVIEW)
+    previews = select(FileImport.id).where(
+        FileImport.user_id == user.id, FileImport.status == ImportStatus.PREVIEW
+    )
     old_ids = previews.order_by(FileImport.created_at.desc()).offset(_MAX_PREVIEW_COUNT - 1)
     context.session.execute(delete(FileImport).where(FileImport.id.in_(old_ids)))

@@ -8,6 +8,9 @@ export const addTagTypes = [
   'connections',
   'health',
   'reports',
+  'imports',
+  'importPreviews',
+  'exports',
   'market',
   'ruleCatalog',
   'scan',
@@ -142,6 +145,45 @@ const injectedRtkApi = api
       getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
         query: () => ({ url: `/home` }),
         providesTags: ['plans', 'reports', 'trades'],
+      }),
+      listImports: build.query<ListImportsApiResponse, ListImportsApiArg>({
+        query: (queryArg) => ({
+          url: `/imports`,
+          params: {
+            connectionId: queryArg.connectionId,
+          },
+        }),
+        providesTags: ['connections'],
+      }),
+      getImport: build.query<GetImportApiResponse, GetImportApiArg>({
+        query: (queryArg) => ({ url: `/imports/${encodeURIComponent(String(queryArg.importId))}` }),
+        providesTags: ['imports'],
+      }),
+      undoImport: build.mutation<UndoImportApiResponse, UndoImportApiArg>({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['connections', 'trades', 'performance'],
+      }),
+      answerImport: build.mutation<AnswerImportApiResponse, AnswerImportApiArg>({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}/answers`,
+          method: 'PUT',
+          body: queryArg.importAnswersInput,
+        }),
+        invalidatesTags: ['importPreviews'],
+      }),
+      commitImport: build.mutation<CommitImportApiResponse, CommitImportApiArg>({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}/commit`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['imports'],
+      }),
+      exportTrades: build.query<ExportTradesApiResponse, ExportTradesApiArg>({
+        query: () => ({ url: `/exports/trades` }),
+        providesTags: ['exports'],
       }),
       runRuleTest: build.query<RunRuleTestApiResponse, RunRuleTestApiArg>({
         query: (queryArg) => ({ url: `/rules/test`, method: 'POST', body: queryArg.ruleTestRequest }),
@@ -477,6 +519,29 @@ export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
 export type GetHomeApiResponse = /** status 200 Successful Response */ HomeSummary;
 export type GetHomeApiArg = void;
+export type ListImportsApiResponse = /** status 200 Successful Response */ PageImportSummary;
+export type ListImportsApiArg = {
+  connectionId: string;
+};
+export type GetImportApiResponse = /** status 200 Successful Response */ ImportDetail;
+export type GetImportApiArg = {
+  importId: string;
+};
+export type UndoImportApiResponse = unknown;
+export type UndoImportApiArg = {
+  importId: string;
+};
+export type AnswerImportApiResponse = /** status 200 Successful Response */ ImportDetail;
+export type AnswerImportApiArg = {
+  importId: string;
+  importAnswersInput: ImportAnswers2;
+};
+export type CommitImportApiResponse = /** status 202 Successful Response */ ImportDetail;
+export type CommitImportApiArg = {
+  importId: string;
+};
+export type ExportTradesApiResponse = unknown;
+export type ExportTradesApiArg = void;
 export type RunRuleTestApiResponse = /** status 200 Successful Response */ RuleTest;
 export type RunRuleTestApiArg = {
   ruleTestRequest: RuleTestRequest;
@@ -701,8 +766,10 @@ export type ErrorResponse = {
     | 'connectionPaused'
     | 'emailTaken'
     | 'emptyReportRequest'
+    | 'fileRejected'
     | 'flexQueryInvalid'
     | 'imageTooLarge'
+    | 'importStateConflict'
     | 'internalError'
     | 'invalidCode'
     | 'invalidCredentials'
@@ -909,6 +976,178 @@ export type HomeSummary = {
   /** Null once it is complete, or 30 days after sign-up. */
   checklist: Checklist | null;
 };
+export type ImportStatus = 'preview' | 'pending' | 'done' | 'failed';
+export type ImportSummary = {
+  id: string;
+  fileName: string;
+  status: ImportStatus;
+  addedTradeCount: number;
+  createdAt: string;
+};
+export type PageImportSummary = {
+  items: ImportSummary[];
+  nextCursor: string | null;
+};
+export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
+export type DateReading = {
+  order: DateOrder;
+  date: string;
+};
+export type DateOrderQuestion = {
+  kind: 'dateOrder';
+  example: string;
+  readings: DateReading[];
+};
+export type DecimalMarkQuestion = {
+  kind: 'decimalMark';
+  example: string;
+};
+export type MultipliersQuestion = {
+  kind: 'multipliers';
+  contracts: string[];
+};
+export type ColumnsQuestion = {
+  kind: 'columns';
+};
+export type FileColumn = {
+  name: string;
+  example: string;
+};
+export type ColumnRole =
+  | 'symbol'
+  | 'side'
+  | 'quantity'
+  | 'price'
+  | 'date'
+  | 'time'
+  | 'exitPrice'
+  | 'exitDate'
+  | 'exitTime'
+  | 'commission'
+  | 'fees'
+  | 'swap'
+  | 'pnl'
+  | 'stop'
+  | 'target'
+  | 'currency'
+  | 'multiplier'
+  | 'account'
+  | 'id';
+export type MappedColumn = {
+  role: ColumnRole;
+  index: number;
+};
+export type FileMapping = {
+  fileColumns: FileColumn[];
+  columns: MappedColumn[];
+};
+export type InvalidImportRow = {
+  line: number;
+  message: string;
+  excerpt: string;
+};
+export type SkipReason =
+  | 'dividend'
+  | 'interest'
+  | 'transfer'
+  | 'accountFee'
+  | 'corporateAction'
+  | 'currencyConversion'
+  | 'notFilled'
+  | 'cancelled'
+  | 'repeatsFill'
+  | 'duplicateId'
+  | 'other';
+export type SkippedRowGroup = {
+  reason: SkipReason;
+  rowCount: number;
+  lines: number[];
+};
+export type InstrumentKind = 'equity' | 'option' | 'future' | 'forex' | 'cfd' | 'cryptoSpot' | 'perpetual';
+export type Side = 'long' | 'short';
+export type PreviewTrade = {
+  symbol: string;
+  kind: InstrumentKind;
+  side: Side;
+  currency: string;
+  openQty: string;
+  fees: string;
+  pnl: string | null;
+  fillCount: number;
+  listedAt: string;
+};
+export type FirstFill = {
+  key: string;
+  symbol: string;
+  isBuy: boolean;
+  qty: string;
+  executedAt: string;
+};
+export type BrokerTotal = {
+  currency: string;
+  tradeCount: number;
+  computedPnl: string;
+  statedPnl: string;
+  isBeforeFees: boolean;
+};
+export type ImportStage = 'queued' | 'reading' | 'saving';
+export type DecimalMark = 'point' | 'comma';
+export type ImportAnswers = {
+  timezone: string;
+  currency: string;
+  dateOrder: DateOrder | null;
+  decimalMark: DecimalMark | null;
+  multipliers: {
+    [key: string]: string;
+  };
+  columns: MappedColumn[] | null;
+  closingFillKeys: string[];
+};
+export type ImportDetail = {
+  question: DateOrderQuestion | DecimalMarkQuestion | MultipliersQuestion | ColumnsQuestion | null;
+  formatName: string;
+  mapping: FileMapping | null;
+  rowCount: number;
+  startAt: string | null;
+  endAt: string | null;
+  hasTimeOfDay: boolean;
+  usesTimezone: boolean;
+  usesCurrency: boolean;
+  assumedDateOrder: DateOrder | null;
+  newTradeCount: number;
+  updatedTradeCount: number;
+  existingTradeCount: number;
+  replacedManualCount: number;
+  hasNewActivity: boolean;
+  invalidRowCount: number;
+  invalidRows: InvalidImportRow[];
+  skippedRows: SkippedRowGroup[];
+  newTrades: PreviewTrade[];
+  firstFills: FirstFill[];
+  brokerTotals: BrokerTotal[];
+  unpricedFees: {
+    [key: string]: string;
+  };
+  id: string;
+  fileName: string;
+  status: ImportStatus;
+  addedTradeCount: number;
+  createdAt: string;
+  stage: ImportStage | null;
+  connectionName: string;
+  answers: ImportAnswers;
+};
+export type ImportAnswers2 = {
+  timezone: string;
+  currency: string;
+  dateOrder?: DateOrder | null;
+  decimalMark?: DecimalMark | null;
+  multipliers?: {
+    [key: string]: string;
+  };
+  columns?: MappedColumn[] | null;
+  closingFillKeys?: string[];
+};
 export type RuleTestGroup = {
   count: number;
   pnl: string;
@@ -1021,7 +1260,6 @@ export type OptionalRuleDraft = {
     [key: string]: number | string | number[];
   };
 };
-export type Side = 'long' | 'short';
 export type RuleTestRequest = {
   rule: ConditionDraft | OptionalRuleDraft;
   /** Limits an entry condition to trades of one side. */
@@ -1503,7 +1741,6 @@ export type ScannerSetup = {
   rules?: (ConditionDraft | OptionalRuleDraft)[] | null;
 };
 export type TradeStatus = 'planned' | 'open' | 'closed';
-export type InstrumentKind = 'equity' | 'option' | 'future' | 'forex' | 'cfd' | 'cryptoSpot' | 'perpetual';
 export type TradeTag = 'asPlanned' | 'spontaneous' | 'fomo' | 'revenge';
 export type JournalTrade = {
   id: string;
@@ -1748,6 +1985,15 @@ export const {
   useLazyCheckHealthQuery,
   useGetHomeQuery,
   useLazyGetHomeQuery,
+  useListImportsQuery,
+  useLazyListImportsQuery,
+  useGetImportQuery,
+  useLazyGetImportQuery,
+  useUndoImportMutation,
+  useAnswerImportMutation,
+  useCommitImportMutation,
+  useExportTradesQuery,
+  useLazyExportTradesQuery,
   useRunRuleTestQuery,
   useLazyRunRuleTestQuery,
   useGetPlanUsageQuery,

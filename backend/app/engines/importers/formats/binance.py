@@ -75,7 +75,8 @@ def _parse_futures(source: Source) -> None:
     symbols = table.read_codes("Symbol")
     if match_column(symbols, r"USD[_ ](PERP|CM|\d)").any():
         raise WrongExportError(
-            "Coin-margined Binance files do not state contract sizes. Connect Binance with a read-only key instead."
+            "Coin-margined Binance files do not state contract sizes."
+            " Connect Binance with a read-only key instead."
         )
     pairs = parse_pairs(table, extract_column(symbols, r"([^_ ]*)"), separator="")
     fees = convert_fees(*_read_fees(table, pairs), pairs.quotes, rates=table.fill_column(ZERO))

@@ -27,7 +27,9 @@ def _settle_contract(instrument: Instrument) -> Instrument:
 
 
 def _build_contracts(table: Table, symbols: Column) -> Column:
-    instruments = build_instruments(table, symbols, table.fill_column(InstrumentKind.PERPETUAL), table.fill_column("USDC"))
+    instruments = build_instruments(
+        table, symbols, table.fill_column(InstrumentKind.PERPETUAL), table.fill_column("USDC")
+    )
     return map_columns(_settle_contract, instruments)
 
 

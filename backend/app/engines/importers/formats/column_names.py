@@ -8,48 +8,49 @@ from app.engines.importers.types import ColumnRole
 # Earlier names win. "Price2" is the second of two columns called "Price".
 _NAMES_BY_ROLE = {
     ColumnRole.SYMBOL: (
-        "Symbol, Ticker, Ticker Symbol, Stock Symbol, Instrument, Pair, Trading Pair, Currency Pair, Contract,"
-        " Market, Asset, Security, Stock, Item, Coin, Product, Symbole, Símbolo, Code, ISIN"
+        "Symbol, Ticker, Ticker Symbol, Stock Symbol, Instrument, Pair, Trading Pair, Currency Pair,"
+        " Contract, Market, Asset, Security, Stock, Item, Coin, Product, Symbole, Símbolo, Code, ISIN"
     ),
     ColumnRole.SIDE: (
-        "Side, Buy/Sell, B/S, Direction, Long/Short, Action, Trade Side, Transaction Type, Trade Type, Type,"
-        " Position, Transaction, Operation, Activity, Seite, Sens, Lado, Tipo"
+        "Side, Buy/Sell, B/S, Direction, Long/Short, Action, Trade Side, Transaction Type, Trade Type,"
+        " Type, Position, Transaction, Operation, Activity, Seite, Sens, Lado, Tipo"
     ),
     ColumnRole.QUANTITY: (
-        "Filled Qty, Filled Quantity, Executed Qty, Exec Qty, Fill Qty, Quantity, Qty, Shares, No. of Shares,"
-        " Number of Shares, Size, Position Size, Units, Contracts, Lots, Lot Size, Volume, Filled, Menge,"
-        " Anzahl, Stück, Quantité, Cantidad, Quantidade, Amount"
+        "Filled Qty, Filled Quantity, Executed Qty, Exec Qty, Fill Qty, Quantity, Qty, Shares,"
+        " No. of Shares, Number of Shares, Size, Position Size, Units, Contracts, Lots, Lot Size, Volume,"
+        " Filled, Menge, Anzahl, Stück, Quantité, Cantidad, Quantidade, Amount"
     ),
     ColumnRole.PRICE: (
         "Entry Price, Entry, Avg Entry Price, Avg Entry, Open Price, Opening Price, Open Rate, Fill Price,"
-        " Filled Price, Avg Fill Price, Exec Price, Execution Price, Executed Price, Avg Price, Average Price,"
-        " Trade Price, Price, Price per Share, Share Price, Unit Price, Buy Price, Preis, Kurs, Prix, Precio,"
-        " Preço"
+        " Filled Price, Avg Fill Price, Exec Price, Execution Price, Executed Price, Avg Price,"
+        " Average Price, Trade Price, Price, Price per Share, Share Price, Unit Price, Buy Price, Preis,"
+        " Kurs, Prix, Precio, Preço"
     ),
     ColumnRole.DATE: (
-        "Opened At, Entry Date, Open Date, Date Opened, Opening Date, Entry Date/Time, Date/Time, Trade Date,"
-        " Execution Date, Transaction Date, Date, Executed At, Filled At, Timestamp, T/D, Datum, Fecha, Data,"
-        " Entry Time, Open Time, Opening Time, Opened, Execution Time, Exec Time, Fill Time, Filled Time,"
-        " Trade Time, Time, Created At, Open"
+        "Opened At, Entry Date, Open Date, Date Opened, Opening Date, Entry Date/Time, Date/Time,"
+        " Trade Date, Execution Date, Transaction Date, Date, Executed At, Filled At, Timestamp, T/D,"
+        " Datum, Fecha, Data, Entry Time, Open Time, Opening Time, Opened, Execution Time, Exec Time,"
+        " Fill Time, Filled Time, Trade Time, Time, Created At, Open"
     ),
     ColumnRole.TIME: (
-        "Entry Time, Open Time, Opening Time, Execution Time, Exec Time, Fill Time, Trade Time, Time, Uhrzeit,"
-        " Heure, Hora"
+        "Entry Time, Open Time, Opening Time, Execution Time, Exec Time, Fill Time, Trade Time, Time,"
+        " Uhrzeit, Heure, Hora"
     ),
     ColumnRole.EXIT_PRICE: (
-        "Exit Price, Exit, Avg Exit Price, Avg Exit, Close Price, Closing Price, Close Rate, Sell Price, Price2"
+        "Exit Price, Exit, Avg Exit Price, Avg Exit, Close Price, Closing Price, Close Rate, Sell Price,"
+        " Price2"
     ),
     ColumnRole.EXIT_DATE: (
-        "Closed At, Exit Date, Close Date, Date Closed, Closing Date, Exit Date/Time, Exit Time, Close Time,"
-        " Closing Time, Closed, Time2, Close"
+        "Closed At, Exit Date, Close Date, Date Closed, Closing Date, Exit Date/Time, Exit Time,"
+        " Close Time, Closing Time, Closed, Time2, Close"
     ),
     ColumnRole.EXIT_TIME: "Exit Time, Close Time, Closing Time",
     ColumnRole.COMMISSION: "Commission, Commissions, Comm, Brokerage, Provision, Comisión",
     ColumnRole.FEES: "Fees, Fee, Total Fees, Trading Fee, Comm/Fee, Costs, Charges, Gebühren, Frais",
     ColumnRole.SWAP: "Swap, Swaps",
     ColumnRole.PNL: (
-        "Net PnL, Net P&L, Net Profit, Realized PnL, Realized P&L, Realised P&L, PnL, P&L, Profit/Loss, Profit,"
-        " Gain/Loss, Gross PnL, Gross P&L"
+        "Net PnL, Net P&L, Net Profit, Realized PnL, Realized P&L, Realised P&L, PnL, P&L, Profit/Loss,"
+        " Profit, Gain/Loss, Gross PnL, Gross P&L"
     ),
     ColumnRole.STOP: "Stop, Stop Loss, SL, Initial Stop",
     ColumnRole.TARGET: "Target, Take Profit, TP, Profit Target",

@@ -1,4 +1,4 @@
-"""A table of fills or round trips in no known format, read by common column names or by the user's mapping."""
+"""A table of fills or round trips in no known format, read by common column names or the user's mapping."""
 
 from decimal import Decimal
 
@@ -42,9 +42,9 @@ class _MappedTable:
 
     def read_signed_quantities(self) -> Column:
         quantities = self.read_numbers("quantity", ColumnRole.QUANTITY)
-        if ColumnRole.SIDE not in self.columns:
-            return quantities
-        return parse_signs(self.table, self.read_text(ColumnRole.SIDE)) * abs(quantities)
+        if ColumnRole.SIDE in self.columns:
+            quantities = parse_signs(self.table, self.read_text(ColumnRole.SIDE)) * abs(quantities)
+        return quantities
 
     def read_fees(self) -> Column:
         """Return the costs. A file writes them with one sign, and a rebate with the other."""

@@ -87,7 +87,9 @@ def _parse_transaction_history(source: Source) -> None:
     # The amount covers any multiplier, so a ticker that is spelled like an unknown future raises no question.
     is_unlisted = map_columns(lambda symbol: not (find_contract(symbol) or is_option_symbol(symbol)), symbols)
     kinds = choose_values(is_unlisted.astype(bool), InstrumentKind.EQUITY, None)
-    instruments = build_instruments(table, symbols, kinds, currencies, None, table.read_codes("Price Currency"))
+    instruments = build_instruments(
+        table, symbols, kinds, currencies, None, table.read_codes("Price Currency")
+    )
     # Amounts are in the base currency, and prices in the instrument's own.
     gross_amounts = table.read_numbers("amount", "Gross Amount")
     multipliers = map_columns(lambda instrument: instrument.multiplier, instruments)

@@ -39,8 +39,8 @@ _MT5_OPEN = replace(_MT5, closing_time=None, costs=(9,), profit=10)
 
 def _count_columns(header: list[str]) -> int:
     """Return the width of a header of positions, which repeats its price column, or 0 for another row."""
-    names = list(map(normalize_name, header))
-    if names[_STOP_INDEX : _STOP_INDEX + 2] != ["sl", "tp"] or names[9:10] != [names[5]]:
+    names = [name.replace(" ", "").lower() for name in header]
+    if names[_STOP_INDEX : _STOP_INDEX + 2] != ["s/l", "t/p"] or names[9:10] != [names[5]]:
         return 0
     return max(index for index, name in enumerate(names) if name) + 1
 
