@@ -113,6 +113,13 @@ def test_window_equals_the_rows_after_any_writes(runtime, clock, writes):
         np.testing.assert_array_equal(window.to_matrix(), expected.to_matrix())
 
 
+@pytest.mark.parametrize("ages_in_days", [(400, 0), (0, 400)])
+def test_history_starts_after_a_long_gap(runtime, clock, ages_in_days):
+    for age in ages_in_days:
+        store_hours(runtime, [age + 1, age + 2], clock.now - timedelta(days=age))
+    assert read_closes(runtime) == read_closes(runtime, until=clock.now) == [1, 2]
+
+
 def test_window_survives_an_emptied_redis(runtime):
     store_closes(runtime, "BTCUSDT", HOUR, [1, 2, 3])
     delete_redis_keys(runtime.settings)

@@ -14,6 +14,8 @@ TimeArray = NDArray[np.int64]
 CONTINUOUS_CALENDAR = "24/7"
 FOREX_CALENDAR = "FOREX"
 
+_MAX_GAP_SECONDS = 30 * 24 * 3600
+
 
 class AssetClass(StrEnum):
     STOCK = "stock"
@@ -94,6 +96,11 @@ class BarSeries:
             self.close[window],
             self.volume[window],
         )
+
+    def trim_at_last_gap(self) -> "BarSeries":
+        """Return the bars after the last gap of over 30 days, across which no indicator is meaningful."""
+        gap_indexes = np.flatnonzero(np.diff(self.time) > _MAX_GAP_SECONDS)
+        return self[gap_indexes[-1] + 1 :] if len(gap_indexes) else self
 
     @classmethod
     def from_matrix(cls, matrix: FloatArray) -> "BarSeries":

@@ -34,11 +34,12 @@ def read_bars(
     until: datetime | None = None,
     limit: int = WINDOW_BAR_COUNT,
 ) -> BarSeries:
-    """Return the newest `limit` bars that had closed by `until`, or by now."""
+    """Return the newest `limit` bars that had closed by `until`, or by now, back to the last long gap."""
     if until is None and limit <= WINDOW_BAR_COUNT:
         return read_windows(context, timeframe, [symbol]).get(symbol, EMPTY_SERIES)[-limit:]
     until = min(until or context.now, context.now)
-    return select_bars(context, [symbol], timeframe, until=until, limit=limit).get(symbol, EMPTY_SERIES)
+    stored = select_bars(context, [symbol], timeframe, until=until, limit=limit)
+    return stored.get(symbol, EMPTY_SERIES).trim_at_last_gap()
 
 
 def read_bar_range(

@@ -91,7 +91,8 @@ def read_windows(
     }
     missing_symbols = [state.symbol for state in states if state.symbol not in windows]
     if missing_symbols:
-        rebuilt = select_bars(context, missing_symbols, timeframe, until=context.now, limit=WINDOW_BAR_COUNT)
+        stored = select_bars(context, missing_symbols, timeframe, until=context.now, limit=WINDOW_BAR_COUNT)
+        rebuilt = {symbol: series.trim_at_last_gap() for symbol, series in stored.items()}
         entries = {
             keys[symbol]: _pack_window(versions[symbol], rebuilt[symbol]) for symbol in keys & rebuilt.keys()
         }
@@ -114,5 +115,6 @@ def extend_windows(runtime: Runtime, appends: Sequence[WindowAppend]) -> None:
             # A reader that overlapped the commit may have cached the new bars under the previous version.
             earlier_bars = window[: np.searchsorted(window.time, append.series.time[0])]
             matrix = np.hstack([earlier_bars.to_matrix(), append.series.to_matrix()])
-            entries[key] = _pack_window(append.version, BarSeries.from_matrix(matrix[:, -WINDOW_BAR_COUNT:]))
+            extended = BarSeries.from_matrix(matrix[:, -WINDOW_BAR_COUNT:])
+            entries[key] = _pack_window(append.version, extended.trim_at_last_gap())
     _write_entries(runtime, entries)
