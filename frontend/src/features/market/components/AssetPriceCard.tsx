@@ -32,12 +32,7 @@ export function AssetPriceCard({ asset, onTimeframeChange, timeframe }: AssetPri
       <QueryView isCompact query={quotes} skeleton={<Skeleton height={55} width="60%" />}>
         {() => quote && <PriceSummary asset={asset} quote={quote} />}
       </QueryView>
-      <AssetChart
-        height={CHART_HEIGHT}
-        lastPrice={quote?.price}
-        symbol={asset.symbol}
-        timeframe={timeframe}
-      />
+      <AssetChart height={CHART_HEIGHT} quote={quote} symbol={asset.symbol} timeframe={timeframe} />
       {asset.timeframes.length > 1 ? (
         <SegmentedControl
           label="Timeframe"

@@ -14,7 +14,7 @@ type AssetRowProps = {
   asset: Pick<AssetSummary, 'displaySymbol' | 'name'>;
   onPress?: () => void;
   /** Replaces the asset's name. */
-  subtitle?: string;
+  subtitle?: ReactNode;
   trailing?: ReactNode;
 };
 

@@ -10,9 +10,11 @@ import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { Spacing } from '@/constants/theme';
+import { AssetRow } from '@/features/market/components/AssetRow';
+import { QuoteFigures } from '@/features/market/components/QuoteFigures';
 import { useMarketPolling } from '@/features/market/freshness';
+import { openAsset } from '@/features/market/navigation';
 import { QueryView } from '@/features/shared/QueryView';
-import { WatchlistRow } from '@/features/watchlist/components/WatchlistRow';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useGetWatchlistQuery } from '@/services/api/generated';
 
@@ -30,9 +32,16 @@ export function WatchlistSection() {
         {({ items }) => (
           <>
             <ListCard>
-              {(isExpanded ? items : items.slice(0, COLLAPSED_ROW_COUNT)).map((item) => (
-                <WatchlistRow item={item} key={item.asset.symbol} />
-              ))}
+              {(isExpanded ? items : items.slice(0, COLLAPSED_ROW_COUNT)).map(
+                ({ asset, quote, sparkline }) => (
+                  <AssetRow
+                    asset={asset}
+                    key={asset.symbol}
+                    onPress={() => openAsset(asset.symbol)}
+                    trailing={<QuoteFigures asset={asset} fetchedQuote={quote} sparkline={sparkline} />}
+                  />
+                ),
+              )}
               {items.length > COLLAPSED_ROW_COUNT && (
                 <TextButton
                   label={isExpanded ? 'Show fewer' : `Show all ${items.length}`}

@@ -3,55 +3,51 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LineChart } from '@/components/charts/LineChart';
 import { Text } from '@/components/ui/Text';
 import { useLiveQuote } from '@/features/live/useLiveQuote';
-import { AssetRow } from '@/features/market/components/AssetRow';
 import { getQuoteFreshness, useCurrentTime } from '@/features/market/freshness';
-import { openAsset } from '@/features/market/navigation';
 import { useAccount } from '@/hooks/useAccount';
-import type { Quote, WatchedAsset } from '@/services/api/generated';
+import type { AssetSummary, Quote } from '@/services/api/generated';
 import { formatAge } from '@/utils/dates';
 import { formatPercent, formatPrice, getSignTone } from '@/utils/numbers';
 
 // On a narrower screen, or with larger text, the sparkline would cut off the symbol.
 const MIN_SPARKLINE_SCREEN_WIDTH = 360;
 
-type WatchlistRowProps = { item: WatchedAsset };
+type QuoteFiguresProps = {
+  asset: AssetSummary;
+  /** Shown until there is a quote. */
+  fallbackPrice?: number;
+  fetchedQuote?: Quote | null;
+  sparkline: readonly number[];
+};
 
-export function WatchlistRow({ item: { asset, quote: fetchedQuote, sparkline } }: WatchlistRowProps) {
+/** The end of an asset's row: a sparkline, the live price and its change. A tick renders only this part. */
+export function QuoteFigures({ asset, fallbackPrice, fetchedQuote, sparkline }: QuoteFiguresProps) {
   const quote = useLiveQuote(asset.symbol, fetchedQuote);
   const { fontScale, width } = useWindowDimensions();
-  const hasSparkline = sparkline.length > 1 && width / fontScale >= MIN_SPARKLINE_SCREEN_WIDTH;
+  const price = quote?.price ?? fallbackPrice;
+  if (price === undefined) {
+    return (
+      <Text color="muted" variant="caption">
+        No prices yet
+      </Text>
+    );
+  }
+  const tone = getSignTone(quote?.change ?? price - (sparkline[0] ?? price));
 
   return (
-    <AssetRow
-      asset={asset}
-      onPress={() => openAsset(asset.symbol)}
-      trailing={
-        quote ? (
-          <>
-            {hasSparkline && (
-              <View aria-hidden style={styles.sparkline}>
-                <LineChart
-                  height={26}
-                  summary="Recent prices"
-                  tone={getSignTone(quote.change ?? 0)}
-                  values={[...sparkline, quote.price]}
-                />
-              </View>
-            )}
-            <View style={styles.figures}>
-              <Text isNumeric variant="strong">
-                {formatPrice(quote.price, asset.pricePrecision)}
-              </Text>
-              <QuoteCaption quote={quote} />
-            </View>
-          </>
-        ) : (
-          <Text color="muted" variant="caption">
-            No prices yet
-          </Text>
-        )
-      }
-    />
+    <>
+      {sparkline.length > 1 && width / fontScale >= MIN_SPARKLINE_SCREEN_WIDTH && (
+        <View aria-hidden style={styles.sparkline}>
+          <LineChart height={26} summary="Recent prices" tone={tone} values={[...sparkline, price]} />
+        </View>
+      )}
+      <View style={styles.figures}>
+        <Text isNumeric variant="strong">
+          {formatPrice(price, asset.pricePrecision)}
+        </Text>
+        {quote && <QuoteCaption quote={quote} />}
+      </View>
+    </>
   );
 }
 
@@ -75,6 +71,6 @@ function QuoteCaption({ quote }: { quote: Quote }) {
 }
 
 const styles = StyleSheet.create({
-  figures: { alignItems: 'flex-end', gap: 1, minWidth: 84 },
+  figures: { alignItems: 'flex-end', gap: 1, minWidth: 80 },
   sparkline: { marginRight: -4, width: 56 },
 });
