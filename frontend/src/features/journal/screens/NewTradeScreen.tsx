@@ -1,5 +1,39 @@
-import { Screen } from '@/components/ui/Screen';
+import { randomUUID } from 'expo-crypto';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
+import type { TradeCreation } from '@/services/api/generated';
+
+import { TradeForm } from '../components/TradeForm';
+import { TradeLoader } from '../components/TradeLoader';
+import { convertToCreation } from '../tradeForm';
+import { useOutboxWriter } from '../useOutbox';
+
+const TITLE = 'Add a trade';
+
+/** `plannedId` fills the form from a planned trade. */
 export function NewTradeScreen() {
-  return <Screen title="Add a trade">{null}</Screen>;
+  const { plannedId } = useLocalSearchParams<{ plannedId?: string }>();
+  const { submitWrite } = useOutboxWriter();
+  const [tradeId] = useState(() => randomUUID());
+
+  function saveTrade(creation: TradeCreation) {
+    return submitWrite(
+      { creation, kind: 'create', symbol: creation.symbol, tradeId },
+      { successTitle: 'Trade added' },
+    );
+  }
+
+  if (!plannedId) return <TradeForm onSubmit={saveTrade} title={TITLE} />;
+  return (
+    <TradeLoader title={TITLE} tradeId={plannedId}>
+      {(planned) => (
+        <TradeForm
+          initialValues={{ ...convertToCreation(planned), openedAt: null, status: 'open' }}
+          onSubmit={saveTrade}
+          title={TITLE}
+        />
+      )}
+    </TradeLoader>
+  );
 }

@@ -1,0 +1,3 @@
+import { EditTradeScreen } from '@/features/journal/screens/EditTradeScreen';
+
+export default EditTradeScreen;

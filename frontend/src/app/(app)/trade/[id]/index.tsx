@@ -1,0 +1,3 @@
+import { TradeScreen } from '@/features/journal/screens/TradeScreen';
+
+export default TradeScreen;

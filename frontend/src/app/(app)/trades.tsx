@@ -1,0 +1,3 @@
+import { TradeListScreen } from '@/features/journal/screens/TradeListScreen';
+
+export default TradeListScreen;

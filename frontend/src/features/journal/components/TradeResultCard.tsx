@@ -1,0 +1,76 @@
+import { formatDistanceStrict } from 'date-fns';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { MetricTile } from '@/components/ui/MetricTile';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useAccount } from '@/hooks/useAccount';
+import type { JournalTrade } from '@/services/api/generated';
+import { formatMoney, getSignTone } from '@/utils/numbers';
+
+import { formatQty, formatRMultiple, formatTradePrice } from '../tradeFormat';
+
+type TradeResultCardProps = { trade: JournalTrade };
+
+function listResultFacts(trade: JournalTrade, baseCurrency: string): string[] {
+  const { basePnl, closedAt, currency, fees, openedAt, realizedPnl } = trade;
+  const facts = [
+    basePnl !== null && currency !== baseCurrency && formatMoney(basePnl, baseCurrency, { isSigned: true }),
+    !closedAt &&
+      Number(realizedPnl) !== 0 &&
+      `${formatMoney(realizedPnl, currency, { isSigned: true })} realised`,
+    Number(fees) !== 0 && `${formatMoney(fees, currency)} fees`,
+    closedAt && trade.hasTimeOfDay && trade.hasOpenTime && `held ${formatDistanceStrict(closedAt, openedAt)}`,
+  ];
+  return facts.filter((fact) => typeof fact === 'string');
+}
+
+export function TradeResultCard({ trade }: TradeResultCardProps) {
+  const { baseCurrency } = useAccount();
+  const { currency, entry, exit, initialRisk, pnl, pricePrecision, rMultiple } = trade;
+  const facts = listResultFacts(trade, baseCurrency);
+  const tone = pnl === null ? 'accent' : getSignTone(pnl);
+  const sizeLabel = trade.status === 'planned' ? 'Planned size' : 'Open size';
+
+  return (
+    <Card leadTone={tone}>
+      <View>
+        <Text color="muted" variant="label">
+          {pnl === null ? sizeLabel : 'Net P&L'}
+        </Text>
+        <Row isSpread>
+          <Text
+            adjustsFontSizeToFit
+            color={pnl === null ? 'text' : tone}
+            isNumeric
+            numberOfLines={1}
+            style={styles.figure}
+            variant="hero"
+          >
+            {pnl === null ? formatQty(trade.openQty, trade) : formatMoney(pnl, currency, { isSigned: true })}
+          </Text>
+          {rMultiple !== null && <Badge hasDot={false} label={formatRMultiple(rMultiple)} tone={tone} />}
+        </Row>
+        {facts.length > 0 && (
+          <Text color="muted" isNumeric variant="caption">
+            {facts.join(' · ')}
+          </Text>
+        )}
+      </View>
+      <Row isWrapping>
+        {pnl !== null && <MetricTile label="Size" value={formatQty(trade.qty, trade)} />}
+        <MetricTile label="Entry" value={formatTradePrice(entry, pricePrecision)} />
+        {exit !== null && <MetricTile label="Exit" value={formatTradePrice(exit, pricePrecision)} />}
+        {pnl === null && initialRisk !== null && (
+          <MetricTile label="Risk (1R)" value={formatMoney(initialRisk, currency)} />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flexShrink: 1 },
+});
