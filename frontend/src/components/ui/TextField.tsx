@@ -9,6 +9,7 @@ import { Colors, Fonts, MAX_FONT_SCALE, Spacing } from '@/constants/theme';
 export type TextFieldProps = FieldProps &
   Omit<TextInputProps, 'style'> & {
     icon?: IconName;
+    inputStyle?: TextInputProps['style'];
     ref?: Ref<TextInput>;
     /** A unit or a button after the text. */
     trailing?: ReactNode;
@@ -18,6 +19,7 @@ export function TextField({
   error,
   hint,
   icon,
+  inputStyle,
   isLabelHidden,
   label,
   onBlur,
@@ -52,7 +54,7 @@ export function TextField({
         placeholder={isLabelHidden ? label : undefined}
         placeholderTextColor={Colors.muted}
         selectionColor={Colors.accent}
-        style={styles.input}
+        style={[styles.input, inputStyle]}
         {...input}
       />
       {trailing}
