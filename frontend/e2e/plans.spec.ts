@@ -18,14 +18,14 @@ test('a template is adjusted, tested on past trades and saved', async ({ page, s
 
   await page.getByRole('button', { name: 'Choose a template' }).click();
   await page.getByRole('button', { name: /Breakout/ }).click();
-  await page.getByText('Risk and limits').click();
+  await page.getByText('Risk', { exact: true }).click();
   await page.getByRole('button', { name: 'Set size' }).click();
   await page.getByLabel('Account size', { exact: true }).fill('10000');
   await page.getByRole('button', { exact: true, name: 'Save' }).click();
   await expect(page.getByText('1 broken · 0% won')).toBeVisible();
   await expect(page.getByText('−$150')).toBeVisible();
   await page.getByLabel('Limit', { exact: true }).fill('1,5');
-  await expect(page.getByText('Risk at most 1.5% of the account on one trade')).toBeVisible();
+  await expect(page.getByText('Risk at most 1.5% on one trade')).toBeVisible();
   await expect(page.getByText('2 followed · 50% won')).toBeVisible();
   await page.getByRole('button', { name: 'Save plan' }).click();
 
@@ -91,6 +91,6 @@ test('plans are readable offline', async ({ page, setOffline, signIn }) => {
 
   await page.getByRole('button', { name: /Trend reversal long/ }).click();
 
-  await expect(page.getByText('Risk at most 1% of the account on one trade')).toBeVisible();
+  await expect(page.getByText('Risk at most 1% on one trade')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Save plan' })).toBeDisabled();
 });

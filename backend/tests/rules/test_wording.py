@@ -10,7 +10,7 @@ from app.engines.rules.wording import REASON_TEXTS, describe_rule, describe_verd
 @pytest.mark.parametrize(
     ("key", "params", "currency", "expected"),
     [
-        ("maxRiskPerTrade", {"value": 0.5}, "USD", "Risk at most 0.5% of the account on one trade"),
+        ("maxRiskPerTrade", {"value": 0.5}, "USD", "Risk at most 0.5% on one trade"),
         ("dailyLossLimit", {"unit": "amount", "value": 1000}, "EUR", "Stop for the day after losing €1,000"),
         (
             "dailyLossLimit",
@@ -20,7 +20,7 @@ from app.engines.rules.wording import REASON_TEXTS, describe_rule, describe_verd
         ),
         ("cooldownAfterLoss", {"minutes": 100}, "USD", "Wait 100 min after a losing trade"),
         ("tradingDays", {"days": [5, 2]}, "USD", "Enter only on Tue, Fri"),
-        ("exitCutoffTime", {"cutoff": "15:30"}, "USD", "Close every trade by 15:30, New York time"),
+        ("exitCutoffTime", {"cutoff": "15:30"}, "USD", "Close every trade by 15:30 in New York"),
     ],
 )
 def test_rule_reads_as_a_sentence(key, params, currency, expected):

@@ -18,11 +18,11 @@ test('plan list and editor', async ({ page, setOffline, signIn }) => {
     Discipline: 'Pause after a loss',
     Entry: '1h close above Donchian',
     'Stop and target': 'Stop distance',
-    'Trading hours': 'Trading days',
+    Hours: 'Trading days',
   };
   for (const [topic, rule] of Object.entries(rulesByTopic)) {
     await page.getByText(topic, { exact: true }).click();
-    if (topic === 'Trading hours') await captureScreenshot(page, 'plans-editor-window');
+    if (topic === 'Hours') await captureScreenshot(page, 'plans-editor-window');
     await page.getByRole('button', { name: new RegExp(`^${rule}`) }).click();
     await expect(page.getByText(/Tested on your/)).toBeVisible();
     await captureScreenshot(page, `plans-editor-${topic.split(' ')[0]?.toLowerCase()}`, {
@@ -54,14 +54,15 @@ test('first plan', async ({ page, signIn }) => {
   await captureScreenshot(page, 'plans-templates');
   await page.getByRole('button', { name: /Trend reversal/ }).click();
   await captureScreenshot(page, 'plans-new-entry');
-  await page.getByText('Risk and limits').click();
+  await page.getByText('Risk', { exact: true }).click();
   await expect(page.getByText(/No closed trade/)).toBeVisible();
   await captureScreenshot(page, 'plans-new-risk');
 });
 
 test('plan list while loading and after a failure', async ({ page, signIn }) => {
   await signIn('free');
-  const { promise: isReleased, resolve: release } = Promise.withResolvers<void>();
+  let release = () => {};
+  const isReleased = new Promise<void>((resolve) => (release = resolve));
   await page.route(`${API_URL}/plans`, async (route) => {
     await isReleased;
     await route.fulfill({ json: { code: 'internalError', fields: {}, message: '' }, status: 500 });

@@ -78,7 +78,7 @@ export const PLAN: TradingPlan = {
       id: 'maxRiskPerTrade',
       key: 'maxRiskPerTrade',
       params: { unit: 'percent', value: 1 },
-      sentence: 'Risk at most 1% of the account on one trade',
+      sentence: 'Risk at most 1% on one trade',
       title: 'Risk per trade',
       topic: 'risk',
     },

@@ -28,6 +28,7 @@ TIMEFRAME_LABELS = {
     Timeframe.ONE_HOUR: "1-hour",
     Timeframe.ONE_DAY: "daily",
 }
+_TIMEFRAME_OPTIONS = {"5m": "5 min", "15m": "15 min", "1h": "1 hour", "1d": "Daily"}
 
 _Multiple = Annotated[ExactNumber, Field(ge=Decimal("0.1"), le=100)]
 
@@ -47,7 +48,7 @@ class StopDistanceParameters(Parameters):
     ] = Decimal(3)
     timeframe: Annotated[
         Timeframe,
-        Control(ControlKind.CHOICE, "Timeframe", options=tuple((value, value) for value in Timeframe)),
+        Control(ControlKind.CHOICE, "Timeframe", options=tuple(_TIMEFRAME_OPTIONS.items())),
     ] = Timeframe.ONE_HOUR
     period: Annotated[
         int, Field(ge=2, le=100), Control(ControlKind.INTEGER, "ATR period", step=1, suffix="bars")

@@ -102,7 +102,7 @@ def format_measure(value: Number, measure: Measure, currency: str, decimal_place
 def describe_rule(definition: RuleDefinition[Parameters], parameters: Parameters, currency: str) -> str:
     match parameters:
         case LimitParameters(unit="percent", value=percent):
-            texts = {"value": f"{_format_parameter(percent)}% of the account"}
+            texts = {"value": f"{_format_parameter(percent)}%"}
         case LimitParameters(value=amount):
             texts = {"value": format_measure(amount, Measure.MONEY, currency)}
         case EarningsParameters(days_before=day_count):

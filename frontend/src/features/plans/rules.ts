@@ -15,10 +15,10 @@ export type RuleDraft = ConditionDraft | OptionalRuleDraft;
 
 export const TOPICS: { label: string; value: Topic }[] = [
   { label: 'Entry', value: 'entry' },
-  { label: 'Risk and limits', value: 'risk' },
+  { label: 'Risk', value: 'risk' },
   { label: 'Stop and target', value: 'stopTarget' },
   { label: 'Discipline', value: 'discipline' },
-  { label: 'Trading hours', value: 'hours' },
+  { label: 'Hours', value: 'hours' },
 ];
 
 export const TEMPLATE_ICONS: Record<TemplateKey, IconName> = {

@@ -122,7 +122,7 @@ export function PlanRulesEditor({
       {topic === 'entry' && (
         <Text color="muted" variant="caption">
           {topicRules.length > 0
-            ? 'An asset fits this plan when all of these held on the last closed bar.'
+            ? 'All of these must hold on the last closed bar.'
             : 'This plan has no entry conditions. Add one to say what a chart must show before you enter.'}
         </Text>
       )}

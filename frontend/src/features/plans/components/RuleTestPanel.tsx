@@ -38,7 +38,7 @@ export function RuleTestPanel({ direction, rule }: RuleTestPanelProps) {
             <TestResult test={test} />
           ) : (
             <Text color="muted" variant="caption">
-              No closed trade fits this rule yet. Add or import trades to see what it would have saved you.
+              No closed trade fits this rule yet. Add or import trades to test it.
             </Text>
           )}
           {test.hiddenTradeCount > 0 && (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { Spacing } from '@/constants/theme';
+import { Fonts, Spacing } from '@/constants/theme';
 import { playSelectionHaptic } from '@/utils/haptics';
 import { parseDecimal } from '@/utils/numbers';
 
@@ -56,6 +56,7 @@ export function Stepper(props: StepperProps) {
           keyboardType={
             (minimum ?? 0) < 0 ? 'numbers-and-punctuation' : isInteger ? 'number-pad' : 'decimal-pad'
           }
+          inputStyle={[styles.input, { textAlign: suffix ? 'right' : 'center' }]}
           isLabelHidden
           label={label}
           maxLength={16}
@@ -64,7 +65,7 @@ export function Stepper(props: StepperProps) {
           style={styles.field}
           trailing={
             suffix ? (
-              <Text color="muted" isNumeric>
+              <Text color="muted" isNumeric style={styles.suffix}>
                 {suffix}
               </Text>
             ) : null
@@ -87,6 +88,8 @@ export function Stepper(props: StepperProps) {
 const styles = StyleSheet.create({
   button: { paddingTop: 2 },
   field: { flex: 1 },
+  input: { fontFamily: Fonts.heavy, fontSize: 17 },
   row: { alignItems: 'flex-start', flexDirection: 'row', gap: Spacing.sm },
   stepper: { gap: 6 },
+  suffix: { flexShrink: 1, minWidth: '48%' },
 });

@@ -1,8 +1,11 @@
-import { Chip } from '@/components/ui/Chip';
+import { StyleSheet } from 'react-native';
+
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { Colors, getTint, Radii, TOUCH_TARGET } from '@/constants/theme';
 
-const DAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const DAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
 /** In `days`, 1 is Monday and 7 is Sunday. */
 type WeekdayPickerProps = { days: number[]; error?: string; onChange: (days: number[]) => void };
@@ -14,15 +17,24 @@ export function WeekdayPicker({ days, error, onChange }: WeekdayPickerProps) {
     );
   return (
     <>
-      <Row gap="xs" isWrapping>
-        {DAY_NAMES.map((name, index) => (
-          <Chip
-            isSelected={days.includes(index + 1)}
-            key={name}
-            label={name}
-            onPress={() => toggleDay(index + 1)}
-          />
-        ))}
+      <Row gap="xs">
+        {DAY_NAMES.map((name, index) => {
+          const isSelected = days.includes(index + 1);
+          return (
+            <Touchable
+              aria-checked={isSelected}
+              aria-label={name}
+              key={name}
+              onPress={() => toggleDay(index + 1)}
+              role="checkbox"
+              style={[styles.day, isSelected && styles.selectedDay]}
+            >
+              <Text color={isSelected ? 'accent' : 'muted'} variant="captionStrong">
+                {name.slice(0, 2)}
+              </Text>
+            </Touchable>
+          );
+        })}
       </Row>
       {error && (
         <Text color="danger" role="alert" variant="caption">
@@ -32,3 +44,16 @@ export function WeekdayPicker({ days, error, onChange }: WeekdayPickerProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  day: {
+    alignItems: 'center',
+    borderColor: Colors.border,
+    borderRadius: Radii.tile,
+    borderWidth: 1,
+    flex: 1,
+    height: TOUCH_TARGET,
+    justifyContent: 'center',
+  },
+  selectedDay: { backgroundColor: getTint('accent'), borderColor: Colors.accent },
+});
