@@ -16,7 +16,12 @@ def request_check(client, **changes):
 
 def get_figures(client, **changes):
     check = request_check(client, **changes).raise_for_status().json()
-    return check["rewardRisk"], Decimal(check["totalRisk"]), Decimal(check["possibleProfit"]), check["currency"]
+    return (
+        check["rewardRisk"],
+        Decimal(check["totalRisk"]),
+        Decimal(check["possibleProfit"]),
+        check["currency"],
+    )
 
 
 def get_states(client, **changes):
@@ -118,7 +123,11 @@ def test_size_from_the_risk_rule_is_unknown_without_an_account_size(client):
 def test_checklist_marks_rules_followed_broken_and_open(funded_client):
     states = get_states(funded_client, qty="51")
 
-    assert (states["stopRequired"], states["maxRiskPerTrade"], states["maxLossRMultiple"]) == ("followed", "broken", "open")
+    assert (states["stopRequired"], states["maxRiskPerTrade"], states["maxLossRMultiple"]) == (
+        "followed",
+        "broken",
+        "open",
+    )
 
 
 def test_setup_adds_its_entry_conditions_on_the_free_tier(client, runtime):
@@ -151,10 +160,24 @@ def test_instrument_names_its_multiplier_and_unit(client, symbol, expected):
     assert (body["symbol"], body["multiplier"], body["sizeUnit"], body["asset"] is not None) == expected
 
 
+def test_chart_starts_on_daily_bars_without_hourly_ones(client, runtime):
+    store_closes(runtime, "AAPL", "1d", [200] * 20, wick_ratio=0.01)
+
+    body = client.get("/planner/instrument", params={"symbol": "AAPL"}).json()
+
+    assert body["chartStart"] == {"timeframe": "1d", "price": 200, "atr": pytest.approx(4)}
+
+
 AMOUNTS = strategies.decimals(min_value="0.00001", max_value=1000, places=5)
 
 
-@given(distance=AMOUNTS, fees=AMOUNTS, rate=AMOUNTS, limit=AMOUNTS, step=strategies.sampled_from(["1", "0.000001"]))
+@given(
+    distance=AMOUNTS,
+    fees=AMOUNTS,
+    rate=AMOUNTS,
+    limit=AMOUNTS,
+    step=strategies.sampled_from(["1", "0.000001"]),
+)
 def test_max_qty_is_within_the_limit_and_one_more_step_is_not(distance, fees, rate, limit, step):
     entry = Decimal(2000)
     terms = TradeTerms(Side.LONG, entry, entry - distance, entry + 1, fees, Decimal(5), rate)

@@ -17,7 +17,7 @@ def get_planner_instrument(
     return service.describe_instrument(context, user, symbol)
 
 
-@router.post("/check", tags=["planCheck"])
+@router.post("/check", tags=["account", "plans", "trades"])
 def check_planned_trade(context: RequestContext, user: CurrentUser, request: PlanCheckRequest) -> PlanCheck:
     """Return the figures of a trade entered now, and each rule's result. Nothing is stored."""
     return service.check_trade(context, user, request)

@@ -4,18 +4,29 @@ from decimal import Decimal
 
 from app.core.errors import InvalidRequestError
 from app.core.runtime import Context
-from app.engines.market.types import Asset
+from app.engines.indicators.formulas import compute_atr_percent
+from app.engines.indicators.history import BarHistory
+from app.engines.market.types import Asset, Timeframe
 from app.engines.positions.money import is_on_loss_side
 from app.engines.positions.types import ONE, Instrument, InstrumentKind, Side
 from app.engines.trade_planning import TradeTerms, compute_figures, compute_max_qty
 from app.features.accounts.models import User
 from app.features.judging.checks import HypotheticalTrade, check_hypothetical_trade, get_risk_limit
+from app.features.market.bar_store import read_bars
+from app.features.market.quotes import list_quotes
 from app.features.market.service import describe_asset
-from app.features.planner.schemas import PlanCheck, PlanCheckRequest, PlannerInstrument
+from app.features.planner.schemas import ChartStart, PlanCheck, PlanCheckRequest, PlannerInstrument
 from app.features.plans.service import find_default_plan, get_plan
 from app.features.trades.conversion import find_base_rate
 from app.features.trades.instruments import find_traded_asset, resolve_instrument
 
+_ATR_PERIOD = 14
+_PREFERRED_TIMEFRAMES = (
+    Timeframe.ONE_HOUR,
+    Timeframe.ONE_DAY,
+    Timeframe.FIFTEEN_MINUTES,
+    Timeframe.FIVE_MINUTES,
+)
 # Every other kind trades in whole units.
 _FRACTIONAL_QTY_STEPS = {InstrumentKind.CRYPTO_SPOT: Decimal("0.000001"), InstrumentKind.CFD: Decimal("0.01")}
 _SIZE_UNITS = {
@@ -31,6 +42,18 @@ def _get_size_unit(instrument: Instrument, asset: Asset | None) -> str:
     return _SIZE_UNITS.get(instrument.kind, "units")
 
 
+def _find_chart_start(context: Context, asset: Asset) -> ChartStart | None:
+    for timeframe in _PREFERRED_TIMEFRAMES:
+        bars = read_bars(context, asset.symbol, timeframe)
+        if len(bars) > _ATR_PERIOD:
+            (atr_percents,) = compute_atr_percent(BarHistory(bars, asset.calendar, timeframe), _ATR_PERIOD)
+            (quote,) = list_quotes(context, [asset])
+            return ChartStart(
+                timeframe=timeframe, price=quote.price, atr=quote.price * atr_percents[-1] / 100
+            )
+    return None
+
+
 def describe_instrument(context: Context, user: User, symbol: str) -> PlannerInstrument:
     instrument = resolve_instrument(symbol)
     asset = find_traded_asset(symbol, instrument.kind)
@@ -38,6 +61,7 @@ def describe_instrument(context: Context, user: User, symbol: str) -> PlannerIns
     return PlannerInstrument(
         symbol=asset.symbol if asset else symbol,
         asset=describe_asset(context, asset) if asset else None,
+        chart_start=_find_chart_start(context, asset) if asset else None,
         multiplier=instrument.multiplier,
         currency=instrument.currency,
         figure_currency=user.base_currency if rate else instrument.currency,
@@ -67,7 +91,13 @@ def check_trade(context: Context, user: User, request: PlanCheckRequest) -> Plan
     asset = find_traded_asset(request.symbol, instrument.kind)
     rate = find_base_rate(context, user, instrument.currency)
     terms = TradeTerms(
-        request.side, request.entry, request.stop, request.target, request.fees, instrument.multiplier, rate or ONE
+        request.side,
+        request.entry,
+        request.stop,
+        request.target,
+        request.fees,
+        instrument.multiplier,
+        rate or ONE,
     )
 
     plan = setup or find_default_plan(context, user)

@@ -8,7 +8,7 @@ from app.features.scanner.schemas import ScannerSetup, ScannerStatus, ScanResult
 router = APIRouter(prefix="/scan", tags=["scan"])
 
 
-@router.get("")
+@router.get("", tags=["account"])
 def get_scanner_status(context: RequestContext, user: CurrentUser) -> ScannerStatus:
     """Return the last results without scanning."""
     return service.get_status(context, user)
