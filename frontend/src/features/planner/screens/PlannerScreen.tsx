@@ -1,5 +1,83 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { AssetPickerSheet } from '@/features/market/components/AssetPickerSheet';
+import { PlannerForm } from '@/features/planner/components/PlannerForm';
+import { QueryView } from '@/features/shared/QueryView';
+import { useCachedQuery } from '@/hooks/useCachedQuery';
+import { useGetPlannerInstrumentQuery, useListPlansQuery } from '@/services/api/generated';
+
+const TITLE = 'Plan a trade';
+
+type PlannerParams = { planId?: string; side?: string; symbol?: string };
 
 export function PlannerScreen() {
-  return <Screen title="Plan a trade">{null}</Screen>;
+  const { planId, side, symbol } = useLocalSearchParams<PlannerParams>();
+  return symbol ? <PlannerLoader key={symbol} planId={planId} side={side} symbol={symbol} /> : <AssetChoice />;
+}
+
+function AssetChoice() {
+  const [isPickerVisible, setIsPickerVisible] = useState(true);
+  return (
+    <Screen title={TITLE}>
+      <EmptyState
+        action={{ label: 'Choose an asset', onPress: () => setIsPickerVisible(true) }}
+        icon="target"
+        message="Set your entry, stop and target on its chart, and check them against your rules."
+        title="What do you want to trade?"
+      />
+      <AssetPickerSheet
+        isVisible={isPickerVisible}
+        onClose={() => setIsPickerVisible(false)}
+        onSelect={({ symbol }) => router.setParams({ symbol })}
+      />
+    </Screen>
+  );
+}
+
+function PlannerLoader({ planId, side, symbol }: PlannerParams & { symbol: string }) {
+  const instrumentResult = useGetPlannerInstrumentQuery({ symbol }, { refetchOnMountOrArgChange: true });
+  const instrument = useCachedQuery(instrumentResult);
+  const plans = useCachedQuery(useListPlansQuery());
+  // The lines start at the price, so a cached one is used only if the first request fails.
+  const [hasReplied, setHasReplied] = useState(false);
+  if (!hasReplied && !instrumentResult.isFetching) setHasReplied(true);
+
+  if (hasReplied && instrument.data && plans.data) {
+    const linkedPlan = plans.data.items.find(({ id }) => id === planId);
+    const initialSide = side === 'long' || side === 'short' ? side : (linkedPlan?.direction ?? 'long');
+    const setup = linkedPlan ?? plans.data.items.find(({ isDefault }) => isDefault);
+    return (
+      <PlannerForm
+        initialPlanId={setup?.direction === initialSide ? setup.id : null}
+        initialSide={initialSide}
+        instrument={instrument.data}
+        plans={plans.data.items}
+      />
+    );
+  }
+  const query = {
+    error: instrument.error ?? plans.error,
+    refetch: () => Promise.all([instrument.refetch(), plans.refetch()]),
+  };
+  return (
+    <Screen subtitle={symbol} title={TITLE}>
+      <QueryView
+        query={query}
+        skeleton={
+          <>
+            <Skeleton height={350} />
+            <Skeleton height={64} />
+            <SkeletonRows rowCount={3} />
+          </>
+        }
+      >
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
 }

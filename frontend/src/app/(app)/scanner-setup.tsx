@@ -1,0 +1,3 @@
+import { ScannerSetupScreen } from '@/features/scanner/screens/ScannerSetupScreen';
+
+export default ScannerSetupScreen;

@@ -1,0 +1,32 @@
+import { MetricTile } from '@/components/ui/MetricTile';
+import { Row } from '@/components/ui/Row';
+import type { Figures } from '@/features/planner/tradeTerms';
+import { formatMoney, formatNumber, getSignTone } from '@/utils/numbers';
+
+const NO_VALUE = '—';
+
+type FigureTilesProps = { currency: string; figures: Figures | null };
+
+/** Rounds down, so that 1.99 never reads as meeting a limit of 2, and shows a second decimal only if needed. */
+function formatRewardRisk(rewardRisk: number): string {
+  const hundredths = Math.floor(Number((rewardRisk * 100).toFixed(6)));
+  return formatNumber(hundredths / 100, { decimals: hundredths % 10 === 0 ? 1 : 2 });
+}
+
+export function FigureTiles({ currency, figures }: FigureTilesProps) {
+  return (
+    <Row isWrapping>
+      <MetricTile label="Risk/reward" value={figures ? formatRewardRisk(figures.rewardRisk) : NO_VALUE} />
+      <MetricTile
+        color={figures ? 'danger' : 'text'}
+        label="Total risk"
+        value={figures ? formatMoney(figures.totalRisk, currency) : NO_VALUE}
+      />
+      <MetricTile
+        color={figures ? getSignTone(figures.possibleProfit) : 'text'}
+        label="Possible profit"
+        value={figures ? formatMoney(figures.possibleProfit, currency) : NO_VALUE}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,162 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { showToast } from '@/components/ui/Toasts';
+import { ChartCard } from '@/features/planner/components/ChartCard';
+import type { LineDrag } from '@/features/planner/components/DraggableLines';
+import { FigureTiles } from '@/features/planner/components/FigureTiles';
+import { PlanChecklist } from '@/features/planner/components/PlanChecklist';
+import { PriceFields, SizeFields } from '@/features/planner/components/TermsFields';
+import {
+  computeFigures,
+  findSideErrors,
+  getInitialPrices,
+  hasValidSides,
+  mirrorPrices,
+  pricesSchema,
+  termsSchema,
+  type TermsInput,
+} from '@/features/planner/tradeTerms';
+import { usePlanCheck } from '@/features/planner/usePlanCheck';
+import { SetupPicker } from '@/features/plans/components/SetupPicker';
+import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import { UnsavedChangesGuard } from '@/features/shared/UnsavedChangesGuard';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useCreateTradeMutation, type PlannerInstrument, type Side, type TradingPlan } from '@/services/api/generated';
+import { playSuccessHaptic } from '@/utils/haptics';
+
+const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
+type PlannerFormProps = {
+  initialPlanId: string | null;
+  initialSide: Side;
+  instrument: PlannerInstrument;
+  plans: readonly TradingPlan[];
+};
+
+export function PlannerForm({ initialPlanId, initialSide, instrument, plans }: PlannerFormProps) {
+  const { asset, chartStart, figureCurrency, symbol } = instrument;
+  const isOffline = useIsOffline();
+  const { control, formState, setValue } = useForm({
+    defaultValues: {
+      ...getInitialPrices(initialSide, instrument),
+      fees: '',
+      qty: null,
+      setupPlanId: initialPlanId,
+      side: initialSide,
+    },
+    mode: 'onChange',
+    resolver: zodResolver(termsSchema),
+  });
+  const values = useWatch({ control }) as TermsInput;
+  const [drag, setDrag] = useState<LineDrag | null>(null);
+  // A retry after a lost reply sends the same id, so the trade is stored once.
+  const [externalId] = useState(randomUUID);
+  const [createTrade, creation] = useCreateTradeMutation();
+
+  const { side } = values;
+  const prices = pricesSchema.safeParse(values).data ?? null;
+  const draggedPrice = drag && { [drag.name]: drag.price };
+  const sideErrors = prices ? findSideErrors(side, { ...prices, ...draggedPrice }) : {};
+  const parsedTerms = termsSchema.safeParse(values).data;
+  const terms = parsedTerms && hasValidSides(side, parsedTerms) ? parsedTerms : null;
+  const planCheck = usePlanCheck(symbol, terms);
+  const qty = parsedTerms?.qty ?? planCheck.check?.qty;
+  const figures = parsedTerms && qty ? computeFigures({ ...parsedTerms, ...draggedPrice, qty }, instrument) : null;
+  const setup = plans.find(({ id }) => id === values.setupPlanId);
+  const isSizeSettled = terms !== null && (terms.qty !== null || planCheck.isCurrent);
+
+  // The guard has to see that nothing is unsaved before the screen is left.
+  const savedTradeId = creation.data?.id;
+  useEffect(() => {
+    if (savedTradeId) router.replace({ params: { id: savedTradeId }, pathname: '/trade/[id]' });
+  }, [savedTradeId]);
+
+  function dropLine({ name, price }: LineDrag) {
+    setValue(name, price, EDIT_OPTIONS);
+    setDrag(null);
+  }
+
+  function switchSide() {
+    const newSide = side === 'long' ? 'short' : 'long';
+    const counterpart = plans.find((plan) => plan.template === setup?.template && plan.direction === newSide);
+    setValue('side', newSide, EDIT_OPTIONS);
+    setValue('setupPlanId', counterpart?.id ?? null, EDIT_OPTIONS);
+    if (!prices || !hasValidSides(side, prices)) return;
+    const { stop, target } = mirrorPrices(prices);
+    setValue('stop', stop, EDIT_OPTIONS);
+    setValue('target', target, EDIT_OPTIONS);
+  }
+
+  async function saveTrade() {
+    if (!terms || !qty) return;
+    const { error } = await createTrade({ tradeCreation: { ...terms, externalId, qty, status: 'planned', symbol } });
+    if (error) return;
+    playSuccessHaptic();
+    showToast({ message: 'It links to the real trade if you enter within 24 hours.', title: 'Planned trade saved' });
+  }
+
+  return (
+    <Screen
+      actions={
+        <Chip
+          icon="swap"
+          isSelected
+          label={side === 'long' ? 'Long' : 'Short'}
+          onPress={switchSide}
+          tone={side === 'long' ? 'success' : 'danger'}
+        />
+      }
+      footer={
+        <>
+          <ErrorNotice error={creation.error} />
+          <Button
+            isDisabled={isOffline || !isSizeSettled}
+            isLoading={creation.isLoading}
+            label="Save planned trade"
+            onPress={() => void saveTrade()}
+          />
+        </>
+      }
+      subtitle={`${asset?.displaySymbol ?? symbol} · ${setup?.name ?? 'No setup'}`}
+      title="Plan a trade"
+    >
+      {chartStart ? (
+        <ChartCard
+          drag={drag}
+          initialTimeframe={chartStart.timeframe}
+          onDrag={setDrag}
+          onDrop={dropLine}
+          prices={prices}
+          symbol={symbol}
+        />
+      ) : (
+        <Notice icon="candles" message={`There is no chart for ${symbol}. Type your prices below.`} tone="muted" />
+      )}
+      <FigureTiles currency={figureCurrency} figures={figures} />
+      <PriceFields control={control} drag={drag} sideErrors={sideErrors} />
+      <SizeFields
+        control={control}
+        instrument={instrument}
+        isSizeTyped={values.qty !== null}
+        onUseRiskRule={() => setValue('qty', null, EDIT_OPTIONS)}
+        qtyText={values.qty ?? qty ?? ''}
+        riskRuleQty={planCheck.check?.riskRuleQty}
+      />
+      <SetupPicker
+        direction={side}
+        onChange={(planId) => setValue('setupPlanId', planId, EDIT_OPTIONS)}
+        value={values.setupPlanId}
+      />
+      <PlanChecklist hasValidTerms={terms !== null} planCheck={planCheck} />
+      <UnsavedChangesGuard hasChanges={formState.isDirty && !savedTradeId} />
+    </Screen>
+  );
+}
