@@ -14,7 +14,10 @@ type ChartWindow = { count: number; offset: number };
 function limitWindow({ count, offset }: ChartWindow, totalCount: number): ChartWindow {
   'worklet';
   const limitedCount = Math.round(clamp(count, MIN_CANDLE_COUNT, MAX_CANDLE_COUNT));
-  return { count: limitedCount, offset: Math.round(clamp(offset, 0, Math.max(0, totalCount - limitedCount))) };
+  return {
+    count: limitedCount,
+    offset: Math.round(clamp(offset, 0, Math.max(0, totalCount - limitedCount))),
+  };
 }
 
 /** The candles in view, moved by a pan and a pinch. The chart redraws only when a whole candle changes. */

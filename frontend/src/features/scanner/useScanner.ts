@@ -24,7 +24,8 @@ export function useScanner() {
 
   // The status is refetched after a scan. Until it arrives, the scan's own reply is the newer one.
   const isReplyNewer =
-    scan.data !== undefined && (!lastScan || Date.parse(scan.data.scannedAt) > Date.parse(lastScan.scannedAt));
+    scan.data !== undefined &&
+    (!lastScan || Date.parse(scan.data.scannedAt) > Date.parse(lastScan.scannedAt));
   const reply = isReplyNewer ? scan.data : undefined;
   const hasNoMarketData = reply?.checkedAssetCount === 0;
   const result = hasNoMarketData ? (lastScan ?? reply) : (reply ?? lastScan);
@@ -35,7 +36,8 @@ export function useScanner() {
     isScanning: scan.isLoading,
     refresh: () => Promise.all([scanIfAllowed(), status.refetch()]),
     result,
-    scanError: scan.error && !EXPLAINED_ERROR_CODES.includes(getErrorCode(scan.error)) ? scan.error : undefined,
+    scanError:
+      scan.error && !EXPLAINED_ERROR_CODES.includes(getErrorCode(scan.error)) ? scan.error : undefined,
     status,
   };
 }

@@ -24,12 +24,22 @@ export function ChartCard({ initialTimeframe, symbol, ...lineProps }: ChartCardP
 
   return (
     <Card style={styles.card}>
-      <SegmentedControl label="Timeframe" onChange={setTimeframe} options={TIMEFRAME_OPTIONS} value={timeframe} />
+      <SegmentedControl
+        label="Timeframe"
+        onChange={setTimeframe}
+        options={TIMEFRAME_OPTIONS}
+        value={timeframe}
+      />
       <View style={styles.chart}>
         <QueryView isCompact query={bars} skeleton={<Skeleton height={CHART_HEIGHT} />}>
           {(series) =>
             series.items.length > 0 ? (
-              <PlannerChart key={timeframe} levels={levels.data?.items ?? []} series={series} {...lineProps} />
+              <PlannerChart
+                key={timeframe}
+                levels={levels.data?.items ?? []}
+                series={series}
+                {...lineProps}
+              />
             ) : (
               <Text align="center" color="muted">
                 No bars on this timeframe. Choose another.

@@ -144,7 +144,9 @@ type LineHandleProps = PricedProps & {
 function LineHandle({ draggedText, getY, layout, name, prices, restingOffset }: LineHandleProps) {
   const { label, tone } = PRICE_STYLES[name];
   const offset = (draggedText ? 0 : restingOffset) - HANDLE_HEIGHT / 2;
-  const position = useAnimatedStyle(() => ({ transform: [{ translateY: getY(prices.get()[name]) + offset }] }));
+  const position = useAnimatedStyle(() => ({
+    transform: [{ translateY: getY(prices.get()[name]) + offset }],
+  }));
   const left = layout.plotWidth * (1 - HANDLE_AREA_FRACTION / 2) - HANDLE_WIDTH / 2;
   const fill = { backgroundColor: Colors[tone] };
   return (

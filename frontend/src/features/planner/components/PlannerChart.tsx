@@ -76,7 +76,11 @@ export function PlannerChart({ drag, levels, onDrag, onDrop, prices, series }: P
                 onDrag={onDrag}
                 onDrop={onDrop}
                 priceDecimals={pricePrecision}
-                prices={{ entry: Number(prices.entry), stop: Number(prices.stop), target: Number(prices.target) }}
+                prices={{
+                  entry: Number(prices.entry),
+                  stop: Number(prices.stop),
+                  target: Number(prices.target),
+                }}
                 snapPrices={visibleLevels.map(({ price }) => price)}
               />
             )}
@@ -101,7 +105,15 @@ function LevelLines({ layout, levels }: LevelLinesProps) {
         const y = layout.priceScale(price);
         return (
           <G key={price}>
-            <Line stroke={getTint('muted', 0.6)} strokeDasharray="3 4" x1={0} x2={layout.plotWidth} y1={y} y2={y} />
+            <Line
+              testID="level"
+              stroke={getTint('muted', 0.6)}
+              strokeDasharray="3 4"
+              x1={0}
+              x2={layout.plotWidth}
+              y1={y}
+              y2={y}
+            />
             <SvgText fill={Colors.muted} fontFamily={Fonts.regular} fontSize={11} x={0} y={y - 3}>
               {kind === 'support' ? 'Support' : 'Resistance'}
             </SvgText>

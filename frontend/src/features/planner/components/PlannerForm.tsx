@@ -29,7 +29,12 @@ import { SetupPicker } from '@/features/plans/components/SetupPicker';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { UnsavedChangesGuard } from '@/features/shared/UnsavedChangesGuard';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { useCreateTradeMutation, type PlannerInstrument, type Side, type TradingPlan } from '@/services/api/generated';
+import {
+  useCreateTradeMutation,
+  type PlannerInstrument,
+  type Side,
+  type TradingPlan,
+} from '@/services/api/generated';
 import { playSuccessHaptic } from '@/utils/haptics';
 
 const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
@@ -69,7 +74,8 @@ export function PlannerForm({ initialPlanId, initialSide, instrument, plans }: P
   const terms = parsedTerms && hasValidSides(side, parsedTerms) ? parsedTerms : null;
   const planCheck = usePlanCheck(symbol, terms);
   const qty = parsedTerms?.qty ?? planCheck.check?.qty;
-  const figures = parsedTerms && qty ? computeFigures({ ...parsedTerms, ...draggedPrice, qty }, instrument) : null;
+  const figures =
+    parsedTerms && qty ? computeFigures({ ...parsedTerms, ...draggedPrice, qty }, instrument) : null;
   const setup = plans.find(({ id }) => id === values.setupPlanId);
   const isSizeSettled = terms !== null && (terms.qty !== null || planCheck.isCurrent);
 
@@ -97,10 +103,15 @@ export function PlannerForm({ initialPlanId, initialSide, instrument, plans }: P
 
   async function saveTrade() {
     if (!terms || !qty) return;
-    const { error } = await createTrade({ tradeCreation: { ...terms, externalId, qty, status: 'planned', symbol } });
+    const { error } = await createTrade({
+      tradeCreation: { ...terms, externalId, qty, status: 'planned', symbol },
+    });
     if (error) return;
     playSuccessHaptic();
-    showToast({ message: 'It links to the real trade if you enter within 24 hours.', title: 'Planned trade saved' });
+    showToast({
+      message: 'It links to the real trade if you enter within 24 hours.',
+      title: 'Planned trade saved',
+    });
   }
 
   return (
@@ -138,7 +149,11 @@ export function PlannerForm({ initialPlanId, initialSide, instrument, plans }: P
           symbol={symbol}
         />
       ) : (
-        <Notice icon="candles" message={`There is no chart for ${symbol}. Type your prices below.`} tone="muted" />
+        <Notice
+          icon="candles"
+          message={`There is no chart for ${symbol}. Type your prices below.`}
+          tone="muted"
+        />
       )}
       <FigureTiles currency={figureCurrency} figures={figures} />
       <PriceFields control={control} drag={drag} sideErrors={sideErrors} />

@@ -6,7 +6,13 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import type { LineDrag } from '@/features/planner/components/DraggableLines';
-import { PRICE_NAMES, PRICE_STYLES, type Prices, type Terms, type TermsInput } from '@/features/planner/tradeTerms';
+import {
+  PRICE_NAMES,
+  PRICE_STYLES,
+  type Prices,
+  type Terms,
+  type TermsInput,
+} from '@/features/planner/tradeTerms';
 import type { PlannerInstrument } from '@/services/api/generated';
 
 type TermsControl = Control<TermsInput, unknown, Terms>;
@@ -43,7 +49,14 @@ type SizeFieldsProps = {
   riskRuleQty: string | null | undefined;
 };
 
-export function SizeFields({ control, instrument, isSizeTyped, onUseRiskRule, qtyText, riskRuleQty }: SizeFieldsProps) {
+export function SizeFields({
+  control,
+  instrument,
+  isSizeTyped,
+  onUseRiskRule,
+  qtyText,
+  riskRuleQty,
+}: SizeFieldsProps) {
   const isRuleTooTight = riskRuleQty === '0';
   const hasRuleSize = Boolean(riskRuleQty) && !isRuleTooTight;
 

@@ -17,7 +17,11 @@ type PlannerParams = { planId?: string; side?: string; symbol?: string };
 
 export function PlannerScreen() {
   const { planId, side, symbol } = useLocalSearchParams<PlannerParams>();
-  return symbol ? <PlannerLoader key={symbol} planId={planId} side={side} symbol={symbol} /> : <AssetChoice />;
+  return symbol ? (
+    <PlannerLoader key={symbol} planId={planId} side={side} symbol={symbol} />
+  ) : (
+    <AssetChoice />
+  );
 }
 
 function AssetChoice() {

@@ -21,11 +21,19 @@ export function ScanNotices({ scanner }: ScanNoticesProps) {
     );
   }
   if (scanError) {
-    return <Notice action={retry} message={`The scan failed. ${getErrorMessage(scanError)}`} tone="warning" />;
+    return (
+      <Notice action={retry} message={`The scan failed. ${getErrorMessage(scanError)}`} tone="warning" />
+    );
   }
   if (hasNoMarketData) {
     const note = status.data?.lastScan ? 'These are your last results.' : 'This didn’t count as a scan.';
-    return <Notice action={retry} message={`No asset has up-to-date data for your rules. ${note}`} tone="warning" />;
+    return (
+      <Notice
+        action={retry}
+        message={`No asset has up-to-date data for your rules. ${note}`}
+        tone="warning"
+      />
+    );
   }
   return null;
 }

@@ -31,7 +31,9 @@ function getMatchKey({ direction, symbol }: ScanMatch): string {
 }
 
 function countMatches({ matchCount, plans }: ScanResult, direction: DirectionFilter): number {
-  return direction === 'all' ? matchCount : (plans.find((plan) => plan.direction === direction)?.matchCount ?? 0);
+  return direction === 'all'
+    ? matchCount
+    : (plans.find((plan) => plan.direction === direction)?.matchCount ?? 0);
 }
 
 export function ScanResults({ result, scanner }: ScanResultsProps) {
@@ -63,7 +65,12 @@ export function ScanResults({ result, scanner }: ScanResultsProps) {
   const header = (
     <View style={styles.header}>
       <ScanNotices scanner={scanner} />
-      <ScanSummary direction={direction} isFresh={scanner.isFresh} isScanning={scanner.isScanning} result={result} />
+      <ScanSummary
+        direction={direction}
+        isFresh={scanner.isFresh}
+        isScanning={scanner.isScanning}
+        result={result}
+      />
       <AccountRules results={result.accountRules} />
       {hasBothDirections && hasCheckedAssets && (
         <SegmentedControl

@@ -25,8 +25,12 @@ type ScanSummaryProps = {
   result: ScanResult;
 };
 
-function listFunnels(result: ScanResult, direction: DirectionFilter): { name: string; steps: FunnelStep[] }[] {
-  if (direction === 'all' && result.combinedFunnel) return [{ name: result.title, steps: result.combinedFunnel }];
+function listFunnels(
+  result: ScanResult,
+  direction: DirectionFilter,
+): { name: string; steps: FunnelStep[] }[] {
+  if (direction === 'all' && result.combinedFunnel)
+    return [{ name: result.title, steps: result.combinedFunnel }];
   return result.plans
     .filter((plan) => direction === 'all' || plan.direction === direction)
     .map(({ funnel, name }) => ({ name, steps: funnel }));
@@ -94,7 +98,10 @@ export function ScanSummary({ direction, isFresh, isScanning, result }: ScanSumm
                 {sentence}
               </Text>
               <View style={styles.bar}>
-                <ProgressBar fraction={assetCount / checkedAssetCount} label={`Assets left after ${sentence}`} />
+                <ProgressBar
+                  fraction={assetCount / checkedAssetCount}
+                  label={`Assets left after ${sentence}`}
+                />
               </View>
               <Text align="right" color="muted" isNumeric style={styles.count} variant="caption">
                 {formatNumber(assetCount)}
@@ -103,7 +110,11 @@ export function ScanSummary({ direction, isFresh, isScanning, result }: ScanSumm
           ))}
         </Fragment>
       ))}
-      <SkippedSheet groups={result.skipped} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+      <SkippedSheet
+        groups={result.skipped}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </Card>
   );
 }

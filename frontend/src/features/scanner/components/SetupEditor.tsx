@@ -50,22 +50,29 @@ export function SetupEditor({ initialSetup }: SetupEditorProps) {
       footer={
         <>
           <ErrorNotice error={error} />
-          {!hasCondition && <Notice message="Switch on at least one entry condition to scan." tone="warning" />}
+          {!hasCondition && (
+            <Notice message="Switch on at least one entry condition to scan." tone="warning" />
+          )}
           <Button
             isDisabled={isOffline || !isValid || !hasCondition}
             isLoading={isLoading}
             label="Save scanner"
-            onPress={() => void saveSetup({ scannerSetup: { direction, rules: rules.map(convertToDraft), template } })}
+            onPress={() =>
+              void saveSetup({ scannerSetup: { direction, rules: rules.map(convertToDraft), template } })
+            }
           />
         </>
       }
       subtitle={describeRuleCount(rules)}
       title="Scanner rules"
     >
-      <SectionHeader action={{ label: 'Change template', onPress: () => setIsPickerVisible(true) }} title={name} />
+      <SectionHeader
+        action={{ label: 'Change template', onPress: () => setIsPickerVisible(true) }}
+        title={name}
+      />
       <Text color="muted" variant="caption">
-        These are the {direction} rules. Saving mirrors them for {direction === 'long' ? 'short' : 'long'}, and both
-        appear in your plans.
+        These are the {direction} rules. Saving mirrors them for {direction === 'long' ? 'short' : 'long'},
+        and both appear in your plans.
       </Text>
       <PlanRulesEditor
         direction={direction}

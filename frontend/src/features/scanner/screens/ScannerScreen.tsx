@@ -47,7 +47,12 @@ export function ScannerScreen() {
     <Screen
       actions={
         status.data && (
-          <IconButton color="accent" icon="settings" label="Scanner rules" onPress={() => router.push('/scanner-setup')} />
+          <IconButton
+            color="accent"
+            icon="settings"
+            label="Scanner rules"
+            onPress={() => router.push('/scanner-setup')}
+          />
         )
       }
       isScrollable={false}
@@ -64,7 +69,11 @@ export function ScannerScreen() {
         />
       ) : (
         <QueryView
-          query={{ data: result ?? undefined, error: result ? undefined : (scanError ?? status.error), refetch: refresh }}
+          query={{
+            data: result ?? undefined,
+            error: result ? undefined : (scanError ?? status.error),
+            refetch: refresh,
+          }}
           skeleton={
             <>
               <Skeleton height={170} />
