@@ -143,7 +143,7 @@ def find_gaps(readings: Readings, times: TimeArray | int) -> NDArray[np.uint8]:
 
 def _sample_at_counts(values: FloatArray, bar_counts: TimeArray, column_count: int) -> FloatArray:
     padded = np.concatenate((np.full(column_count, np.nan), values))
-    return padded[bar_counts[:, np.newaxis] + np.arange(column_count)]
+    return np.lib.stride_tricks.sliding_window_view(padded, column_count)[bar_counts]
 
 
 def evaluate_condition(condition: Condition, history: BarHistory, times: TimeArray) -> list[ConditionResult]:
