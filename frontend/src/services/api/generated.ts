@@ -250,6 +250,19 @@ const injectedRtkApi = api
         }),
         providesTags: ['market'],
       }),
+      getPlannerInstrument: build.query<GetPlannerInstrumentApiResponse, GetPlannerInstrumentApiArg>({
+        query: (queryArg) => ({
+          url: `/planner/instrument`,
+          params: {
+            symbol: queryArg['symbol'],
+          },
+        }),
+        providesTags: ['account'],
+      }),
+      checkPlannedTrade: build.query<CheckPlannedTradeApiResponse, CheckPlannedTradeApiArg>({
+        query: (queryArg) => ({ url: `/planner/check`, method: 'POST', body: queryArg.planCheckRequest }),
+        providesTags: ['account', 'plans', 'trades'],
+      }),
       getRuleCatalog: build.query<GetRuleCatalogApiResponse, GetRuleCatalogApiArg>({
         query: () => ({ url: `/rules/catalog` }),
         providesTags: ['ruleCatalog'],
@@ -332,7 +345,7 @@ const injectedRtkApi = api
       }),
       getScannerStatus: build.query<GetScannerStatusApiResponse, GetScannerStatusApiArg>({
         query: () => ({ url: `/scan` }),
-        providesTags: ['scan'],
+        providesTags: ['scan', 'account'],
       }),
       runScan: build.mutation<RunScanApiResponse, RunScanApiArg>({
         query: () => ({ url: `/scan`, method: 'POST' }),
@@ -580,6 +593,14 @@ export type ListNewsApiArg = {
   symbols?: string | null;
   cursor?: string | null;
   limit?: number;
+};
+export type GetPlannerInstrumentApiResponse = /** status 200 Successful Response */ PlannerInstrument;
+export type GetPlannerInstrumentApiArg = {
+  symbol: string;
+};
+export type CheckPlannedTradeApiResponse = /** status 200 Successful Response */ PlanCheck;
+export type CheckPlannedTradeApiArg = {
+  planCheckRequest: PlanCheckRequest;
 };
 export type GetRuleCatalogApiResponse = /** status 200 Successful Response */ RuleCatalog;
 export type GetRuleCatalogApiArg = void;
@@ -1367,7 +1388,64 @@ export type PageNewsItem = {
   items: NewsItem[];
   nextCursor: string | null;
 };
+export type ChartStart = {
+  timeframe: Timeframe;
+  price: number;
+  atr: number;
+};
+export type PlannerInstrument = {
+  symbol: string;
+  /** Null for a symbol outside the asset list: it has no chart. */
+  asset: AssetDetail | null;
+  /** Null without enough bars. */
+  chartStart: ChartStart | null;
+  multiplier: string;
+  /** Of fees. */
+  currency: string;
+  /** The base currency, or `currency` if no rate is stored. */
+  figureCurrency: string;
+  /** Units of `figureCurrency` per unit of `currency`. */
+  figureRate: string;
+  sizeUnit: string;
+};
 export type Topic = 'entry' | 'risk' | 'stopTarget' | 'discipline' | 'hours';
+export type RuleState = 'followed' | 'broken' | 'open';
+export type RuleResult = {
+  ruleId: string;
+  key: string;
+  topic: Topic;
+  state: RuleState;
+  /** The rule, in the user's words. */
+  sentence: string;
+  /** The evidence, or why the rule is open, in the user's words. */
+  detail: string;
+  measure: Measure;
+  measured: number | null;
+  limit: number | null;
+  reason: Reason | null;
+};
+export type PlanCheck = {
+  qty: string;
+  /** The largest size within the risk rule; 0 if none is, null if its limit is unknown. */
+  riskRuleQty: string | null;
+  rewardRisk: number;
+  totalRisk: string;
+  possibleProfit: string;
+  currency: string;
+  ruleResults: RuleResult[];
+};
+export type PlanCheckRequest = {
+  symbol: string;
+  side: Side;
+  entry: string;
+  stop: string;
+  target: string;
+  /** Defaults to `riskRuleQty`, or else to 1. */
+  qty?: string | null;
+  fees?: string;
+  /** Without it, the default plan's rules apply. */
+  setupPlanId?: string | null;
+};
 export type ControlKind = 'number' | 'integer' | 'limit' | 'choice' | 'time' | 'timezone' | 'weekdays';
 export type CatalogOption = {
   value: string;
@@ -1670,21 +1748,6 @@ export type ScannedPlan = {
   conditions: ScanCondition[];
   funnel: FunnelStep[];
   matchCount: number;
-};
-export type RuleState = 'followed' | 'broken' | 'open';
-export type RuleResult = {
-  ruleId: string;
-  key: string;
-  topic: Topic;
-  state: RuleState;
-  /** The rule, in the user's words. */
-  sentence: string;
-  /** The evidence, or why the rule is open, in the user's words. */
-  detail: string;
-  measure: Measure;
-  measured: number | null;
-  limit: number | null;
-  reason: Reason | null;
 };
 export type ScanMatch = {
   asset: AssetSummary;
@@ -2010,6 +2073,10 @@ export const {
   useLazyListBarsQuery,
   useListNewsQuery,
   useLazyListNewsQuery,
+  useGetPlannerInstrumentQuery,
+  useLazyGetPlannerInstrumentQuery,
+  useCheckPlannedTradeQuery,
+  useLazyCheckPlannedTradeQuery,
   useGetRuleCatalogQuery,
   useLazyGetRuleCatalogQuery,
   useGetRuleSentenceQuery,

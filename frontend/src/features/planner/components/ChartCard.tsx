@@ -7,7 +7,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Spacing } from '@/constants/theme';
 import { FreshnessLabel } from '@/features/market/components/FreshnessLabel';
-import { TIMEFRAME_OPTIONS } from '@/features/market/timeframes';
+import { TIMEFRAME_OPTIONS } from '@/features/market/labels';
 import { CHART_HEIGHT, PlannerChart, type LineProps } from '@/features/planner/components/PlannerChart';
 import { QueryView } from '@/features/shared/QueryView';
 import { useCachedQuery } from '@/hooks/useCachedQuery';

@@ -6,6 +6,7 @@ import { CandleChart } from '@/components/charts/CandleChart';
 import { getPriceRange, type CandleLayout } from '@/components/charts/candleLayout';
 import { IconButton } from '@/components/ui/IconButton';
 import { Colors, Fonts, getTint } from '@/constants/theme';
+import { formatAxisTime } from '@/features/market/labels';
 import {
   DraggableLines,
   HANDLE_AREA_FRACTION,
@@ -15,7 +16,6 @@ import { PRICE_NAMES, PRICE_STYLES, type Prices } from '@/features/planner/trade
 import { useChartWindow } from '@/features/planner/useChartWindow';
 import { useAccount } from '@/hooks/useAccount';
 import type { CandleSeries, PriceLevel } from '@/services/api/generated';
-import { formatInstant } from '@/utils/dates';
 import { formatPrice } from '@/utils/numbers';
 
 export const CHART_HEIGHT = 250;
@@ -47,14 +47,13 @@ export function PlannerChart({ drag, levels, onDrag, onDrop, prices, series }: P
   );
   const padding = Math.max((high - low) * RANGE_PADDING_FRACTION, 10 ** -pricePrecision);
   const visibleLevels = levels.filter(({ price }) => price >= low - padding && price <= high + padding);
-  const timePattern = series.timeframe === '1d' || series.timeframe === '1h' ? 'd MMM' : 'HH:mm';
   const lineSummary = lines.map(({ label, price }) => ` ${label} ${formatPrice(price, pricePrecision)}.`);
 
   return (
     <View>
       <CandleChart
         candles={candles}
-        formatTime={({ time }) => formatInstant(time, timePattern, timezone)}
+        formatTime={(candle) => formatAxisTime(candle, series.timeframe, timezone)}
         height={CHART_HEIGHT}
         lines={lines.filter(({ name }) => name !== drag?.name)}
         priceDecimals={pricePrecision}

@@ -1,17 +1,13 @@
 import { router } from 'expo-router';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { LineChart } from '@/components/charts/LineChart';
-import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { Colors, Radii, Spacing } from '@/constants/theme';
+import { AssetRow } from '@/features/market/components/AssetRow';
+import { QuoteFigures } from '@/features/market/components/QuoteFigures';
 import { useListQuotesQuery, type ScanCondition, type ScanMatch } from '@/services/api/generated';
-import { formatCount, formatNumber, formatPercent, formatPrice, getSignTone } from '@/utils/numbers';
-
-const MIN_SPARKLINE_SCREEN_WIDTH = 360;
+import { formatNumber, formatPrice } from '@/utils/numbers';
 
 type MatchRowProps = {
   conditions: readonly ScanCondition[];
@@ -23,61 +19,34 @@ type MatchRowProps = {
 };
 
 export function MatchRow({ conditions, isExpanded, match, onToggle, pageSymbols }: MatchRowProps) {
-  const { asset, direction, planId, sparkline, symbol } = match;
-  const { width } = useWindowDimensions();
+  const { asset, direction, planId, price, sparkline, symbol } = match;
   const { currentData: quotes } = useListQuotesQuery({ symbols: pageSymbols });
   const quote = quotes?.items.find((item) => item.symbol === symbol);
-  const changePct = quote?.changePct ?? null;
-  const isRising = (sparkline.at(-1) ?? 0) >= (sparkline[0] ?? 0);
 
   return (
     <>
-      <Row style={styles.row}>
-        <Touchable
-          onPress={() => router.push({ params: { planId, side: direction, symbol }, pathname: '/planner' })}
-          style={styles.link}
-        >
-          <Avatar name={symbol} />
-          <View style={styles.growing}>
-            <Text numberOfLines={1} variant="strong">
-              {asset.displaySymbol}
+      <AssetRow
+        action={
+          <IconButton
+            color="muted"
+            icon={isExpanded ? 'chevronUp' : 'chevronDown'}
+            label={`${isExpanded ? 'Hide' : 'Show'} why ${asset.displaySymbol} matches`}
+            onPress={onToggle}
+            variant="plain"
+          />
+        }
+        asset={asset}
+        onPress={() => router.push({ params: { planId, side: direction, symbol }, pathname: '/planner' })}
+        subtitle={
+          <>
+            <Text color={direction === 'long' ? 'success' : 'danger'} variant="caption">
+              {direction === 'long' ? 'Long' : 'Short'}
             </Text>
-            <Text color="muted" numberOfLines={1} variant="caption">
-              <Text color={direction === 'long' ? 'success' : 'danger'} variant="caption">
-                {direction === 'long' ? 'Long' : 'Short'}
-              </Text>
-              {` · ${asset.name}`}
-            </Text>
-          </View>
-          {width >= MIN_SPARKLINE_SCREEN_WIDTH && (
-            <View style={styles.sparkline}>
-              <LineChart
-                height={28}
-                summary={`${isRising ? 'Up' : 'Down'} over the last ${formatCount(sparkline.length, 'bar')}`}
-                tone={isRising ? 'success' : 'danger'}
-                values={sparkline}
-              />
-            </View>
-          )}
-          <View style={styles.figures}>
-            <Text align="right" isNumeric variant="strong">
-              {formatPrice(quote?.price ?? match.price, asset.pricePrecision)}
-            </Text>
-            {changePct !== null && (
-              <Text align="right" color={getSignTone(changePct)} isNumeric variant="caption">
-                {formatPercent(changePct, { isSigned: true })}
-              </Text>
-            )}
-          </View>
-        </Touchable>
-        <IconButton
-          color="muted"
-          icon={isExpanded ? 'chevronUp' : 'chevronDown'}
-          label={`${isExpanded ? 'Hide' : 'Show'} why ${asset.displaySymbol} matches`}
-          onPress={onToggle}
-          variant="plain"
-        />
-      </Row>
+            {` · ${asset.name}`}
+          </>
+        }
+        trailing={<QuoteFigures asset={asset} fallbackPrice={price} fetchedQuote={quote} sparkline={sparkline} />}
+      />
       {isExpanded && <MatchValues conditions={conditions} match={match} />}
     </>
   );
@@ -105,12 +74,6 @@ function MatchValues({ conditions, match }: Pick<MatchRowProps, 'conditions' | '
 }
 
 const styles = StyleSheet.create({
-  figures: { minWidth: 60 },
-  growing: { flex: 1 },
-  link: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: Spacing.sm, minHeight: 56 },
-  // The button's touch target reaches into the card's padding.
-  row: { gap: 0, marginRight: -Spacing.lg },
-  sparkline: { width: 52 },
   values: {
     backgroundColor: Colors.tile,
     borderRadius: Radii.tile,
