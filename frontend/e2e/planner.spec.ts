@@ -24,7 +24,7 @@ test('acceptance 4: the figures are 3.0, 50 and 150, and the trade is saved as p
     await expect(page.getByText(figure, { exact: true })).toBeVisible();
   }
   await page.getByRole('button', { name: 'Save planned trade' }).click();
-  await expect(page).toHaveURL(/\/trade\//);
+  await expect(page.getByText('Planned trade saved to your journal')).toBeVisible();
   const { items } = await (await client.get('/trades')).json();
   expect(items).toMatchObject([{ entry: '100', qty: '10', status: 'planned', stop: '95', target: '115' }]);
 });

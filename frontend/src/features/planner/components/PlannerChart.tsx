@@ -6,7 +6,7 @@ import { CandleChart } from '@/components/charts/CandleChart';
 import { getPriceRange, type CandleLayout } from '@/components/charts/candleLayout';
 import { IconButton } from '@/components/ui/IconButton';
 import { Colors, Fonts, getTint } from '@/constants/theme';
-import { formatAxisTime } from '@/features/market/labels';
+import { formatAxisTime } from '@/features/market/barTimes';
 import {
   DraggableLines,
   HANDLE_AREA_FRACTION,

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -8,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { showToast } from '@/components/ui/Toasts';
+import { useOutboxWriter } from '@/features/journal/useOutbox';
 import { ChartCard } from '@/features/planner/components/ChartCard';
 import type { LineDrag } from '@/features/planner/components/DraggableLines';
 import { FigureTiles } from '@/features/planner/components/FigureTiles';
@@ -28,14 +27,9 @@ import { usePlanCheck } from '@/features/planner/usePlanCheck';
 import { SetupPicker } from '@/features/plans/components/SetupPicker';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { UnsavedChangesGuard } from '@/features/shared/UnsavedChangesGuard';
-import { useIsOffline } from '@/hooks/useIsOffline';
-import {
-  useCreateTradeMutation,
-  type PlannerInstrument,
-  type Side,
-  type TradingPlan,
-} from '@/services/api/generated';
-import { playSuccessHaptic } from '@/utils/haptics';
+import type { PlannerInstrument, Side, TradingPlan } from '@/services/api/generated';
+import type { ApiError } from '@/services/api/transport';
+import { goBack } from '@/utils/navigation';
 
 const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
@@ -48,8 +42,7 @@ type PlannerFormProps = {
 
 export function PlannerForm({ initialPlanId, initialSide, instrument, plans }: PlannerFormProps) {
   const { asset, chartStart, figureCurrency, symbol } = instrument;
-  const isOffline = useIsOffline();
-  const { control, formState, setValue } = useForm({
+  const { control, formState, handleSubmit, setValue } = useForm({
     defaultValues: {
       ...getInitialPrices(initialSide, instrument),
       fees: '',
@@ -62,9 +55,9 @@ export function PlannerForm({ initialPlanId, initialSide, instrument, plans }: P
   });
   const values = useWatch({ control }) as TermsInput;
   const [drag, setDrag] = useState<LineDrag | null>(null);
-  // A retry after a lost reply sends the same id, so the trade is stored once.
-  const [externalId] = useState(randomUUID);
-  const [createTrade, creation] = useCreateTradeMutation();
+  const { submitWrite } = useOutboxWriter();
+  const [rejection, setRejection] = useState<ApiError | null>(null);
+  const [isSaved, setIsSaved] = useState(false);
 
   const { side } = values;
   const prices = pricesSchema.safeParse(values).data ?? null;
@@ -80,10 +73,9 @@ export function PlannerForm({ initialPlanId, initialSide, instrument, plans }: P
   const isSizeSettled = terms !== null && (terms.qty !== null || planCheck.isCurrent);
 
   // The guard has to see that nothing is unsaved before the screen is left.
-  const savedTradeId = creation.data?.id;
   useEffect(() => {
-    if (savedTradeId) router.replace({ params: { id: savedTradeId }, pathname: '/trade/[id]' });
-  }, [savedTradeId]);
+    if (isSaved) goBack();
+  }, [isSaved]);
 
   function dropLine({ name, price }: LineDrag) {
     setValue(name, price, EDIT_OPTIONS);
@@ -101,18 +93,16 @@ export function PlannerForm({ initialPlanId, initialSide, instrument, plans }: P
     setValue('target', target, EDIT_OPTIONS);
   }
 
-  async function saveTrade() {
-    if (!terms || !qty) return;
-    const { error } = await createTrade({
-      tradeCreation: { ...terms, externalId, qty, status: 'planned', symbol },
-    });
-    if (error) return;
-    playSuccessHaptic();
-    showToast({
-      message: 'It links to the real trade if you enter within 24 hours.',
-      title: 'Planned trade saved',
-    });
-  }
+  const saveTrade = handleSubmit(async (validTerms) => {
+    if (!qty) return;
+    const creation = { ...validTerms, qty, status: 'planned' as const, symbol };
+    const error = await submitWrite(
+      { creation, kind: 'create', symbol, tradeId: randomUUID() },
+      { successTitle: 'Planned trade saved to your journal' },
+    );
+    setRejection(error);
+    setIsSaved(error === null);
+  });
 
   return (
     <Screen
@@ -127,10 +117,10 @@ export function PlannerForm({ initialPlanId, initialSide, instrument, plans }: P
       }
       footer={
         <>
-          <ErrorNotice error={creation.error} />
+          <ErrorNotice error={rejection} />
           <Button
-            isDisabled={isOffline || !isSizeSettled}
-            isLoading={creation.isLoading}
+            isDisabled={!isSizeSettled}
+            isLoading={formState.isSubmitting}
             label="Save planned trade"
             onPress={() => void saveTrade()}
           />
@@ -171,7 +161,7 @@ export function PlannerForm({ initialPlanId, initialSide, instrument, plans }: P
         value={values.setupPlanId}
       />
       <PlanChecklist hasValidTerms={terms !== null} planCheck={planCheck} />
-      <UnsavedChangesGuard hasChanges={formState.isDirty && !savedTradeId} />
+      <UnsavedChangesGuard hasChanges={formState.isDirty && !isSaved} />
     </Screen>
   );
 }

@@ -45,7 +45,9 @@ export function MatchRow({ conditions, isExpanded, match, onToggle, pageSymbols 
             {` · ${asset.name}`}
           </>
         }
-        trailing={<QuoteFigures asset={asset} fallbackPrice={price} fetchedQuote={quote} sparkline={sparkline} />}
+        trailing={
+          <QuoteFigures asset={asset} fallbackPrice={price} fetchedQuote={quote} sparkline={sparkline} />
+        }
       />
       {isExpanded && <MatchValues conditions={conditions} match={match} />}
     </>
