@@ -14,7 +14,9 @@ export function ChatHistory({ onReachOldest, reports }: ChatHistoryProps) {
   const list = useRef<FlashListRef<ReportPreview>>(null);
   const latest = reports[0];
 
-  useEffect(() => list.current?.scrollToEnd({ animated: false }), [latest?.id, latest?.status]);
+  useEffect(() => {
+    list.current?.scrollToEnd({ animated: false });
+  }, [latest?.id, latest?.status]);
 
   return (
     <FlashList

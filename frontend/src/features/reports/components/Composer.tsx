@@ -121,6 +121,7 @@ export function Composer({ canFollowUp, onChangeQuestion, question }: ComposerPr
           label="Your question"
           maxLength={MAX_QUESTION_LENGTH}
           multiline
+          numberOfLines={question ? undefined : 1}
           onChangeText={onChangeQuestion}
           placeholder={symbol ? `Ask about ${symbol}, or just send` : 'Ask about a chart…'}
           style={styles.fill}

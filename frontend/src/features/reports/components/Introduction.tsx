@@ -7,8 +7,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Spacing } from '@/constants/theme';
 
 const EXAMPLES = [
-  { icon: 'target', question: 'Where are the key levels on NVDA?' },
-  { icon: 'trendUp', question: 'Is EUR/USD trending on the hourly?' },
+  { icon: 'target', question: 'Where is support on NVDA?' },
+  { icon: 'trendUp', question: 'Is EUR/USD trending up?' },
   { icon: 'calendar', question: 'How has bitcoin done this year?' },
 ] as const;
 

@@ -3,22 +3,24 @@ import { View } from 'react-native';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { LEVEL_TONES } from '@/features/reports/components/LevelChart';
-import { LEVEL_TITLES } from '@/features/reports/wording';
-import type { PriceLevel } from '@/services/api/generated';
-import { formatDate, getLocalDate } from '@/utils/dates';
+import { getBarDate } from '@/features/market/barTimes';
+import { LEVEL_TITLES, LEVEL_TONES } from '@/features/reports/wording';
+import { useAccount } from '@/hooks/useAccount';
+import type { PriceLevel, Timeframe } from '@/services/api/generated';
+import { formatDate } from '@/utils/dates';
 import { formatPercent, formatPrice } from '@/utils/numbers';
 
-type LevelListProps = { levels: PriceLevel[]; pricePrecision: number; timezone: string };
+type LevelListProps = { levels: PriceLevel[]; pricePrecision: number; timeframe: Timeframe };
 
-export function LevelList({ levels, pricePrecision, timezone }: LevelListProps) {
+export function LevelList({ levels, pricePrecision, timeframe }: LevelListProps) {
+  const { timezone } = useAccount();
   return (
     <ListCard>
       {levels.length === 0 && (
         <ListRow subtitle="Price hasn’t turned clearly on this chart." title="No clear levels" />
       )}
       {levels.map(({ distancePct, kind, lastTouchAt, price, touchCount }) => {
-        const date = formatDate(getLocalDate(lastTouchAt, timezone));
+        const date = formatDate(getBarDate(lastTouchAt, timeframe, timezone));
         const distance = Math.abs(distancePct);
         return (
           <ListRow

@@ -20,7 +20,6 @@ import { CorrectionNotice } from '@/features/reports/components/CorrectionNotice
 import { LevelChart } from '@/features/reports/components/LevelChart';
 import { LevelList } from '@/features/reports/components/LevelList';
 import { getTrendStyle } from '@/features/reports/wording';
-import { useAccount } from '@/hooks/useAccount';
 import type { AssetSummary, ReportDetail, ReportQuote } from '@/services/api/generated';
 import { formatDate } from '@/utils/dates';
 import { formatPercent, formatPrice, getSignTone } from '@/utils/numbers';
@@ -28,7 +27,6 @@ import { formatPercent, formatPrice, getSignTone } from '@/utils/numbers';
 type MarketReportProps = { asset: AssetSummary; quote: ReportQuote; report: ReportDetail };
 
 export function MarketReport({ asset, quote, report }: MarketReportProps) {
-  const { timezone } = useAccount();
   const [timeframe, setTimeframe] = useState(report.timeframe ?? '1d');
   const levels = report.charts.find((chart) => chart.timeframe === timeframe)?.levels ?? report.levels;
 
@@ -93,11 +91,7 @@ export function MarketReport({ asset, quote, report }: MarketReportProps) {
       </ListCard>
 
       <SectionHeader title={`Levels · ${TIMEFRAME_LABELS[timeframe]}`} />
-      <LevelList
-        levels={levels}
-        pricePrecision={asset.pricePrecision}
-        timezone={timeframe === '1d' ? 'UTC' : timezone}
-      />
+      <LevelList levels={levels} pricePrecision={asset.pricePrecision} timeframe={timeframe} />
       <Row>
         <MetricTile label="Volatility (ATR)" value={describeVolatility(report)} />
         <MetricTile label="Next earnings" value={describeEarnings(report)} />
