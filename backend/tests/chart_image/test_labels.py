@@ -47,6 +47,7 @@ def read_symbol(*rows):
         ("0,985", True, 0.985),
         ("120,875", True, 120875),
         ("120,875", False, 120.875),
+        ("41872:70", False, 41872.7),
         ("9:41", False, None),
         ("0.31%", False, None),
         ("41.27M", False, None),

@@ -40,7 +40,9 @@ class PriceAxis:
 
 def parse_price(text: str, has_comma: bool) -> float | None:
     """Parse "1,234.50", "1.234,50", "$98" or "67.5K". `has_comma` decides "120,875" against "120.875"."""
-    match = _PRICE_PATTERN.fullmatch(re.sub(r"(?<=[\d.,]) (?=[\d.,])", "", text.translate(_DIGIT_CONFUSIONS)))
+    compact = re.sub(r"(?<=[\d.,]) (?=[\d.,])", "", text.translate(_DIGIT_CONFUSIONS))
+    # A colon after three digits is a misread decimal point, not a time of day.
+    match = _PRICE_PATTERN.fullmatch(re.sub(r"(?<=\d{3}):", ".", compact))
     if match is None:
         return None
     *leading, last = re.split(r"[.,]+", match[1])
@@ -56,7 +58,9 @@ def find_price_axes(image: ColorImage, labels: list[Label]) -> list[PriceAxis]:
     numbers = [label for label in labels if parse_price(label.text, has_comma=False) is not None]
     columns = [panes for column in _group_columns(numbers) if (panes := _fit_panes(column, grid_rows))]
     columns.sort(
-        key=lambda panes: -max(axis.box.height * axis.tick_count * axis.inlier_share**2 for axis in panes)
+        key=lambda panes: (
+            -max(axis.box.height * (axis.tick_count - 1.8) * axis.inlier_share**2 for axis in panes)
+        )
     )
     return [axis for panes in columns for axis in panes]
 
@@ -69,7 +73,9 @@ def _fit_panes(column: list[Label], grid_rows: FloatArray) -> list[PriceAxis]:
             axes.append(axis)
         column = [label for label in column if not axis.box.top <= label.box.center_y <= axis.box.bottom]
     # A header's stacked figures, such as the day's high and low, can pass for a short scale.
-    panes = [axis for axis in axes if axis.box.height > 0.3 * axes[0].box.height]
+    panes = axes[:1] + [
+        axis for axis in axes[1:] if axis.tick_count >= 3 and axis.box.height > 0.3 * axes[0].box.height
+    ]
     panes.sort(key=lambda axis: axis.box.top)
     return [replace(axis, has_pane_above=index > 0) for index, axis in enumerate(panes)]
 

@@ -37,20 +37,23 @@ def split_color_layers(plot: ColorImage, background: ColorImage, is_text: Mask) 
     contrast[is_text] = 0
     # The hue of the difference from the background does not change with antialiasing or opacity.
     difference = cv2.addWeighted(plot, 0.5, background, -0.5, 128)
-    hue = cv2.cvtColor(difference, cv2.COLOR_RGB2HSV)[:, :, 0]
+    hue = np.asarray(cv2.cvtColor(difference, cv2.COLOR_RGB2HSV)[:, :, 0], np.uint8)
     red, green, blue = cv2.split(difference)
     half_chroma = cv2.max(cv2.max(red, green), blue) - cv2.min(cv2.min(red, green), blue)
     is_ink = contrast >= _MIN_CONTRAST
     is_colored = is_ink & (half_chroma > np.maximum(contrast // 7, 9))
 
-    masks = [is_ink & ~is_colored]
+    # Axis borders and crosshairs are gray and taller than a wick.
+    is_border = open_mask(is_ink | is_text, 1, 0.45 * plot.shape[0]) & ~is_colored
+
+    masks = [is_ink & ~is_colored & ~is_border]
     for peak in _find_hue_peaks(np.bincount(hue[is_colored], half_chroma[is_colored], _HUE_COUNT).tolist()):
         is_near_peak = (np.arange(_HUE_COUNT) - peak + _HUE_RADIUS) % _HUE_COUNT <= 2 * _HUE_RADIUS
         masks.append(is_colored & is_near_peak[hue])
     is_stroke_core = contrast > find_local_maximum(contrast, 3) // 2
     gray_ink = masks[0]
     tags = open_mask(gray_ink | is_text, 0.06 * plot.shape[1], 12) & bridge_vertical_gaps(gray_ink, 45)
-    wicks = _find_wicks(contrast)
+    wicks = _find_wicks(contrast, is_text)
     wicks |= bridge_vertical_gaps(wicks | is_colored, plot.shape[0] // 20) & tags
     cleaned_masks = []
     for mask in masks:
@@ -85,7 +88,7 @@ def _remove_buttons(mask: Mask, is_text: Mask) -> Mask:
     labels, stats = label_components(_fill_hollow_bodies(mask | is_text))
     _, _, width, height, area = stats.T
     has_text = np.bincount(labels[is_text], minlength=len(stats)) > 0
-    is_filled = (area > 0.75 * width * height) & (width > height) & (height > 10)
+    is_filled = (area > 0.65 * width * height) & (width > height) & (height > 10)
     return np.asarray(mask & ~(is_filled & (has_text | (width > 0.07 * mask.shape[1])))[labels])
 
 
@@ -134,10 +137,11 @@ def _fill_hollow_bodies(mask: Mask) -> Mask:
     return np.asarray(mask | is_body[labels])
 
 
-def _find_wicks(contrast: GrayImage) -> Mask:
+def _find_wicks(contrast: GrayImage, is_text: Mask) -> Mask:
     stroke_limit = np.ones((1, max(5, contrast.shape[1] // 130) | 1), np.uint8)
     is_narrow = cv2.morphologyEx(contrast, cv2.MORPH_TOPHAT, stroke_limit) >= 0.75 * _MIN_CONTRAST
-    is_grid_column = (contrast >= _MIN_CONTRAST // 2).mean(axis=0) > 0.7
-    wicks = open_mask(is_narrow & ~is_grid_column & ~_find_vertical_lines(is_narrow), 1, 3)
+    is_faint_ink = (contrast >= _MIN_CONTRAST // 2) | is_text
+    is_grid_line = open_mask(is_faint_ink, 1, 0.45 * len(contrast)) | (is_faint_ink.mean(axis=0) > 0.7)
+    wicks = open_mask(is_narrow & ~is_grid_line & ~_find_vertical_lines(is_narrow), 1, 3)
     is_crossing = bridge_vertical_gaps(wicks, contrast.shape[0] // 70) & (contrast >= _MIN_CONTRAST)
     return np.asarray(wicks | is_crossing)

@@ -50,6 +50,11 @@ def measure_contrast(image: ColorImage, background: ColorImage) -> GrayImage:
     return np.asarray(cv2.max(cv2.max(red, green), blue), np.uint8)
 
 
+def measure_mean_contrast(image: ColorImage, background: ColorImage) -> GrayImage:
+    """Return the mean channel difference, which does not thicken text that has subpixel color fringes."""
+    return np.asarray(cv2.absdiff(image, background).mean(axis=2), np.uint8)
+
+
 def measure_gray_contrast(image: ColorImage, background: ColorImage) -> GrayImage:
     """Return the contrast of gray ink only. Colored ink, such as a candle behind a label, gives 0."""
     red, green, blue = cv2.split(cv2.absdiff(image, background))

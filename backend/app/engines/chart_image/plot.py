@@ -15,6 +15,9 @@ from app.engines.market.types import FloatArray
 _MIN_PLOT_SIDE_LENGTH = 60
 _MAX_PANEL_CONTRAST = 60
 _MAX_GRAY_CHROMA = 40
+# How many ticks the plot reaches beyond the labels that were read. A price tag can hide the outermost one.
+_TICK_REACH = 2
+_EXTENDED_TICK_REACH = 5
 
 
 @dataclass(frozen=True, slots=True)
@@ -27,7 +30,17 @@ class Plot:
 def find_plot(image: ColorImage, labels: list[Label], axis: PriceAxis | None) -> Plot | None:
     """Return the price series beside `axis`, or anywhere in `image` when `axis` is None."""
     height, width = image.shape[:2]
-    box = _trim_to_panel(image, _locate_plot(axis, width, height) if axis else Box(0, 0, width, height))
+    if axis is None:
+        plot = _trace_plot(image, labels, None, Box(0, 0, width, height))
+    else:
+        plot = _trace_plot(image, labels, axis, _locate_plot(axis, _TICK_REACH, width, height))
+        if plot and _is_clipped(plot):
+            plot = _trace_plot(image, labels, axis, _locate_plot(axis, _EXTENDED_TICK_REACH, width, height))
+    return plot if plot and _is_price_series(plot) else None
+
+
+def _trace_plot(image: ColorImage, labels: list[Label], axis: PriceAxis | None, region: Box) -> Plot | None:
+    box = _trim_to_panel(image, region)
     if min(box.width, box.height) < _MIN_PLOT_SIDE_LENGTH:
         return None
     pixels = np.ascontiguousarray(image[box.slices])
@@ -41,11 +54,14 @@ def find_plot(image: ColorImage, labels: list[Label], axis: PriceAxis | None) ->
         return None
     if axis and axis.convert_rows(box.top + trace.bottom).min() <= 0:
         return None
-    plot = Plot(box, axis, trace)
-    return plot if _is_price_series(plot) else None
+    return Plot(box, axis, trace)
 
 
-def is_reliable(plot: Plot) -> bool:
+def _is_clipped(plot: Plot) -> bool:
+    return bool(plot.trace.top.min() <= 1 or plot.trace.bottom.max() >= plot.box.height - 2)
+
+
+def is_reliable(plot: Plot, labels: list[Label]) -> bool:
     """Return whether the axis and the trace are both clean enough to trust the high and the low."""
     axis, trace = plot.axis, plot.trace
     if axis is None:
@@ -59,8 +75,8 @@ def is_reliable(plot: Plot) -> bool:
         and axis.tick_count >= 3
         and not axis.has_pane_above
         and max(reach_above, reach_below) < 1.2 * axis.tick_spacing
-        and trace.top.min() > 1
-        and trace.bottom.max() < plot.box.height - 2
+        and not _is_clipped(plot)
+        and not _is_high_under_legend(plot, labels)
         and trace.height > 0.4 * axis.box.height
         and trace.slice_span * trace.slice_width > 0.55 * plot.box.width
         and trace.explained_share > 0.8
@@ -71,9 +87,21 @@ def is_reliable(plot: Plot) -> bool:
     )
 
 
-def _locate_plot(axis: PriceAxis, width: int, height: int) -> Box:
-    # A price tag can hide the first or last label, so the plot may reach two ticks beyond those read.
-    reach = int(2 * axis.tick_spacing)
+def _is_high_under_legend(plot: Plot, labels: list[Label]) -> bool:
+    """Return whether the series reaches into a line of words, whose symbols can pass for a candle."""
+    trace = plot.trace
+    x = plot.box.left + trace.slice_indexes[trace.top.argmin()] * trace.slice_width
+    y = plot.box.top + trace.top.min()
+    return any(
+        label.box.left - 2 * label.box.height < x < label.box.right + 2 * label.box.height
+        and label.box.top - label.box.height < y < label.box.bottom
+        for label in labels
+        if label.confidence >= 60 and sum(map(str.isalpha, label.text)) >= 5
+    )
+
+
+def _locate_plot(axis: PriceAxis, tick_reach: int, width: int, height: int) -> Box:
+    reach = int(tick_reach * axis.tick_spacing)
     top, bottom = max(0, axis.box.top - reach), min(height, axis.box.bottom + reach)
     if axis.box.left > width - axis.box.right:
         return Box(0, top, axis.box.right, bottom)
@@ -176,11 +204,12 @@ def _is_price_series(plot: Plot) -> bool:
     trace = plot.trace
     has_axis = plot.axis is not None
     thickness = float(np.median(trace.bottom - trace.top)) + 1
+    is_candle_series = trace.has_two_colors and trace.height < 45 * thickness
     return bool(
         trace.slice_span * trace.slice_width > (0.25 if has_axis else 0.35) * plot.box.width
         and len(trace.slice_indexes) > (0.3 if has_axis else 0.55) * trace.slice_span
         and trace.height > max(0.08 * plot.box.height, (2.5 if has_axis else 4) * thickness)
         and trace.explained_share > (0.3 if has_axis else 0.7)
         and _measure_jumps(trace).sum() < (3 if has_axis else 0.8) * trace.height
-        and _count_reversals(trace) >= (8 if has_axis else 12) / (2 if trace.has_two_colors else 1)
+        and _count_reversals(trace) >= (8 if has_axis else 12) / (2 if is_candle_series else 1)
     )

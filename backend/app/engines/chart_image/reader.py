@@ -53,7 +53,7 @@ def read_chart(content: bytes, assets: Sequence[Asset]) -> ChartReading:
         price_min=_round_price(trace.low.min()) if plot.axis else None,
         price_max=_round_price(trace.high.max()) if plot.axis else None,
         trend=_classify_trend(trace),
-        is_confident=is_reliable(plot),
+        is_confident=is_reliable(plot, labels),
         trace=trace,
     )
 

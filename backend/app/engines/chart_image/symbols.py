@@ -166,8 +166,10 @@ def _build_index(assets: tuple[Asset, ...]) -> _AssetIndex:
             base = asset.symbol.removesuffix("T").removesuffix("USD")
             by_ticker |= dict.fromkeys((f"{base}USD", f"{base}USDT", f"{base}USDC"), asset.symbol)
             names += [f"{asset.name} {quote}" for quote in ("TetherUS", "Tether", "US Dollar", "USD")]
-        for name in map(_normalize_name, names):
-            if len(name) >= 3 and name != _normalize_name(asset.symbol):
+        for text in names:
+            name = _normalize_name(text)
+            # Misread icons can spell a three-letter name.
+            if len(text) >= 4 and len(name) >= 3 and name != _normalize_name(asset.symbol):
                 by_name.setdefault(name, asset.symbol)
     by_name |= {_normalize_name(asset.name): asset.symbol for asset in assets if "/" in asset.name}
     by_ticker |= {_normalize_ticker(asset.symbol): asset.symbol for asset in assets}

@@ -11,6 +11,7 @@ from app.engines.chart_image.pixels import (
     estimate_background,
     measure_contrast,
     measure_gray_contrast,
+    measure_mean_contrast,
     resize_image,
 )
 from app.engines.chart_image.text_detection import TextRegion, find_text_regions
@@ -47,7 +48,9 @@ def read_labels(image: ColorImage) -> list[Label]:
         for region in find_text_regions(measure_gray_contrast(image, background))
         if region.glyph_count >= 2 and not any(_is_same_region(region.box, other.box) for other in regions)
     ]
-    candidates: list[tuple[TextRegion, _ContrastMeasure]] = [(region, measure_contrast) for region in regions]
+    candidates: list[tuple[TextRegion, _ContrastMeasure]] = [
+        (region, measure_mean_contrast) for region in regions
+    ]
     candidates += [(region, measure_gray_contrast) for region in gray_regions]
     candidates.sort(key=lambda candidate: _rank_region(candidate[0], image))
     costs = np.cumsum([region.box.width / region.box.height + _OCR_CALL_COST for region, _ in candidates])

@@ -33,8 +33,19 @@ def find_text_regions(contrast: GrayImage) -> list[TextRegion]:
     is_stroke = (height > 24) & ((stats[:, 4] < 0.12 * width * height) | (height > 14 * width))
     stats = stats[(height <= _MAX_GLYPH_HEIGHT) & (width <= 14 * height) & ~is_stroke]
     glyphs = stats[np.argsort(-stats[:, 4], kind="stable")[:_MAX_GLYPH_COUNT]]
-    regions = (_build_region(glyphs[group]) for group in _group_linked(_link_glyphs(glyphs)))
-    return [region for region in regions if region is not None]
+    groups = _group_glyphs(glyphs)
+    # A word beside a tall shape is linked to it as punctuation, so the small glyphs are grouped once more.
+    groups += _group_glyphs(np.concatenate([glyphs[:0], *(group[~_find_letters(group)] for group in groups)]))
+    return [region for group in groups if (region := _build_region(group))]
+
+
+def _group_glyphs(glyphs: ComponentStats) -> list[ComponentStats]:
+    return [glyphs[group] for group in _group_linked(_link_glyphs(glyphs))]
+
+
+def _find_letters(glyphs: ComponentStats) -> NDArray[np.bool_]:
+    """Return which of a group's glyphs are too tall to be punctuation."""
+    return np.asarray(glyphs[:, 3] >= 0.55 * glyphs[:, 3].max())
 
 
 def _link_glyphs(glyphs: ComponentStats) -> NDArray[np.bool_]:
@@ -72,7 +83,7 @@ def _link_glyphs(glyphs: ComponentStats) -> NDArray[np.bool_]:
 
 def _group_linked(links: NDArray[np.bool_]) -> list[list[int]]:
     """Return the connected components of the graph whose adjacency matrix is `links`."""
-    is_unvisited = links.any(axis=1)
+    is_unvisited = np.asarray(links.any(axis=1))
     groups = []
     for start in range(len(links)):
         if not is_unvisited[start]:
@@ -91,7 +102,7 @@ def _build_region(glyphs: ComponentStats) -> TextRegion | None:
     """Return the region of `glyphs`, or None when they are shaped like candles and not like text."""
     left, top, width, height, area = glyphs.T
     bottom = top + height
-    is_letter = height >= 0.55 * height.max()
+    is_letter = _find_letters(glyphs)
     box = Box(
         int(left[is_letter].min()),
         int(top[is_letter].min()),

@@ -122,4 +122,4 @@ def _find_highlighted(options: list[tuple[Label, str]]) -> str | None:
     runner_up, highlighted = np.argsort(distances)[-2:]
     if distances[highlighted] < max(_MIN_HIGHLIGHT_DISTANCE, 1.5 * distances[runner_up]):
         return None
-    return options[highlighted][1]
+    return options[int(highlighted)][1]
