@@ -363,6 +363,18 @@ def upgrade() -> None:
         op.f("ix_reports_user_id_created_at_id"), "reports", ["user_id", "created_at", "id"], unique=False
     )
     op.create_table(
+        "reviews",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("content", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reviews_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reviews")),
+    )
+    op.create_index(op.f("ix_reviews_user_id_created_at"), "reviews", ["user_id", "created_at"], unique=False)
+    op.create_table(
         "watch_items",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("symbol", sa.Text(), nullable=False),
@@ -765,6 +777,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_activity_records_connection_id_book_occurred_at"), table_name="activity_records")
     op.drop_table("activity_records")
     op.drop_table("watch_items")
+    op.drop_index(op.f("ix_reviews_user_id_created_at"), table_name="reviews")
+    op.drop_table("reviews")
     op.drop_index(op.f("ix_reports_user_id_created_at_id"), table_name="reports")
     op.drop_index(
         op.f("ix_reports_progressed_at"), table_name="reports", postgresql_where=sa.text("status = 'pending'")

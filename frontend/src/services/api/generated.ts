@@ -14,6 +14,7 @@ export const addTagTypes = [
   'market',
   'ruleCatalog',
   'scan',
+  'reviews',
   'watchlist',
 ] as const;
 const injectedRtkApi = api
@@ -250,6 +251,20 @@ const injectedRtkApi = api
         }),
         providesTags: ['market'],
       }),
+      getPerformance: build.query<GetPerformanceApiResponse, GetPerformanceApiArg>({
+        query: (queryArg) => ({
+          url: `/performance`,
+          params: {
+            range: queryArg.range,
+            from: queryArg['from'],
+            to: queryArg.to,
+            connectionId: queryArg.connectionId,
+            isManual: queryArg.isManual,
+            currency: queryArg.currency,
+          },
+        }),
+        providesTags: ['performance'],
+      }),
       getPlannerInstrument: build.query<GetPlannerInstrumentApiResponse, GetPlannerInstrumentApiArg>({
         query: (queryArg) => ({
           url: `/planner/instrument`,
@@ -342,6 +357,18 @@ const injectedRtkApi = api
           body: queryArg.reportCorrection,
         }),
         invalidatesTags: ['reports', 'account'],
+      }),
+      listReviews: build.query<ListReviewsApiResponse, ListReviewsApiArg>({
+        query: () => ({ url: `/reviews` }),
+        providesTags: ['reviews'],
+      }),
+      createReview: build.mutation<CreateReviewApiResponse, CreateReviewApiArg>({
+        query: (queryArg) => ({ url: `/reviews`, method: 'POST', body: queryArg.performanceFilter }),
+        invalidatesTags: ['reviews'],
+      }),
+      getReview: build.query<GetReviewApiResponse, GetReviewApiArg>({
+        query: (queryArg) => ({ url: `/reviews/${encodeURIComponent(String(queryArg.reviewId))}` }),
+        providesTags: ['reviews'],
       }),
       getScannerStatus: build.query<GetScannerStatusApiResponse, GetScannerStatusApiArg>({
         query: () => ({ url: `/scan` }),
@@ -594,6 +621,16 @@ export type ListNewsApiArg = {
   cursor?: string | null;
   limit?: number;
 };
+export type GetPerformanceApiResponse = /** status 200 Successful Response */ Performance;
+export type GetPerformanceApiArg = {
+  range?: PerformanceRange;
+  from?: string | null;
+  to?: string | null;
+  connectionId?: string | null;
+  isManual?: boolean;
+  /** One of the reply's `currencies`. */
+  currency?: string | null;
+};
 export type GetPlannerInstrumentApiResponse = /** status 200 Successful Response */ PlannerInstrument;
 export type GetPlannerInstrumentApiArg = {
   symbol: string;
@@ -655,6 +692,16 @@ export type CorrectReportApiResponse = /** status 200 Successful Response */ Rep
 export type CorrectReportApiArg = {
   reportId: string;
   reportCorrection: ReportCorrection;
+};
+export type ListReviewsApiResponse = /** status 200 Successful Response */ PageReviewSummary;
+export type ListReviewsApiArg = void;
+export type CreateReviewApiResponse = /** status 201 Successful Response */ TradeReview;
+export type CreateReviewApiArg = {
+  performanceFilter: PerformanceFilter;
+};
+export type GetReviewApiResponse = /** status 200 Successful Response */ TradeReview;
+export type GetReviewApiArg = {
+  reviewId: string;
 };
 export type GetScannerStatusApiResponse = /** status 200 Successful Response */ ScannerStatus;
 export type GetScannerStatusApiArg = void;
@@ -814,6 +861,7 @@ export type ErrorResponse = {
     | 'scannerNotSetUp'
     | 'selfInvite'
     | 'serviceUnavailable'
+    | 'tooFewTrades'
     | 'tooManyPlans'
     | 'tradeNotEditable'
     | 'unauthorized'
@@ -1388,6 +1436,77 @@ export type PageNewsItem = {
   items: NewsItem[];
   nextCursor: string | null;
 };
+export type ScoreBreakdown = {
+  score: number;
+  tradeCount: number;
+  followedRuleCount: number;
+  evaluatedRuleCount: number;
+  baseScore: number;
+  penalizedTagCount: number;
+  tagPenalty: number;
+  compliantTradeCount: number;
+};
+export type WeekScore = {
+  monday: string;
+  score: number;
+};
+export type EquityPoint = {
+  time: string;
+  netPnl: string;
+  compliantPnl: string;
+};
+export type CalendarDay = {
+  day: string;
+  tradeCount: number;
+  netPnl: string;
+};
+export type PerformanceGroup = {
+  /** Empty for the trades that have no value, and for the remaining symbols. */
+  key: string;
+  label: string;
+  tradeCount: number;
+  winCount: number;
+  netPnl: string;
+};
+export type Performance = {
+  isSample: boolean;
+  firstDay: string;
+  lastDay: string;
+  currency: string;
+  /** More than one only where trades lack an exchange rate. */
+  currencies: string[];
+  score: number | null;
+  scoreBreakdown: ScoreBreakdown | null;
+  /** Empty for a range within one week. */
+  weeklyScores: WeekScore[];
+  tradeCount: number;
+  /** Closed trades outside the range, if it has none. */
+  outsideTradeCount: number;
+  winCount: number;
+  lossCount: number;
+  netPnl: string;
+  /** Of the trades that broke no rule. */
+  compliantPnl: string;
+  /** Partial exits of open trades; not in `netPnl`. */
+  openRealizedPnl: string;
+  winRate: number | null;
+  /** Null without a loss; with a win it is then infinite. */
+  profitFactor: number | null;
+  maxDrawdown: string;
+  expectancy: string | null;
+  averageWin: string | null;
+  averageLoss: string | null;
+  averageR: number | null;
+  curve: EquityPoint[];
+  calendar: CalendarDay[];
+  bySetup: PerformanceGroup[];
+  byTag: PerformanceGroup[];
+  bySymbol: PerformanceGroup[];
+  byWeekday: PerformanceGroup[];
+  byHour: PerformanceGroup[];
+  byBrokenRule: PerformanceGroup[];
+};
+export type PerformanceRange = 'today' | 'week' | 'month' | 'year' | 'all';
 export type ChartStart = {
   timeframe: Timeframe;
   price: number;
@@ -1727,6 +1846,53 @@ export type ReportRetry = {
 };
 export type ReportCorrection = {
   symbol: string;
+};
+export type ReviewSummary = {
+  firstDay: string;
+  lastDay: string;
+  currency: string;
+  tradeCount: number;
+  netPnl: string;
+  score: number | null;
+  id: string;
+  createdAt: string;
+};
+export type PageReviewSummary = {
+  items: ReviewSummary[];
+  nextCursor: string | null;
+};
+export type ReviewFinding = {
+  key: string;
+  title: string;
+  evidence: string;
+  /** Null for a strength, and for a fact that is no pattern. */
+  cost: string | null;
+  tradeCount: number;
+  /** The 100 trades with the largest gain or loss. */
+  tradeIds: string[];
+};
+export type TradeReview = {
+  firstDay: string;
+  lastDay: string;
+  currency: string;
+  tradeCount: number;
+  netPnl: string;
+  score: number | null;
+  id: string;
+  createdAt: string;
+  focusPoints: ReviewFinding[];
+  strengths: ReviewFinding[];
+  byBrokenRule: PerformanceGroup[];
+  byTag: PerformanceGroup[];
+};
+export type PerformanceFilter = {
+  range?: PerformanceRange;
+  from?: string | null;
+  to?: string | null;
+  connectionId?: string | null;
+  isManual?: boolean;
+  /** One of the reply's `currencies`. */
+  currency?: string | null;
 };
 export type ScanCondition = {
   sentence: string;
@@ -2073,6 +2239,8 @@ export const {
   useLazyListBarsQuery,
   useListNewsQuery,
   useLazyListNewsQuery,
+  useGetPerformanceQuery,
+  useLazyGetPerformanceQuery,
   useGetPlannerInstrumentQuery,
   useLazyGetPlannerInstrumentQuery,
   useCheckPlannedTradeQuery,
@@ -2099,6 +2267,11 @@ export const {
   useLazyGetReportImageQuery,
   useRetryReportMutation,
   useCorrectReportMutation,
+  useListReviewsQuery,
+  useLazyListReviewsQuery,
+  useCreateReviewMutation,
+  useGetReviewQuery,
+  useLazyGetReviewQuery,
   useGetScannerStatusQuery,
   useLazyGetScannerStatusQuery,
   useRunScanMutation,
