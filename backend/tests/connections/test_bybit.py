@@ -70,11 +70,12 @@ def test_region_selects_the_host(venue, create_broker):
     assert venue.requests[0].host == "api.bybit.kz"
 
 
-def test_liquidation_closes_a_trade_and_funding_counts_once(venue, broker, cursor):
+@pytest.mark.parametrize("execution_type", ["BustTrade", "AdlTrade", "Delivery", "Settle"])
+def test_forced_close_ends_a_trade_and_funding_counts_once(venue, broker, cursor, execution_type):
     venue.rows["linear"] = [
         build_row(9, "Buy", "60000"),
         build_row(8, "Buy", "59000", execType="Funding", execFee="1.5"),
-        build_row(7, "Sell", "55000", "0.1", execType="BustTrade"),
+        build_row(7, "Sell", "55000", "0.1", execType=execution_type),
     ]
     venue.transactions = [
         {
@@ -118,15 +119,15 @@ def test_inverse_contract_settles_in_its_coin(venue, broker, cursor):
 
 
 def test_unknown_execution_type_is_reported(venue, broker, cursor):
-    venue.rows["linear"] = [build_row(9, "Buy", "60000", execType="StockSplit")]
+    venue.rows["linear"] = [build_row(9, "Buy", "60000", execType="ForwardSplitSettle")]
 
     assert read_activity(broker, cursor).fills == []
     assert cursor.list_unread_symbols() == ["BTCUSDT"]
 
 
 def test_stop_of_a_short_is_reported_and_a_hedged_entry_order_is_not(venue, broker, cursor):
-    order = {"symbol": "BTCUSDT", "side": "Buy", "triggerDirection": 1}
-    venue.orders = [
+    order = {"symbol": "BTCUSDT", "side": "Buy", "stopOrderType": "Stop", "triggerDirection": 1}
+    venue.orders["USDT"] = [
         {**order, "positionIdx": 2, "triggerPrice": "62000"},
         {**order, "positionIdx": 1, "triggerPrice": "65000"},
     ]
@@ -134,6 +135,22 @@ def test_stop_of_a_short_is_reported_and_a_hedged_entry_order_is_not(venue, brok
     [stop] = read_activity(broker, cursor).stops
 
     assert (stop.side, stop.stop, stop.target) == (Side.SHORT, 62000, None)
+
+
+def test_activation_price_of_a_trailing_stop_is_not_reported(venue, broker, cursor):
+    order = {"symbol": "BTCUSDT", "side": "Sell", "positionIdx": 0, "stopOrderType": "TrailingStop"}
+    venue.orders["USDT"] = [{**order, "triggerDirection": 1, "triggerPrice": "65000"}]
+
+    assert read_activity(broker, cursor).stops == []
+
+
+def test_spot_oco_order_reports_a_stop_and_a_target(venue, broker, cursor):
+    order = {"symbol": "BTCUSDT", "side": "Sell", "positionIdx": 0, "stopOrderType": "OcoOrder"}
+    venue.orders["spot"] = [{**order, "stopLoss": "58000", "takeProfit": "64000"}]
+
+    [stop] = read_activity(broker, cursor).stops
+
+    assert (stop.side, stop.stop, stop.target) == (Side.LONG, 58000, 64000)
 
 
 def test_expired_page_token_restarts_its_window(venue, broker, cursor):

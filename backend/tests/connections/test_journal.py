@@ -30,7 +30,8 @@ EXPORTS = {
 T00001-XJRTF-THZABF,O1,XXBTZEUR,2026-03-02 15:00:00.2500,buy,limit,100,50,0.05,0.5,0,,L1
 T00002-XJRTF-THZABF,O2,XXBTZEUR,2026-03-02 15:01:00.2500,sell,limit,110,55,0.05,0.5,0,,L2
 """,
-    Coinbase: """portfolio,trade id,product,side,created at,size,size unit,price,fee,total,price/fee/total unit
+    Coinbase: """\
+portfolio,trade id,product,side,created at,size,size unit,price,fee,total,price/fee/total unit
 default,71,BTC-USD,BUY,2026-03-02T15:00:00.250Z,0.5,BTC,100,0.05,-50.05,USD
 default,72,BTC-USD,SELL,2026-03-02T15:01:00.250Z,0.5,BTC,110,0.05,54.95,USD
 """,

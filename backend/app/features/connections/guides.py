@@ -22,7 +22,7 @@ _GUIDES = (
     VenueGuide(
         id=Venue.BINANCE,
         name=VENUE_NAMES[Venue.BINANCE],
-        markets="Spot and USDⓈ-M futures",
+        markets="Spot, USDT and USDC futures",
         history_days=history.BINANCE_DEPTH.days,
         history_note="Binance shares all spot trades, and the last 3 months of futures.",
         key_page_url="https://www.binance.com/en/my/settings/api-management",

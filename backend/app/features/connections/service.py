@@ -17,15 +17,19 @@ from app.features.connections.venues import Venue
 def lock_connections(context: Context, user_id: UUID) -> None:
     """Serialise the writes to a user's connections. Take it before any lock on the user's trades."""
     acquire_lock(context, "connections", user_id)
+    # The scheduler takes only row locks, and skips locked rows.
+    context.session.execute(
+        select(Connection.id).where(Connection.user_id == user_id).with_for_update(key_share=True)
+    )
+
+
+def _select_connections(user: User) -> Select[Connection]:
+    # A row that was read before `lock_connections` may have changed since.
+    return select(Connection).where(Connection.user_id == user.id).execution_options(populate_existing=True)
 
 
 def _select_active_connections(user: User) -> Select[Connection]:
-    return (
-        select(Connection)
-        .where(Connection.user_id == user.id, Connection.removed_at.is_(None))
-        # A row that was read before `lock_connections` may have changed since.
-        .execution_options(populate_existing=True)
-    )
+    return _select_connections(user).where(Connection.removed_at.is_(None))
 
 
 def list_connections(context: Context, user: User) -> list[Connection]:
@@ -45,9 +49,7 @@ def get_connection(context: Context, user: User, connection_id: UUID) -> Connect
 
 def find_connection(context: Context, user: User, venue: Venue) -> Connection | None:
     """Return the user's connection to `venue`, including a removed one whose trades were kept."""
-    return context.session.scalar(
-        select(Connection).where(Connection.user_id == user.id, Connection.venue == venue)
-    )
+    return context.session.scalar(_select_connections(user).where(Connection.venue == venue))
 
 
 def get_locked_connection(context: Context, user: User, connection_id: UUID) -> Connection:

@@ -12,6 +12,7 @@ from app.core.runtime import Context, Runtime
 from app.engines.positions.types import Activity
 from app.features.accounts.models import User
 from app.features.connections import scheduling, service
+from app.features.connections.batching import batch_pages
 from app.features.connections.models import Connection, ConnectionStatus
 from app.features.connections.throttle import RedisThrottle
 from app.features.trades.activity_service import store_activity
@@ -92,7 +93,7 @@ class _SyncRun:
         key_details = broker.verify_key()
 
         cursor = SyncCursor.model_validate({**snapshot.sync_cursor, "extra_symbols": snapshot.extra_symbols})
-        for page in broker.fetch_pages(cursor, self._started_at):
+        for page in batch_pages(broker.fetch_pages(cursor, self._started_at)):
             self._store_page(page, cursor)
             if page.progress < 1 and self._runtime.clock.get_time() - self._started_at > TIME_SLICE:
                 return False

@@ -19,15 +19,26 @@ from app.providers.brokers.timestamps import convert_to_milliseconds, parse_mill
 _MAX_WINDOW = timedelta(days=7)
 _FILL_PAGE_SIZE = 100
 _PAGE_SIZE = 50
-# `Settle` is the 8-hourly settlement of USDC contracts, which leaves the position as it is.
-_NON_FILL_TYPES = {"Funding", "Settle"}
-_FILL_TYPES = {"Trade", "BustTrade", "AdlTrade", "Delivery", "BlockTrade", "MovePosition", "FutureSpread"}
+# `Delivery` and `Settle` close a contract at its expiry or delisting.
+_FILL_TYPES = {
+    "Trade",
+    "BustTrade",
+    "AdlTrade",
+    "Delivery",
+    "Settle",
+    "BlockTrade",
+    "MovePosition",
+    "FutureSpread",
+}
+_BRACKET_ORDER_TYPES = {"OcoOrder", "BidirectionalTpslOrder"}
+_RISING_TRIGGER, _FALLING_TRIGGER = 1, 2
 _HEDGE_SIDES_BY_INDEX = {1: Side.LONG, 2: Side.SHORT}
 _PARAMETER_ERROR_CODE = "10001"
 _ORDER_SCOPES = (
-    {"category": "linear", "settleCoin": "USDT"},
-    {"category": "linear", "settleCoin": "USDC"},
-    {"category": "inverse"},
+    {"category": "linear", "settleCoin": "USDT", "orderFilter": "StopOrder"},
+    {"category": "linear", "settleCoin": "USDC", "orderFilter": "StopOrder"},
+    {"category": "inverse", "orderFilter": "StopOrder"},
+    {"category": "spot"},
 )
 
 _BUDGET = RateBudget("requests", "20/second")
@@ -98,7 +109,7 @@ class BybitBroker:
         rows, page_token = self._fetch_window(_EXECUTIONS, window, category=category, limit=_FILL_PAGE_SIZE)
         activity = Activity()
         for row in rows:
-            if row["execType"] in _NON_FILL_TYPES:
+            if row["execType"] == "Funding":
                 continue
             market = self._client.find_market(row["symbol"], is_spot=category == "spot")
             if market is None or row["execType"] not in _FILL_TYPES:
@@ -154,35 +165,45 @@ class BybitBroker:
         return Activity(fundings=fundings), page_token
 
     def _fetch_stops(self, now: datetime) -> Iterator[ReportedStop]:
-        for order in self._fetch_conditional_orders():
-            market = self._client.find_market(order["symbol"], is_spot=False)
-            if market is None:
-                continue
-            is_buy = order["side"] == "Buy"
-            price = conversion.parse_optional_price(order["triggerPrice"])
-            # `triggerDirection` is 1 for a rising price, which is a loss for the short that a buy closes.
-            is_stop = (order["triggerDirection"] == 1) == is_buy
-            yield conversion.build_stop(
-                market,
-                market.id,
-                now,
-                is_buy=is_buy,
-                hedge_side=_HEDGE_SIDES_BY_INDEX.get(order["positionIdx"]),
-                stop=price if is_stop else None,
-                target=None if is_stop else price,
-            )
-
-    def _fetch_conditional_orders(self) -> Iterator[Row]:
         for scope in _ORDER_SCOPES:
-            page_token = None
-            while True:
-                reply = self._client.call_endpoint(
-                    _ORDERS, **scope, orderFilter="StopOrder", limit=_PAGE_SIZE, cursor=page_token
+            for order in self._fetch_orders(scope):
+                market = self._client.find_market(order["symbol"], is_spot=scope["category"] == "spot")
+                if market is None:
+                    continue
+                stop, target = _read_protective_prices(order)
+                yield conversion.build_stop(
+                    market,
+                    market.id,
+                    now,
+                    is_buy=order["side"] == "Buy",
+                    hedge_side=_HEDGE_SIDES_BY_INDEX.get(order["positionIdx"]),
+                    stop=stop,
+                    target=target,
                 )
-                orders, page_token = _split_result(reply["result"])
-                yield from orders
-                if page_token is None:
-                    break
+
+    def _fetch_orders(self, scope: dict[str, str]) -> Iterator[Row]:
+        page_token = None
+        while True:
+            reply = self._client.call_endpoint(_ORDERS, **scope, limit=_PAGE_SIZE, cursor=page_token)
+            orders, page_token = _split_result(reply["result"])
+            yield from orders
+            if page_token is None:
+                return
+
+
+def _read_protective_prices(order: Row) -> tuple[Decimal | None, Decimal | None]:
+    """Return the stop and the target that `order` sets on the position that it would close."""
+    parse_price = conversion.parse_optional_price
+    if order["stopOrderType"] in _BRACKET_ORDER_TYPES:
+        return parse_price(order["stopLoss"]), parse_price(order["takeProfit"])
+    direction = order["triggerDirection"]
+    # The trigger price of a trailing stop is where it activates, not where it exits.
+    if order["stopOrderType"] == "TrailingStop" or direction not in (_RISING_TRIGGER, _FALLING_TRIGGER):
+        return None, None
+    price = parse_price(order["triggerPrice"])
+    # A rising price is a loss for the short that a buy closes.
+    is_stop = (direction == _RISING_TRIGGER) == (order["side"] == "Buy")
+    return (price, None) if is_stop else (None, price)
 
 
 def _split_result(result: Row) -> tuple[list[Row], str | None]:

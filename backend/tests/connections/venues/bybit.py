@@ -56,7 +56,9 @@ class Bybit(SimulatedVenue):
     def __init__(self):
         super().__init__()
         self.rows = {"spot": [], "linear": [], "inverse": []}
-        self.transactions, self.orders = [], []
+        self.transactions = []
+        # By settlement coin, or by category where none is asked for.
+        self.orders = {}
         self.position_indexes = [0]
 
     def is_signed(self, request):
@@ -75,10 +77,14 @@ class Bybit(SimulatedVenue):
             "/v5/position/list": lambda _: wrap_result(
                 list=[{"positionIdx": index} for index in self.position_indexes]
             ),
-            "/v5/order/realtime": lambda parameters: wrap_result(
-                list=self.orders if parameters.get("settleCoin") == "USDT" else [], nextPageCursor=""
-            ),
+            "/v5/order/realtime": self.list_orders,
         }
+
+    def list_orders(self, parameters):
+        """Like Bybit, return a cursor with the last page too."""
+        scope = parameters.get("settleCoin", parameters["category"])
+        orders = [] if "cursor" in parameters else self.orders.get(scope, [])
+        return wrap_result(list=orders, nextPageCursor="page_args%3D1")
 
     def describe_key(self, _parameters):
         return wrap_result(

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -23,7 +24,7 @@ import {
 type ConnectionDetailProps = { connection: ConnectionSummary; onRefresh: () => unknown };
 
 export function ConnectionDetail({ connection, onRefresh }: ConnectionDetailProps) {
-  const { id, isPaused, kind, name, venue } = connection;
+  const { id, isPaused, kind, name, tradeCount, venue } = connection;
   const isOffline = useIsOffline();
   const guide = useCachedQuery(useListVenuesQuery()).data?.items.find((item) => item.id === venue);
   const [isRemoving, setIsRemoving] = useState(false);
@@ -40,6 +41,13 @@ export function ConnectionDetail({ connection, onRefresh }: ConnectionDetailProp
       <HistorySection connection={connection} guide={guide} />
       <SectionHeader title="Manage" />
       <ListCard>
+        {tradeCount > 0 && (
+          <ListRow
+            leading={<IconCircle name="journal" />}
+            onPress={() => router.push({ params: { connectionId: id, title: name }, pathname: '/trades' })}
+            title="See its trades"
+          />
+        )}
         {kind === 'api' && !isPaused && (
           <ListRow
             leading={<IconCircle name="upload" />}

@@ -43,7 +43,7 @@ export function SyncCard({ connection }: SyncCardProps) {
       )}
       {kind === 'api' && status !== 'syncing' && (
         <Row isWrapping>
-          <MetricTile label="Last sync" value={lastSyncAt ? formatAge(lastSyncAt, timezone) : 'Not yet'} />
+          <MetricTile label="Last sync" value={lastSyncAt ? formatAge(lastSyncAt, timezone) : 'not yet'} />
           <MetricTile
             label={status === 'error' ? 'Next try' : 'Next sync'}
             value={describeNextSync(connection, timezone)}
@@ -55,8 +55,8 @@ export function SyncCard({ connection }: SyncCardProps) {
 }
 
 function describeNextSync({ isPaused, nextSyncAt, status }: ConnectionSummary, timezone: string): string {
-  if (isPaused || status === 'revoked') return 'Stopped';
-  return nextSyncAt ? formatTime(nextSyncAt, timezone) : 'When you ask';
+  if (isPaused || status === 'revoked') return 'stopped';
+  return nextSyncAt ? `at ${formatTime(nextSyncAt, timezone)}` : 'when you ask';
 }
 
 const styles = StyleSheet.create({
