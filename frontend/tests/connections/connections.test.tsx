@@ -2,8 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { api, type ConnectionSummary } from '@/services/api/generated';
 
-import { createFakeApi, renderApp } from '../support/renderApp';
 import { OKX_CONNECTION, VENUES } from './fixtures';
+import { createFakeApi, renderApp } from '../support/renderApp';
 
 const DETAIL_PATH = `/connections/${OKX_CONNECTION.id}`;
 const SETUP_PATH = '/connections/setup/okx';
@@ -16,7 +16,8 @@ function createApi(items: ConnectionSummary[]) {
 }
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 async function submitKey() {
@@ -118,13 +119,13 @@ describe('detail', () => {
 
   test('removal keeps the trades by default', async () => {
     const fakeApi = createApi([OKX_CONNECTION]);
+    fakeApi.setReply(api.endpoints.removeConnection, undefined);
     renderApp(DETAIL_PATH, fakeApi);
 
     await pressButton('Remove OKX');
     await pressButton('Remove');
 
-    await waitFor(() =>
-      expect(fakeApi.listRequests(api.endpoints.removeConnection)[0]?.params).toEqual({ keepTrades: true }),
-    );
+    expect(await screen.findByText('OKX removed')).toBeOnTheScreen();
+    expect(fakeApi.listRequests(api.endpoints.removeConnection)[0]?.params).toEqual({ keepTrades: true });
   });
 });

@@ -13,7 +13,7 @@ _BATCH_GROWTH = 0.5
 
 
 def batch_pages(pages: Iterable[SyncPage]) -> Iterator[SyncPage]:
-    """Yield merged pages. It never reads ahead, so the cursor stands at the end of each one that it yields."""
+    """Yield merged pages. It never reads ahead, so the cursor matches each one that it yields."""
     batch: list[SyncPage] = []
     earlier_fill_count = 0
     progress = 0.0
