@@ -8,6 +8,7 @@ import pytest
 from typer.testing import CliRunner
 
 from app.cli import cli
+from app.engines.importers.errors import UnknownMultipliersError
 from tests.imports.support import CASES_DIRECTORY, list_positions, parse_text, summarize_trades
 
 FILES_DIRECTORY = CASES_DIRECTORY.parent / "files"
@@ -84,6 +85,17 @@ def test_ids_that_a_spreadsheet_rounded_merge_no_fills():
     content = "Trade ID,Time,Symbol,Side,Quantity,Price" + "\n4.10E+10,2026-03-16 10:00,KO,Buy,1,60" * 2
 
     assert summarize_trades(content) == [("KO", "long", 2, None)]
+
+
+def test_lots_of_a_currency_pair_are_standard_lots():
+    content = "Date,Pair,Side,Lots,Entry,Exit\n2026-03-16,EURUSD,Buy,0.5,1.1000,1.1010"
+
+    assert summarize_trades(content) == [("EURUSD", "long", 0.5, 50)]
+
+
+def test_lot_size_of_another_instrument_is_asked():
+    with pytest.raises(UnknownMultipliersError, match="XAUUSD"):
+        parse_text("Date,Pair,Side,Lots,Entry,Exit\n2026-03-16,XAUUSD,Buy,0.5,2900,2910")
 
 
 def test_command_prints_trades_and_invalid_rows():

@@ -21,6 +21,7 @@ from app.engines.positions.types import ONE, Instrument, InstrumentKind
 MAX_SYMBOL_LENGTH = 64
 # Bond prices are a percentage of the face value.
 BOND_MULTIPLIER = Decimal("0.01")
+_CURRENCY_LOT_SIZE = Decimal(100_000)
 _CURRENCY_CODE = re.compile(r"[A-Z0-9]{2,12}")
 _CFD_SUFFIX = re.compile(r"(?:[.\-_]\w{0,5}|[+!#]|(?<=[A-Z]{6})[a-z]{1,3})$")
 
@@ -79,7 +80,7 @@ def build_instruments(
     Raises `UnknownMultipliersError` for futures whose multiplier neither the row, the user nor the
     contract list gives.
     """
-    reject_invalid_symbols(table, symbols)
+    _reject_invalid_symbols(table, symbols)
     empty = table.fill_column(None)
     currencies = empty if currencies is None else currencies
     is_invalid = map_columns(lambda code: bool(code and not _CURRENCY_CODE.fullmatch(code)), currencies)
@@ -128,9 +129,12 @@ def _build_instrument(
     )
 
 
-def build_lot_instruments(table: Table, symbols: Column, currency: str) -> Column:
-    """Return the instruments of a forex platform, which counts in lots and settles in `currency`."""
-    reject_invalid_symbols(table, symbols)
+def build_lot_instruments(table: Table, symbols: Column, stated_currency: str | None) -> Column:
+    """Return the instruments of a forex platform, which counts in lots and settles in one currency."""
+    _reject_invalid_symbols(table, symbols)
+    is_stated = bool(stated_currency and _CURRENCY_CODE.fullmatch(stated_currency))
+    currency = stated_currency if stated_currency and is_stated else table.options.currency
+    table.result.uses_currency_option |= not is_stated
 
     def build_instrument(text: str) -> Instrument:
         symbol = (_CFD_SUFFIX.sub("", text) or text).upper()
@@ -141,6 +145,22 @@ def build_lot_instruments(table: Table, symbols: Column, currency: str) -> Colum
     return map_columns(build_instrument, symbols)
 
 
-def reject_invalid_symbols(table: Table, symbols: Column) -> None:
+def find_lot_sizes(table: Table, symbols: Column) -> Column:
+    """Return the units in a lot. Only that of a currency pair is the same at every broker."""
+
+    def find_lot_size(symbol: str) -> Decimal | None:
+        if find_forex_quote(symbol) and not symbol.startswith("X"):
+            return _CURRENCY_LOT_SIZE
+        contract = find_contract(symbol) if parse_futures_root(symbol) else None
+        return contract.multiplier if contract else table.options.multipliers.get(symbol)
+
+    _reject_invalid_symbols(table, symbols)
+    lot_sizes = map_columns(find_lot_size, symbols)
+    if unknown_symbols := set(symbols[table.is_active & ~lot_sizes.astype(bool)]):
+        raise UnknownMultipliersError(sorted(unknown_symbols))
+    return lot_sizes
+
+
+def _reject_invalid_symbols(table: Table, symbols: Column) -> None:
     is_invalid = map_columns(lambda symbol: not 0 < len(symbol) <= MAX_SYMBOL_LENGTH, symbols)
     table.reject_cells(is_invalid.astype(bool), "symbol", symbols, "is too long")

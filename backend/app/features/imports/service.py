@@ -81,7 +81,7 @@ def create_import(
 
 def answer_import(context: Context, user: User, import_id: UUID, answers: ImportAnswers) -> FileImport:
     file_import = get_import(context, user, import_id, lock=True)
-    _check_status(file_import, ImportStatus.PREVIEW)
+    _check_status(file_import, ImportStatus.PREVIEW, ImportStatus.FAILED)
     _update_preview(context, user, file_import, answers)
     return file_import
 

@@ -7,7 +7,7 @@ from app.engines.importers.amounts import compute_gross_pnls, resolve_net_pnls
 from app.engines.importers.columns import Column, choose_values, map_columns, match_column
 from app.engines.importers.errors import MissingColumnsError
 from app.engines.importers.formats.column_names import match_column_roles
-from app.engines.importers.instruments import build_instruments
+from app.engines.importers.instruments import build_instruments, build_lot_instruments, find_lot_sizes
 from app.engines.importers.records import FillColumns, RoundTripColumns, add_fills, add_round_trips
 from app.engines.importers.source import FileFormat, Header, Source
 from app.engines.importers.table import Table
@@ -55,13 +55,30 @@ class _MappedTable:
                 total = total + (-amounts if sum(amounts[self.table.is_active]) < 0 else amounts)
         return total
 
+    def has_name(self, role: ColumnRole, word: str) -> bool:
+        return role in self.columns and word in self.table.header[self.columns[role]].lower()
+
     def build_instruments(self) -> Column:
-        return build_instruments(
-            self.table,
-            map_columns(str.upper, self.read_text(ColumnRole.SYMBOL)),
-            currencies=map_columns(str.upper, self.read_text(ColumnRole.CURRENCY)),
-            multipliers=self.read_numbers("multiplier", ColumnRole.MULTIPLIER, ZERO),
-        )
+        table, symbols = self.table, map_columns(str.upper, self.read_text(ColumnRole.SYMBOL))
+        currencies = map_columns(str.upper, self.read_text(ColumnRole.CURRENCY))
+        is_in_lots = self.has_name(ColumnRole.QUANTITY, "lot") or ColumnRole.SWAP in self.columns
+        if not is_in_lots or ColumnRole.MULTIPLIER in self.columns:
+            multipliers = self.read_numbers("multiplier", ColumnRole.MULTIPLIER, ZERO)
+        elif {ColumnRole.PNL, ColumnRole.EXIT_PRICE} <= self.columns.keys():
+            # The file's own P&L is used, so the size of a lot is not needed.
+            return build_lot_instruments(table, symbols, next(filter(None, currencies), None))
+        else:
+            multipliers = find_lot_sizes(table, symbols)
+        return build_instruments(table, symbols, currencies=currencies, multipliers=multipliers)
+
+    def resolve_net_pnls(self, stated_pnls: Column, gross_pnls: Column, fees: Column) -> Column:
+        if self.has_name(ColumnRole.PNL, "net"):
+            return stated_pnls
+        # Forex platforms list profit, swap and commission side by side.
+        if self.has_name(ColumnRole.PNL, "gross") or ColumnRole.SWAP in self.columns:
+            net_pnls: Column = stated_pnls - fees
+            return net_pnls
+        return resolve_net_pnls(stated_pnls, gross_pnls, fees)
 
 
 def _parse_table(source: Source) -> None:
@@ -135,7 +152,10 @@ def _parse_round_trips(mapped: _MappedTable) -> None:
     fees = mapped.read_fees()
     gross_pnls = compute_gross_pnls(instruments, quantities, entries, exits)
     pnl_texts = mapped.read_text(ColumnRole.PNL)
-    stated_pnls = choose_values(pnl_texts == "", gross_pnls, table.parse_numbers("P&L", pnl_texts, ZERO))
+    net_pnls = mapped.resolve_net_pnls(table.parse_numbers("P&L", pnl_texts, ZERO), gross_pnls, fees)
+    has_no_pnl = ~match_column(pnl_texts, r"\d")
+    is_lot_size_unknown = map_columns(lambda instrument: instrument.is_qty_in_lots, instruments).astype(bool)
+    table.reject_rows(has_no_pnl & is_lot_size_unknown & ~is_open, "the P&L is empty")
     has_stops = ColumnRole.STOP in mapped.columns
     zone = table.find_header_zone(mapped.columns[ColumnRole.DATE])
     columns = RoundTripColumns(
@@ -146,7 +166,7 @@ def _parse_round_trips(mapped: _MappedTable) -> None:
         exits,
         *table.parse_period(starts, choose_values(is_open, "", ends), zone),
         fees=fees,
-        pnls=resolve_net_pnls(stated_pnls, gross_pnls, fees),
+        pnls=choose_values(has_no_pnl, gross_pnls - fees, net_pnls),
         ids=mapped.read_text(ColumnRole.ID),
         accounts=mapped.read_text(ColumnRole.ACCOUNT),
         stops=mapped.read_numbers("stop", ColumnRole.STOP, ZERO) if has_stops else None,

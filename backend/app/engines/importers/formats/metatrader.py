@@ -65,7 +65,7 @@ def _parse_positions(source: Source, header: Header, layout: _Layout) -> None:
 
     fees = -sum((_read_number(table, "fee", index) for index in layout.costs), table.fill_column(ZERO))
     match = _CURRENCY.search(source.read_title())
-    currency = (match[1] or match[2]).upper() if match else source.options.currency
+    currency = (match[1] or match[2]).upper() if match else None
     is_open = table.read_column(layout.closing_time) == ""
     columns = RoundTripColumns(
         build_lot_instruments(table, table.read_column(layout.symbol), currency),

@@ -1,0 +1,3 @@
+import { ImportColumnsScreen } from '@/features/imports/screens/ImportColumnsScreen';
+
+export default ImportColumnsScreen;

@@ -1,0 +1,3 @@
+import { ImportDetailScreen } from '@/features/imports/screens/ImportDetailScreen';
+
+export default ImportDetailScreen;
