@@ -9,7 +9,10 @@ import {
   UNKNOWN_TABLE,
 } from './support/importFiles';
 
-test('acceptance 7: the preview lists the bad row, 2 trades are added and a reimport adds none', async ({ page, signIn }) => {
+test('acceptance 7: the preview lists the bad row, 2 trades are added and a reimport adds none', async ({
+  page,
+  signIn,
+}) => {
   const client = await signIn('free');
   await page.goto('/import');
   await chooseImportFile(page, 'trades.csv', TWO_TRADES_AND_A_BAD_ROW);

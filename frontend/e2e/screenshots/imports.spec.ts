@@ -9,7 +9,11 @@ test.beforeEach(async ({ page, signIn }) => {
 test('choosing a file', async ({ page, setOffline }) => {
   await expect(page.getByText('Which file to export')).toBeVisible();
   await captureScreenshot(page, 'import-start');
-  await chooseImportFile(page, 'ledgers.csv', 'txid,refid,time,type,asset,amount\nA,B,2026-01-01,trade,BTC,1');
+  await chooseImportFile(
+    page,
+    'ledgers.csv',
+    'txid,refid,time,type,asset,amount\nA,B,2026-01-01,trade,BTC,1',
+  );
   await expect(page.getByText(/Kraken's ledger/)).toBeVisible();
   await captureScreenshot(page, 'import-wrong-export');
   await setOffline(true);
@@ -21,7 +25,11 @@ test('choosing a file', async ({ page, setOffline }) => {
 });
 
 test('preview, progress and result', async ({ page }) => {
-  await chooseImportFile(page, 'transactions-march.csv', readImportCase('04_schwab_newest_first_orphan_sell.csv'));
+  await chooseImportFile(
+    page,
+    'transactions-march.csv',
+    readImportCase('04_schwab_newest_first_orphan_sell.csv'),
+  );
   await expect(page.getByText('Not imported')).toBeVisible();
   await captureScreenshot(page, 'import-preview', { isFullHeight: true });
   await page.getByText('2 other rows left out').click();
@@ -34,7 +42,10 @@ test('preview, progress and result', async ({ page }) => {
     await route.fulfill({ json: { ...(await response.json()), ...state }, response });
   });
   await page.getByRole('button', { name: 'Import 3 trades' }).click();
-  await expect(page.getByRole('progressbar', { name: 'Import progress' })).toHaveAttribute('aria-valuenow', '83');
+  await expect(page.getByRole('progressbar', { name: 'Import progress' })).toHaveAttribute(
+    'aria-valuenow',
+    '83',
+  );
   await captureScreenshot(page, 'import-progress');
   state = { ...state, status: 'failed' };
   await expect(page.getByText(/didn’t finish/)).toBeVisible();

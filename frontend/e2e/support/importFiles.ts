@@ -23,7 +23,12 @@ export async function chooseImportFile(page: Page, name: string, content: string
 }
 
 export async function matchUnknownColumns(page: Page): Promise<void> {
-  for (const [label, column] of Object.entries({ Date: 'When', Price: 'At', Quantity: 'How many', Symbol: 'What' })) {
+  for (const [label, column] of Object.entries({
+    Date: 'When',
+    Price: 'At',
+    Quantity: 'How many',
+    Symbol: 'What',
+  })) {
     await page.getByRole('button', { name: new RegExp(`^${label}`) }).click();
     await page.getByRole('dialog').getByText(column, { exact: true }).click();
   }

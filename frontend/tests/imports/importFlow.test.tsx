@@ -56,7 +56,12 @@ function openImport(overrides: Partial<ImportDetail> = {}) {
 
 test('a file over the size limit is refused without an upload', async () => {
   const fakeApi = createFakeApi();
-  const file = { name: 'all.csv', sizeBytes: 26 * 1024 * 1024, uploadPart: new Blob(), uri: 'file:///all.csv' };
+  const file = {
+    name: 'all.csv',
+    sizeBytes: 26 * 1024 * 1024,
+    uploadPart: new Blob(),
+    uri: 'file:///all.csv',
+  };
   const filePicker = { openSettings: jest.fn(), pickDocument: async () => file, pickImage: jest.fn() };
   renderApp('/import', fakeApi, { services: { filePicker } });
 
@@ -67,7 +72,11 @@ test('a file over the size limit is refused without an upload', async () => {
 });
 
 test('a total that differs from the broker’s shows both', async () => {
-  openImport({ brokerTotals: [{ computedPnl: '10', currency: 'USD', isBeforeFees: false, statedPnl: '12.5', tradeCount: 2 }] });
+  openImport({
+    brokerTotals: [
+      { computedPnl: '10', currency: 'USD', isBeforeFees: false, statedPnl: '12.5', tradeCount: 2 },
+    ],
+  });
 
   expect(await screen.findByText(/We get \+\$10.00 and your broker \+\$12.50/)).toBeOnTheScreen();
 });
@@ -97,7 +106,9 @@ test('reading 1,234 as thousands answers that the point is the decimal mark', as
   fireEvent.press(screen.getByText('Continue'));
 
   await screen.findByText('Import 2 trades');
-  expect(fakeApi.listRequests(importApi.endpoints.sendImportAnswers)[0]?.body).toMatchObject({ decimalMark: 'point' });
+  expect(fakeApi.listRequests(importApi.endpoints.sendImportAnswers)[0]?.body).toMatchObject({
+    decimalMark: 'point',
+  });
 });
 
 test('a point value of zero is not sent', async () => {

@@ -7,7 +7,8 @@ export const EXPORT_GUIDES: Record<string, string> = {
   DEGIRO: 'Transactions as CSV, in any language. The account statement has no trades.',
   eToro: 'The whole Account Statement as xlsx, in English.',
   Fidelity: 'The account history from Activity & Orders, as CSV.',
-  'Interactive Brokers': 'An Activity Statement as CSV, or a Flex query with all Trades fields as CSV or XML.',
+  'Interactive Brokers':
+    'An Activity Statement as CSV, or a Flex query with all Trades fields as CSV or XML.',
   Kraken: 'The Trades export. The Ledgers export has no prices.',
   KuCoin: 'Filled spot orders as CSV or xlsx.',
   'MetaTrader 4 and 5': 'The report from the History tab, as HTML or xlsx.',

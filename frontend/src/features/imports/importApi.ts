@@ -34,5 +34,7 @@ export const importApi = api.injectEndpoints({
 
 /** Returns the action that makes `detail` the cached reply of its import. */
 export function cacheImport(detail: ImportDetail) {
-  return api.util.upsertQueryEntries([{ arg: { importId: detail.id }, endpointName: 'getImport', value: detail }]);
+  return api.util.upsertQueryEntries([
+    { arg: { importId: detail.id }, endpointName: 'getImport', value: detail },
+  ]);
 }

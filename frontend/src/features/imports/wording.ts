@@ -48,6 +48,8 @@ export const COLUMN_ROLE_LABELS: Record<ColumnRole, string> = {
 export function describeContents({ answers, endAt, rowCount, startAt }: ImportDetail): string {
   const rows = formatCount(rowCount, 'row');
   if (!startAt || !endAt) return rows;
-  const days = new Set([startAt, endAt].map((instant) => formatDate(getLocalDate(instant, answers.timezone))));
+  const days = new Set(
+    [startAt, endAt].map((instant) => formatDate(getLocalDate(instant, answers.timezone))),
+  );
   return `${rows} · ${[...days].join(' – ')}`;
 }

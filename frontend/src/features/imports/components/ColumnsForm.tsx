@@ -64,7 +64,9 @@ export function ColumnsForm({ detail, mapping, onSaved }: ColumnsFormProps) {
       error={error}
       explanation="Match the columns of your file once, then check the trades before anything is saved."
       fileName={detail.fileName}
-      footer={<Button isDisabled={isOffline} isLoading={isSending} label="Preview trades" onPress={submitForm} />}
+      footer={
+        <Button isDisabled={isOffline} isLoading={isSending} label="Preview trades" onPress={submitForm} />
+      }
       question="Which column is which?"
       title="Match columns"
     >

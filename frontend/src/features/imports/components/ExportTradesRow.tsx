@@ -20,7 +20,9 @@ export function ExportTradesRow() {
       // Decoding the reply drops the byte order mark, without which Excel misreads accents.
       .then((text) => text.replace(/^\uFEFF?/, '\uFEFF'))
       .then((content) => sharing.shareFile({ content, mimeType: 'text/csv', name: 'evenkeel-trades.csv' }))
-      .catch((error) => showToast({ message: getErrorMessage(error), title: 'Export failed', tone: 'danger' }))
+      .catch((error) =>
+        showToast({ message: getErrorMessage(error), title: 'Export failed', tone: 'danger' }),
+      )
       .finally(reset);
   }
 

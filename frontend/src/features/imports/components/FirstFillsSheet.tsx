@@ -23,7 +23,9 @@ export function FirstFillsSheet({ detail: { answers, firstFills }, onClose, onSa
           <Toggle
             isOn={markedKeys.includes(key)}
             label={`${symbol} closed an earlier position`}
-            onChange={(isOn) => setMarkedKeys(isOn ? [...markedKeys, key] : markedKeys.filter((other) => other !== key))}
+            onChange={(isOn) =>
+              setMarkedKeys(isOn ? [...markedKeys, key] : markedKeys.filter((other) => other !== key))
+            }
           />
         }
       />

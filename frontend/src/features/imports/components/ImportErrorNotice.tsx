@@ -7,7 +7,8 @@ type ImportErrorNoticeProps = { error: unknown };
 
 export function ImportErrorNotice({ error }: ImportErrorNoticeProps) {
   // The server words a rejected file itself, since it names the broker and the export to get.
-  if (isApiError(error) && error.code === 'fileRejected') return <Notice message={error.message} tone="danger" />;
+  if (isApiError(error) && error.code === 'fileRejected')
+    return <Notice message={error.message} tone="danger" />;
   if (isApiError(error) && error.status === 402) {
     const action = { label: 'See Pro', onPress: () => openPaywall('connections') };
     return <Notice action={action} icon="lock" message={getErrorMessage(error)} />;

@@ -52,7 +52,9 @@ export function ImportList({ connectionId }: ImportListProps) {
                 leading={<IconCircle name="file" tone="muted" />}
                 subtitle={`${formatCount(item.addedTradeCount, 'trade')} · ${formatDateTime(item.createdAt, timezone)}`}
                 title={item.fileName}
-                trailing={<TextButton isDisabled={isOffline} label="Undo" onPress={() => setSelected(item)} />}
+                trailing={
+                  <TextButton isDisabled={isOffline} label="Undo" onPress={() => setSelected(item)} />
+                }
               />
             ))}
           </ListCard>

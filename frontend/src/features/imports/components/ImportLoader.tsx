@@ -14,7 +14,10 @@ type ImportLoaderProps = { children: (detail: ImportDetail) => ReactNode };
 export function ImportLoader({ children }: ImportLoaderProps) {
   const { id: importId } = useLocalSearchParams<{ id: string }>();
   const isPending = api.endpoints.getImport.useQueryState({ importId }).currentData?.status === 'pending';
-  const { currentData, error, refetch } = useGetImportQuery({ importId }, { pollingInterval: isPending ? POLL_INTERVAL_MS : 0 });
+  const { currentData, error, refetch } = useGetImportQuery(
+    { importId },
+    { pollingInterval: isPending ? POLL_INTERVAL_MS : 0 },
+  );
   if (currentData) return children(currentData);
   return (
     <Screen title="Check your import">

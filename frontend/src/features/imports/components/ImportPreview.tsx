@@ -34,7 +34,9 @@ export function ImportPreview({ detail }: ImportPreviewProps) {
 
   const footer = (
     <>
-      {hasFailed && <Notice message="The import didn’t finish, and nothing was saved. Try again." tone="danger" />}
+      {hasFailed && (
+        <Notice message="The import didn’t finish, and nothing was saved. Try again." tone="danger" />
+      )}
       <ImportErrorNotice error={commit.error ?? answerError} />
       {detail.hasNewActivity ? (
         <Button
@@ -82,5 +84,11 @@ function describeCommit({ newTradeCount, updatedTradeCount }: ImportDetail): str
 }
 
 function renderInvalidRow({ excerpt, line, message }: InvalidImportRow) {
-  return <ListRow leading={<Icon color="danger" name="warning" />} subtitle={excerpt} title={`Row ${line}: ${message}`} />;
+  return (
+    <ListRow
+      leading={<Icon color="danger" name="warning" />}
+      subtitle={excerpt}
+      title={`Row ${line}: ${message}`}
+    />
+  );
 }

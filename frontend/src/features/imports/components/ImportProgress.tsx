@@ -31,7 +31,10 @@ export function ImportProgress({ detail }: ImportProgressProps) {
               index === currentIndex ? (
                 <ActivityIndicator color={Colors.accent} />
               ) : (
-                <Icon color={index < currentIndex ? 'success' : 'muted'} name={index < currentIndex ? 'checkCircle' : 'circle'} />
+                <Icon
+                  color={index < currentIndex ? 'success' : 'muted'}
+                  name={index < currentIndex ? 'checkCircle' : 'circle'}
+                />
               )
             }
             title={label}

@@ -21,7 +21,8 @@ export function ImportResult({ detail }: ImportResultProps) {
     playSuccessHaptic();
   }, [dispatch]);
 
-  const problems = invalidRowCount > 0 ? `${formatCount(invalidRowCount, 'row')} with a problem made no trade. ` : '';
+  const problems =
+    invalidRowCount > 0 ? `${formatCount(invalidRowCount, 'row')} with a problem made no trade. ` : '';
   return (
     <Screen subtitle={fileName} title="Import finished">
       <EmptyState

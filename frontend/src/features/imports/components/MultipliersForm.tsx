@@ -10,7 +10,9 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import type { ImportDetail } from '@/services/api/generated';
 import { positiveDecimalSchema } from '@/utils/validation';
 
-const schema = z.object({ rows: z.array(z.object({ contract: z.string(), multiplier: positiveDecimalSchema })) });
+const schema = z.object({
+  rows: z.array(z.object({ contract: z.string(), multiplier: positiveDecimalSchema })),
+});
 
 type MultipliersFormProps = { contracts: string[]; detail: ImportDetail };
 

@@ -16,7 +16,10 @@ export function PreviewNotices({ detail }: PreviewNoticesProps) {
         <BrokerTotalNotice key={total.currency} total={total} />
       ))}
       {updatedTradeCount > 0 && (
-        <Notice icon="sync" message={`Adds fills to ${formatCount(updatedTradeCount, 'trade')} already in your journal.`} />
+        <Notice
+          icon="sync"
+          message={`Adds fills to ${formatCount(updatedTradeCount, 'trade')} already in your journal.`}
+        />
       )}
       {replacedManualCount > 0 && (
         <Notice
@@ -25,7 +28,10 @@ export function PreviewNotices({ detail }: PreviewNoticesProps) {
         />
       )}
       {fees.length > 0 && (
-        <Notice message={`Fees of ${fees.join(' and ')} have no price in this file, so they aren’t in the P&L.`} tone="warning" />
+        <Notice
+          message={`Fees of ${fees.join(' and ')} have no price in this file, so they aren’t in the P&L.`}
+          tone="warning"
+        />
       )}
     </>
   );

@@ -32,7 +32,9 @@ export function PreviewSection<Item>({ items, renderRow, title, totalCount }: Pr
           <Fragment key={index}>{renderRow(item)}</Fragment>
         ))}
       </ListCard>
-      {isExpanded && <ListSheet items={items} onClose={() => setIsExpanded(false)} renderRow={renderRow} title={title} />}
+      {isExpanded && (
+        <ListSheet items={items} onClose={() => setIsExpanded(false)} renderRow={renderRow} title={title} />
+      )}
     </>
   );
 }

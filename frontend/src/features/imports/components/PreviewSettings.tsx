@@ -23,9 +23,14 @@ export function PreviewSettings({ detail, isDisabled, onAnswer }: PreviewSetting
   const { answers, assumedDateOrder, firstFills, skippedRows } = detail;
   const currencies = useCachedQuery(useGetSettingOptionsQuery()).data?.currencies ?? [answers.currency];
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
-  const bindSheet = (name: SheetName) => ({ isVisible: openSheet === name, onClose: () => setOpenSheet(null) });
+  const bindSheet = (name: SheetName) => ({
+    isVisible: openSheet === name,
+    onClose: () => setOpenSheet(null),
+  });
   const skippedRowCount = skippedRows.reduce((sum, group) => sum + group.rowCount, 0);
-  const multipliers = Object.entries(answers.multipliers).map(([name, value]) => `${name} ${formatNumber(value)}`);
+  const multipliers = Object.entries(answers.multipliers).map(
+    ([name, value]) => `${name} ${formatNumber(value)}`,
+  );
   const dateOrders = new Set<DateOrder>(['dayFirst', 'monthFirst', assumedDateOrder ?? 'dayFirst']);
 
   function renderSetting(title: string, subtitle: string, onPress: () => void) {
@@ -34,7 +39,15 @@ export function PreviewSettings({ detail, isDisabled, onAnswer }: PreviewSetting
         Change
       </Text>
     );
-    return <ListRow isDisabled={isDisabled} onPress={onPress} subtitle={subtitle} title={title} trailing={trailing} />;
+    return (
+      <ListRow
+        isDisabled={isDisabled}
+        onPress={onPress}
+        subtitle={subtitle}
+        title={title}
+        trailing={trailing}
+      />
+    );
   }
 
   return (
@@ -43,18 +56,24 @@ export function PreviewSettings({ detail, isDisabled, onAnswer }: PreviewSetting
         {!detail.hasTimeOfDay ? (
           <ListRow subtitle="Rules about trading hours can’t be checked" title="This file has no times" />
         ) : detail.usesTimezone ? (
-          renderSetting('Times in this file', formatTimezone(answers.timezone), () => setOpenSheet('timezone'))
+          renderSetting('Times in this file', formatTimezone(answers.timezone), () =>
+            setOpenSheet('timezone'),
+          )
         ) : (
           <ListRow subtitle="The file sets its own time zone" title="Times in this file" />
         )}
         {assumedDateOrder &&
-          renderSetting('Dates in this file', DATE_ORDER_LABELS[assumedDateOrder], () => setOpenSheet('dateOrder'))}
+          renderSetting('Dates in this file', DATE_ORDER_LABELS[assumedDateOrder], () =>
+            setOpenSheet('dateOrder'),
+          )}
         {detail.usesCurrency && renderSetting('Currency', answers.currency, () => setOpenSheet('currency'))}
         {multipliers.length > 0 &&
           renderSetting('Point values', multipliers.join(' · '), () => onAnswer({ multipliers: {} }))}
         {detail.mapping &&
-          renderSetting('Columns', `${detail.mapping.columns.length} of ${detail.mapping.fileColumns.length} used`, () =>
-            router.push({ params: { id: detail.id }, pathname: '/import/[id]/columns' }),
+          renderSetting(
+            'Columns',
+            `${detail.mapping.columns.length} of ${detail.mapping.fileColumns.length} used`,
+            () => router.push({ params: { id: detail.id }, pathname: '/import/[id]/columns' }),
           )}
         {firstFills.length > 0 && (
           <ListRow
@@ -76,7 +95,11 @@ export function PreviewSettings({ detail, isDisabled, onAnswer }: PreviewSetting
           />
         )}
       </ListCard>
-      <TimezoneSheet {...bindSheet('timezone')} onSelect={(timezone) => onAnswer({ timezone })} value={answers.timezone} />
+      <TimezoneSheet
+        {...bindSheet('timezone')}
+        onSelect={(timezone) => onAnswer({ timezone })}
+        value={answers.timezone}
+      />
       <OptionSheet
         {...bindSheet('dateOrder')}
         onSelect={(dateOrder) => onAnswer({ dateOrder })}

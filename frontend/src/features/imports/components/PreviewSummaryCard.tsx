@@ -15,9 +15,17 @@ export function PreviewSummaryCard({ detail }: PreviewSummaryCardProps) {
     <Card leadTone="accent">
       <ListRow leading={<IconCircle name="file" />} subtitle={describeContents(detail)} title={formatName} />
       <Row isWrapping>
-        <MetricTile color={newTradeCount ? 'success' : 'text'} label="New trades" value={formatNumber(newTradeCount)} />
+        <MetricTile
+          color={newTradeCount ? 'success' : 'text'}
+          label="New trades"
+          value={formatNumber(newTradeCount)}
+        />
         <MetricTile label="Already in" value={formatNumber(existingTradeCount)} />
-        <MetricTile color={invalidRowCount ? 'danger' : 'text'} label="Problems" value={formatNumber(invalidRowCount)} />
+        <MetricTile
+          color={invalidRowCount ? 'danger' : 'text'}
+          label="Problems"
+          value={formatNumber(invalidRowCount)}
+        />
       </Row>
     </Card>
   );

@@ -9,7 +9,12 @@ import { QuestionScreen } from '@/features/imports/components/QuestionScreen';
 import { useImportAnswers } from '@/features/imports/useImportAnswers';
 import { DATE_ORDER_LABELS } from '@/features/imports/wording';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import type { DateOrderQuestion, DecimalMarkQuestion, ImportAnswers, ImportDetail } from '@/services/api/generated';
+import type {
+  DateOrderQuestion,
+  DecimalMarkQuestion,
+  ImportAnswers,
+  ImportDetail,
+} from '@/services/api/generated';
 
 type Question = DateOrderQuestion | DecimalMarkQuestion;
 type Choice = { answers: Partial<ImportAnswers>; description: string; label: string };
@@ -46,7 +51,9 @@ export function SpellingQuestion({ detail, question }: SpellingQuestionProps) {
               subtitle={choice.description}
               title={choice.label}
               titleColor={isSelected ? 'accent' : 'text'}
-              trailing={<Icon color={isSelected ? 'accent' : 'muted'} name={isSelected ? 'checkCircle' : 'circle'} />}
+              trailing={
+                <Icon color={isSelected ? 'accent' : 'muted'} name={isSelected ? 'checkCircle' : 'circle'} />
+              }
             />
           );
         })}
@@ -71,6 +78,10 @@ function listChoices(question: Question): Choice[] {
       description: `The ${written} separates decimals`,
       label: `Between ${whole} and ${Number(whole) + 1}`,
     },
-    { answers: { decimalMark: other }, description: `The ${written} separates thousands`, label: whole + fraction },
+    {
+      answers: { decimalMark: other },
+      description: `The ${written} separates thousands`,
+      label: whole + fraction,
+    },
   ];
 }

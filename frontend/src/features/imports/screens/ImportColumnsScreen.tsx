@@ -6,7 +6,9 @@ import { goBack } from '@/utils/navigation';
 export function ImportColumnsScreen() {
   return (
     <ImportLoader>
-      {(detail) => detail.mapping && <ColumnsForm detail={detail} mapping={detail.mapping} onSaved={goBack} />}
+      {(detail) =>
+        detail.mapping && <ColumnsForm detail={detail} mapping={detail.mapping} onSaved={goBack} />
+      }
     </ImportLoader>
   );
 }

@@ -20,7 +20,9 @@ function renderStep(detail: ImportDetail) {
     case 'decimalMark':
       return <SpellingQuestion detail={detail} key={question.kind} question={question} />;
     case 'multipliers':
-      return <MultipliersForm contracts={question.contracts} detail={detail} key={question.contracts.join()} />;
+      return (
+        <MultipliersForm contracts={question.contracts} detail={detail} key={question.contracts.join()} />
+      );
     case 'columns':
       return mapping && <ColumnsForm detail={detail} mapping={mapping} />;
     case undefined:

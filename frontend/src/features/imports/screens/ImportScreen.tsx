@@ -32,7 +32,8 @@ export function ImportScreen() {
     const file = await filePicker.pickDocument().catch(() => null);
     if (file === 'cancelled') return;
     reset();
-    if (file === null) return setPickProblem('That file couldn’t be opened. Save it to this phone and try again.');
+    if (file === null)
+      return setPickProblem('That file couldn’t be opened. Save it to this phone and try again.');
     if ((file.sizeBytes ?? 0) > MAX_FILE_MEGABYTES * 1024 * 1024) {
       return setPickProblem(`${file.name} is larger than ${MAX_FILE_MEGABYTES} MB. Export a shorter period.`);
     }
