@@ -43,3 +43,24 @@ test('removal can delete the trades too', async ({ page, signIn }) => {
   await expect(page.getByText('Let your journal fill itself')).toBeVisible();
   expect((await (await api.get('/trades')).json()).items).toEqual([]);
 });
+
+test('an imported file is listed under its broker and can be undone', async ({ page, signIn }) => {
+  const api = await signIn('free');
+  const rows = [
+    'Date,Symbol,Side,Quantity,Price',
+    '2026-03-02,AAPL,Buy,10,100',
+    '2026-03-03,AAPL,Sell,10,110',
+  ];
+  const file = { buffer: Buffer.from(rows.join('\n')), mimeType: 'text/csv', name: 'march.csv' };
+  const { id } = await (await api.post('/imports', { multipart: { file, timezone: 'UTC' } })).json();
+  await api.post(`/imports/${id}/commit`);
+  await expect.poll(async () => (await (await api.get(`/imports/${id}`)).json()).status).toBe('done');
+  await page.goto('/connections');
+  await page.getByRole('button', { name: /Other broker/ }).click();
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await page.getByRole('button', { name: 'Undo import' }).click();
+
+  await expect(page.getByText('Import undone')).toBeVisible();
+  expect((await (await api.get('/trades')).json()).items).toEqual([]);
+});

@@ -38,6 +38,16 @@ const CONNECTIONS = Object.values(STATES).map((state, index) => ({
 }));
 
 async function serveConnections(page: Page) {
+  const file = {
+    addedTradeCount: 64,
+    createdAt: getTimeFromNow(-90),
+    fileName: 'activity-december.csv',
+    id: '1',
+  };
+  await page.route(`${API_URL}/imports?*`, async (route) => {
+    const items = route.request().url().includes(CONNECTIONS[1]!.id) ? [file] : [];
+    await route.fulfill({ json: { items, nextCursor: null }, response: await route.fetch(), status: 200 });
+  });
   await page.route(LIST_URL, async (route) =>
     route.fulfill({ json: { items: CONNECTIONS, nextCursor: null }, response: await route.fetch() }),
   );

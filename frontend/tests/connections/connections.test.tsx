@@ -12,6 +12,7 @@ function createApi(items: ConnectionSummary[]) {
   const fakeApi = createFakeApi();
   fakeApi.setReply(api.endpoints.listVenues, VENUES);
   fakeApi.setReply(api.endpoints.listConnections, { items, nextCursor: null });
+  fakeApi.setReply(api.endpoints.listImports, { items: [], nextCursor: null });
   return fakeApi;
 }
 

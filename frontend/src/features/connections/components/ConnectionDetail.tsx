@@ -12,6 +12,7 @@ import { RemoveConnectionSheet } from '@/features/connections/components/RemoveC
 import { StatusNotices } from '@/features/connections/components/StatusNotices';
 import { SyncCard } from '@/features/connections/components/SyncCard';
 import { openImport, openVenueSetup } from '@/features/connections/navigation';
+import { ImportList } from '@/features/imports/components/ImportList';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -39,6 +40,7 @@ export function ConnectionDetail({ connection, onRefresh }: ConnectionDetailProp
       <SyncCard connection={connection} />
       <StatusNotices connection={connection} />
       <HistorySection connection={connection} guide={guide} />
+      <ImportList connectionId={id} />
       <SectionHeader title="Manage" />
       <ListCard>
         {tradeCount > 0 && (
