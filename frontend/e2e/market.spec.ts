@@ -64,3 +64,13 @@ test('the watchlist stays readable offline', async ({ page, setOffline, signIn }
   await expect(page.getByText(/You’re offline/)).toBeVisible();
   await expect(page.getByRole('button', { name: /^AAPL Apple [\d,.]+/ })).toBeVisible();
 });
+
+test('Analyse on an asset opens the chat with its ticker', async ({ page, signIn }) => {
+  await signIn('free');
+  await page.goto('/asset/KO');
+
+  await page.getByRole('button', { exact: true, name: 'Analyse' }).click();
+
+  await expect(page).toHaveURL(/analyse/);
+  await expect(page.getByRole('button', { name: /\bKO\b/ })).toBeVisible();
+});

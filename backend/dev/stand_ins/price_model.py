@@ -78,7 +78,8 @@ def _get_profile(asset: Asset) -> _Profile:
 
 def _hash_keys(seed: int, keys: IntegerArray, bit_count: int) -> NDArray[np.uint64]:
     mixed = (keys.astype(np.uint64) + np.uint64(seed << 20)) * np.uint64(0x9E3779B97F4A7C15)
-    return (mixed ^ (mixed >> np.uint64(29))) * np.uint64(0xBF58476D1CE4E5B9) >> np.uint64(64 - bit_count)
+    mixed = (mixed ^ (mixed >> np.uint64(29))) * np.uint64(0xBF58476D1CE4E5B9)
+    return np.asarray(mixed >> np.uint64(64 - bit_count), np.uint64)
 
 
 def _sample_noise(seed: int, keys: IntegerArray) -> FloatArray:

@@ -14,8 +14,8 @@ const SCREENS = {
 
 async function captureScreen(page: Page, path: string, expectedText: string | RegExp, name: string) {
   await page.goto(path);
-  await expect(page.getByText(expectedText).first()).toBeVisible();
-  await expect(page.getByLabel('Loading')).toHaveCount(0);
+  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  await expect(page.getByLabel('Loading').filter({ visible: true })).toHaveCount(0);
   await captureScreenshot(page, name);
 }
 
@@ -83,4 +83,19 @@ test('market screens while loading and after a failure', async ({ page, signIn }
   await page.route(MARKET_ROUTES, (route) => route.fulfill({ json: { code: 'internalError' }, status: 500 }));
   for (const [name, path] of Object.entries(SCREENS))
     await captureScreen(page, path, 'Try again', `${name}-error`);
+});
+
+test('prices from a feed that has stopped', async ({ page, signIn }) => {
+  await signIn('free@example.com');
+  const staleFields = { asOf: '2024-02-07T21:00:00Z', isLive: false, isStale: true };
+  await page.routeWebSocket(/\/live$/, () => {});
+  await page.route(MARKET_ROUTES, async (route) => {
+    const response = await route.fetch();
+    const json = JSON.parse(await response.text(), (_key, value) =>
+      value?.asOf ? { ...value, ...staleFields } : value,
+    );
+    await route.fulfill({ json, response });
+  });
+  await captureScreen(page, '/', '7 Feb 2024', 'home-stale');
+  await captureScreen(page, '/asset/EURUSD', /^Out of date/, 'asset-stale');
 });

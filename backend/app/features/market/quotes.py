@@ -33,8 +33,8 @@ def _build_ticks_key(context: Context, is_simulated: bool) -> str:
 
 
 def store_ticks(context: Context, ticks: list[Tick], *, is_simulated: bool) -> None:
-    entries = {tick.symbol: _TICK_ADAPTER.dump_json(tick) for tick in ticks}
-    context.runtime.redis.hset(_build_ticks_key(context, is_simulated), mapping=entries)
+    key = _build_ticks_key(context, is_simulated)
+    context.runtime.redis.hset(key, mapping={tick.symbol: _TICK_ADAPTER.dump_json(tick) for tick in ticks})
     TICKS_STORED.emit(context, ticks)
 
 

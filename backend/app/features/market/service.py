@@ -16,11 +16,9 @@ from app.features.market.bar_store import read_bars
 from app.features.market.errors import AssetNotFoundError
 from app.features.market.models import EarningsDate, Headline, SeriesState
 from app.features.market.schemas import AssetDetail, AssetSummary, CandleSeries, NewsItem, list_candles
-from app.features.market.windows import read_windows
 
 # What a search without a query or a class lists.
 _POPULAR_SYMBOLS = "AAPL NVDA TSLA MSFT AMZN SPY QQQ SPX BTCUSDT ETHUSDT SOLUSDT EURUSD USDJPY XAUUSD USOIL"
-_SPARKLINE_POINT_COUNT = 24
 
 
 def get_asset(symbol: str) -> Asset:
@@ -71,15 +69,6 @@ def describe_bars(
         is_stale=len(series) > 0 and is_stale(asset.calendar, timeframe, series.time[-1], reference_time),
         is_simulated=is_simulated(context, asset.symbol),
     )
-
-
-def read_sparklines(context: Context, symbols: Sequence[str]) -> dict[str, list[float]]:
-    """Return each symbol's last hourly closes, or its daily ones where those are newer or the only ones."""
-    windows = read_windows(context, Timeframe.ONE_DAY, symbols)
-    for symbol, hourly in read_windows(context, Timeframe.ONE_HOUR, symbols).items():
-        if symbol not in windows or hourly.time[-1] >= windows[symbol].time[-1]:
-            windows[symbol] = hourly
-    return {symbol: window.close[-_SPARKLINE_POINT_COUNT:].tolist() for symbol, window in windows.items()}
 
 
 def list_news(context: Context, symbol: str, limit: int) -> list[NewsItem]:

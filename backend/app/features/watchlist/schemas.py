@@ -7,7 +7,7 @@ from app.features.market.schemas import AssetSummary, Quote
 class WatchedAsset(ApiModel):
     asset: AssetSummary
     quote: Quote | None
-    # Recent closes, oldest first.
+    # The closes that lead up to the quote, oldest first.
     sparkline: list[float]
 
 

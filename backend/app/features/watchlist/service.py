@@ -9,7 +9,8 @@ from app.engines.market.types import Asset
 from app.features.accounts.models import User
 from app.features.market.quotes import list_quotes
 from app.features.market.schemas import AssetSummary
-from app.features.market.service import get_asset, read_sparklines
+from app.features.market.service import get_asset
+from app.features.market.sparklines import read_sparklines
 from app.features.watchlist.errors import WatchlistFullError
 from app.features.watchlist.models import WatchItem
 from app.features.watchlist.schemas import WatchedAsset, Watchlist
@@ -29,7 +30,7 @@ def list_watched_assets(context: Context, user: User) -> list[Asset]:
 def describe_watchlist(context: Context, user: User) -> Watchlist:
     assets = list_watched_assets(context, user)
     quotes = {quote.symbol: quote for quote in list_quotes(context, assets)}
-    sparklines = read_sparklines(context, [asset.symbol for asset in assets])
+    sparklines = read_sparklines(context, list(quotes.values()))
     return Watchlist(
         items=[
             WatchedAsset(

@@ -62,7 +62,7 @@ class ExchangeMarketFeed:
         step = timeframe.seconds
         end = int((now - _SETTLEMENT_DELAY).timestamp()) // step * step
         start = max(end - _HISTORY_BAR_COUNT * step, int(since.timestamp()) if since else 0)
-        rows_by_time = {}
+        rows_by_time: dict[int, list[float | None]] = {}
         # Pages advance by time, since one may be empty before a listing or during a halt.
         for page_start in range(start, end, _PAGE_BAR_COUNT * step):
             with _translate_errors():

@@ -8,14 +8,14 @@ export const addTagTypes = [
   'connections',
   'health',
   'reports',
+  'market',
+  'watchlist',
   'imports',
   'importPreviews',
   'exports',
-  'market',
   'ruleCatalog',
   'scan',
   'reviews',
-  'watchlist',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -146,6 +146,10 @@ const injectedRtkApi = api
       getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
         query: () => ({ url: `/home` }),
         providesTags: ['plans', 'reports', 'trades'],
+      }),
+      listHomeNews: build.query<ListHomeNewsApiResponse, ListHomeNewsApiArg>({
+        query: () => ({ url: `/home/news` }),
+        providesTags: ['market', 'watchlist'],
       }),
       listImports: build.query<ListImportsApiResponse, ListImportsApiArg>({
         query: (queryArg) => ({
@@ -559,6 +563,8 @@ export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
 export type GetHomeApiResponse = /** status 200 Successful Response */ HomeSummary;
 export type GetHomeApiArg = void;
+export type ListHomeNewsApiResponse = /** status 200 Successful Response */ PageNewsItem;
+export type ListHomeNewsApiArg = void;
 export type ListImportsApiResponse = /** status 200 Successful Response */ PageImportSummary;
 export type ListImportsApiArg = {
   connectionId: string;
@@ -1045,6 +1051,20 @@ export type HomeSummary = {
   /** Null once it is complete, or 30 days after sign-up. */
   checklist: Checklist | null;
 };
+export type NewsItem = {
+  id: string;
+  symbol: string | null;
+  displaySymbol: string | null;
+  title: string;
+  source: string;
+  url: string | null;
+  publishedAt: string;
+  isSimulated: boolean;
+};
+export type PageNewsItem = {
+  items: NewsItem[];
+  nextCursor: string | null;
+};
 export type ImportStatus = 'preview' | 'pending' | 'done' | 'failed';
 export type ImportSummary = {
   id: string;
@@ -1421,20 +1441,6 @@ export type CandleSeries = {
   asOf: string | null;
   isStale: boolean;
   isSimulated: boolean;
-};
-export type NewsItem = {
-  id: string;
-  symbol: string | null;
-  displaySymbol: string | null;
-  title: string;
-  source: string;
-  url: string | null;
-  publishedAt: string;
-  isSimulated: boolean;
-};
-export type PageNewsItem = {
-  items: NewsItem[];
-  nextCursor: string | null;
 };
 export type ScoreBreakdown = {
   score: number;
@@ -2214,6 +2220,8 @@ export const {
   useLazyCheckHealthQuery,
   useGetHomeQuery,
   useLazyGetHomeQuery,
+  useListHomeNewsQuery,
+  useLazyListHomeNewsQuery,
   useListImportsQuery,
   useLazyListImportsQuery,
   useGetImportQuery,

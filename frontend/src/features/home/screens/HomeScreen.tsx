@@ -16,7 +16,7 @@ import { TodayCard } from '@/features/performance/components/TodayCard';
 import { WatchlistSection } from '@/features/watchlist/components/WatchlistSection';
 import { useAccount } from '@/hooks/useAccount';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
-import { addTagTypes, api, useGetHomeQuery } from '@/services/api/generated';
+import { addTagTypes, api, useGetHomeQuery, useListHomeNewsQuery } from '@/services/api/generated';
 import { useAppDispatch } from '@/store/hooks';
 import { formatInstant } from '@/utils/dates';
 
@@ -29,7 +29,9 @@ export function HomeScreen() {
   const { timezone } = useAccount();
   const dispatch = useAppDispatch();
   const now = useCurrentTime();
-  const result = useGetHomeQuery(undefined, useMarketPolling());
+  const polling = useMarketPolling();
+  const news = useCachedQuery(useListHomeNewsQuery(undefined, polling));
+  const result = useGetHomeQuery(undefined, polling);
   const home = useCachedQuery(result);
   const date = formatInstant(now, 'EEE d MMM', timezone);
   // A cached reply cannot say whether the market is open now.
@@ -67,7 +69,7 @@ export function HomeScreen() {
       <Shortcuts now={now} />
       {home.data?.checklist && <FirstRunChecklist checklist={home.data.checklist} />}
       <WatchlistSection />
-      <NewsSection />
+      <NewsSection news={news} />
     </Screen>
   );
 }

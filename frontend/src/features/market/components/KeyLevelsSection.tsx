@@ -27,9 +27,7 @@ export function KeyLevelsSection({ asset, timeframe }: KeyLevelsSectionProps) {
             ].map(({ level, title }) => (
               <ListRow
                 key={title}
-                subtitle={
-                  level ? `Touched ${formatCount(level.touchCount, 'time')}` : 'None in recent prices'
-                }
+                subtitle={level ? formatCount(level.touchCount, 'touch', 'touches') : 'None in recent prices'}
                 title={title}
                 trailing={
                   <Text color={level ? 'text' : 'muted'} isNumeric variant="strong">

@@ -6,25 +6,22 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { NewsRow } from '@/features/market/components/NewsRow';
-import { useMarketPolling } from '@/features/market/freshness';
 import { QueryView } from '@/features/shared/QueryView';
-import { useCachedQuery } from '@/hooks/useCachedQuery';
-import { useListNewsQuery } from '@/services/api/generated';
+import type { QueryState } from '@/hooks/useCachedQuery';
+import type { NewsItem } from '@/services/api/generated';
 
-const HEADLINE_COUNT = 4;
+type NewsSectionProps = {
+  news: QueryState<{ items: NewsItem[] }>;
+  /** The asset that every headline is about. */
+  symbol?: string;
+};
 
-type NewsSectionProps = { symbol?: string };
-
-/** The latest headlines about `symbol`, or about the whole market. */
-export function NewsSection({ symbol }: NewsSectionProps) {
-  const news = useCachedQuery(
-    useListNewsQuery({ limit: HEADLINE_COUNT, symbols: symbol }, useMarketPolling()),
-  );
+export function NewsSection({ news, symbol }: NewsSectionProps) {
   const seeAll = { label: 'See all', onPress: () => router.push({ params: { symbol }, pathname: '/news' }) };
 
   return (
     <>
-      <SectionHeader action={news.data?.nextCursor ? seeAll : undefined} title="Latest news" />
+      <SectionHeader action={news.data?.items.length ? seeAll : undefined} title="Latest news" />
       <QueryView isCompact query={news} skeleton={<SkeletonRows rowCount={2} />}>
         {({ items }) => (
           <ListCard>

@@ -11,6 +11,8 @@ import { formatPercent, formatPrice, getSignTone } from '@/utils/numbers';
 
 // On a narrower screen, or with larger text, the sparkline would cut off the symbol.
 const MIN_SPARKLINE_SCREEN_WIDTH = 360;
+// From this price on, a row has no room for decimals.
+const MIN_WHOLE_PRICE = 10_000;
 
 type QuoteFiguresProps = {
   asset: AssetSummary;
@@ -32,7 +34,7 @@ export function QuoteFigures({ asset, fallbackPrice, fetchedQuote, sparkline }: 
       </Text>
     );
   }
-  const tone = getSignTone(quote?.change ?? price - (sparkline[0] ?? price));
+  const tone = getSignTone(price - (sparkline[0] ?? price));
 
   return (
     <>
@@ -43,7 +45,7 @@ export function QuoteFigures({ asset, fallbackPrice, fetchedQuote, sparkline }: 
       )}
       <View style={styles.figures}>
         <Text isNumeric variant="strong">
-          {formatPrice(price, asset.pricePrecision)}
+          {formatPrice(price, price >= MIN_WHOLE_PRICE ? 0 : asset.pricePrecision)}
         </Text>
         {quote && <QuoteCaption quote={quote} />}
       </View>
@@ -71,6 +73,6 @@ function QuoteCaption({ quote }: { quote: Quote }) {
 }
 
 const styles = StyleSheet.create({
-  figures: { alignItems: 'flex-end', gap: 1, minWidth: 80 },
+  figures: { alignItems: 'flex-end', gap: 1, minWidth: 66 },
   sparkline: { marginRight: -4, width: 56 },
 });

@@ -20,9 +20,17 @@ import { QueryView } from '@/features/shared/QueryView';
 import { WatchButton } from '@/features/watchlist/components/WatchButton';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { getErrorCode } from '@/services/api/errors';
-import { api, useGetAssetQuery, type AssetDetail, type Timeframe } from '@/services/api/generated';
+import {
+  api,
+  useGetAssetQuery,
+  useListNewsQuery,
+  type AssetDetail,
+  type Timeframe,
+} from '@/services/api/generated';
 import { useAppDispatch } from '@/store/hooks';
 import { formatDate } from '@/utils/dates';
+
+const HEADLINE_COUNT = 3;
 
 export function AssetScreen() {
   const { symbol } = useLocalSearchParams<{ symbol: string }>();
@@ -105,6 +113,7 @@ export function AssetScreen() {
 
 function AssetContent({ asset }: { asset: AssetDetail }) {
   const [chosenTimeframe, setChosenTimeframe] = useState<Timeframe>();
+  const news = useCachedQuery(useListNewsQuery({ limit: HEADLINE_COUNT, symbols: asset.symbol }));
   const timeframe = chosenTimeframe ?? asset.timeframes.at(-1);
 
   return (
@@ -115,7 +124,7 @@ function AssetContent({ asset }: { asset: AssetDetail }) {
         <Card>
           <EmptyState
             icon="candles"
-            message={`There is no market data for ${asset.displaySymbol} yet. Add it to your watchlist to see its price when there is.`}
+            message={`There is no market data for ${asset.displaySymbol} yet. Watch it, and its price appears on Home once there is.`}
             title="No prices yet"
             tone="muted"
           />
@@ -133,7 +142,7 @@ function AssetContent({ asset }: { asset: AssetDetail }) {
         </ListCard>
       )}
       {timeframe && <KeyLevelsSection asset={asset} timeframe={timeframe} />}
-      <NewsSection symbol={asset.symbol} />
+      <NewsSection news={news} symbol={asset.symbol} />
     </>
   );
 }

@@ -26,7 +26,7 @@ function describeLimit({ hiddenItemCount, maxItemCount }: Watchlist): string {
   const benefit =
     hiddenItemCount > 0
       ? `Pro brings back your ${formatCount(hiddenItemCount, 'hidden asset')}.`
-      : 'Pro watches as many as you like.';
+      : 'Pro has no limit.';
   return `Free watches ${maxItemCount} assets. ${benefit}`;
 }
 
