@@ -25,6 +25,7 @@ TODAY = date(2026, 3, 4)
         ("How much is it up this year?", {"change"}),
         ("Should I buy?", {"advice"}),
         ("What's the price target?", {"advice"}),
+        ("Where will it be next year?", {"advice"}),
         ("Will it go up?", {"advice"}),
         ("Is the MACD above its signal line?", {"indicator"}),
         ("Tell me about it", set()),
@@ -70,6 +71,8 @@ def test_unsupported_timeframe_keeps_its_name(question, name):
         ("over the past month", date(2026, 2, 5), TODAY),
         ("in the last 10 days", date(2026, 2, 23), TODAY),
         ("3 month performance", date(2025, 12, 5), TODAY),
+        ("52 week high", date(2025, 3, 6), TODAY),
+        ("all-time high", date.min, TODAY),
         ("since Friday", date(2026, 2, 28), TODAY),
         ("since November", date(2025, 11, 1), TODAY),
         ("since 15 Jan", date(2026, 1, 16), TODAY),
@@ -110,6 +113,6 @@ def test_follow_up_continues_the_previous_intent(question, expected):
 
 @given(st.lists(st.sampled_from(sorted(QUESTION_WORDS)) | st.integers(0, 2100).map(str), max_size=8))
 def test_any_parsed_period_resolves(words):
-    phrase = parse_intent(f"since {' '.join(words)} in the last {' '.join(words[:1])} years").period
+    period = parse_intent(f"since {' '.join(words)} in the last {' '.join(words[:1])} years").period
 
-    assert phrase is None or resolve_period(phrase, TODAY).label
+    assert period is None or resolve_period(period, TODAY).label

@@ -16,6 +16,7 @@ def list_symbols(question):
         ("How volatile is gold?", "XAUUSD"),
         ("Is the S&P 500 going up?", "SPX"),
         ("eur/usd on the hourly", "EURUSD"),
+        ("Is it time to short the euro?", "EURUSD"),
         ("EUR USD levels", "EURUSD"),
         ("What's Apple's RSI?", "AAPL"),
         ("Any news on McDonald’s?", "MCD"),

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { reportsApi } from '@/features/reports/reportsApi';
 import type { ReportDetail } from '@/services/api/generated';
@@ -29,7 +29,8 @@ function createPicker(result: Awaited<ReturnType<FilePicker['pickImage']>>) {
 }
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 async function sendQuestion() {

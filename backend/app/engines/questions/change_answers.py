@@ -1,19 +1,23 @@
 """Answers how far the price moved over a period."""
 
 from bisect import bisect_left, bisect_right
+from datetime import date
 
 import numpy as np
 
 from app.engines.market.types import Timeframe
-from app.engines.questions.periods import DayRange, HourRange, resolve_period
+from app.engines.questions.periods import DayRange, HourRange, Period, find_period, resolve_period
 from app.engines.questions.snapshot import MarketSnapshot
 from app.engines.wording.figures import format_day, format_percent, get_change_percent
 
-_DEFAULT_PERIODS = ("today", "past month")
+_DEFAULT_PERIODS = list(filter(None, map(find_period, ("today", "past month"))))
 
 
-def describe_changes(snapshot: MarketSnapshot, phrase: str | None) -> str:
-    periods = [resolve_period(text, snapshot.last_day) for text in ([phrase] if phrase else _DEFAULT_PERIODS)]
+def describe_changes(snapshot: MarketSnapshot, requested: Period | None) -> str:
+    periods = [
+        resolve_period(period, snapshot.last_day)
+        for period in ([requested] if requested else _DEFAULT_PERIODS)
+    ]
     return " ".join(
         (
             _describe_hours(snapshot, period)
@@ -55,7 +59,7 @@ def _describe_days(snapshot: MarketSnapshot, period: DayRange) -> str | None:
     if Timeframe.ONE_DAY not in snapshot.histories or period.first_day > snapshot.last_day:
         return None
     bars, days = snapshot.histories[Timeframe.ONE_DAY].bars, snapshot.list_bar_days(Timeframe.ONE_DAY)
-    first_index = bisect_left(days, period.first_day)
+    first_index = 1 if period.first_day == date.min else bisect_left(days, period.first_day)
     window = bars[first_index : bisect_right(days, period.last_day)]
     is_current = period.last_day >= snapshot.last_day
     if first_index == 0 or not (len(window) or is_current):

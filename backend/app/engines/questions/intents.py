@@ -7,7 +7,7 @@ from enum import StrEnum
 from app.engines.indicators.definitions import IndicatorKey
 from app.engines.market.types import Timeframe
 from app.engines.questions.mentions import list_unknown_words
-from app.engines.questions.periods import PERIOD_PATTERN
+from app.engines.questions.periods import PERIOD_PATTERN, Period, find_period
 
 _MAX_INDICATOR_COUNT = 3
 
@@ -41,8 +41,7 @@ class Intent:
     # A timeframe that has no bars, as the user named it: "4-hour".
     unsupported_timeframe: str | None = None
     indicators: tuple[IndicatorRequest, ...] = ()
-    # A match of `PERIOD_PATTERN`.
-    period: str | None = None
+    period: Period | None = None
 
 
 _TOPIC_PATTERNS = {
@@ -50,7 +49,8 @@ _TOPIC_PATTERNS = {
         r"should (?:i|we)|(?:buy|sell)(?![- ]?off)|go(?:ing)? (?:long|short)|long or short|short (?:it|this)"
         r"|worth (?:it|\w+ing)|good (?:time|investment|trade)|invest|entry|take profits?|stop[- ]loss|hold or"
         r"|targets?|predict\w*|forecast\w*|recommend\w*|advi[cs]e|signals?(?! line)|(?:under|over)valued"
-        r"|would you|(?:will|going to|gonna) (?:\w+ ){0,2}(?:go|rise|fall|drop|reach|hit|crash|recover|break)"
+        r"|would you|good stock|where will"
+        r"|(?:will|going to|gonna) (?:\w+ ){0,2}(?:go|rise|fall|drop|reach|hit|crash|recover|break)"
     ),
     Topic.PRICE: (
         r"what(?:'s| is) (?:the |its )?(?:current |latest )?price(?! target| action)"
@@ -123,7 +123,7 @@ def parse_intent(question: str) -> Intent:
     text = _DAY_AVERAGE_PATTERN.sub(
         lambda match: f"daily {match[1]} {'sma' * bool(match[2] is not None)}", text
     )
-    period = PERIOD_PATTERN.search(text)
+    period = find_period(text)
     text = PERIOD_PATTERN.sub(" ", text)
     timeframe_match = _TIMEFRAME_PATTERN.search(text)
     timeframe = _read_timeframe(timeframe_match) if timeframe_match else None
@@ -140,7 +140,7 @@ def parse_intent(question: str) -> Intent:
         timeframe=timeframe if isinstance(timeframe, Timeframe) else None,
         unsupported_timeframe=None if isinstance(timeframe, Timeframe) else timeframe,
         indicators=indicators,
-        period=period[0] if period else None,
+        period=period,
     )
 
 

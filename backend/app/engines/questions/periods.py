@@ -25,6 +25,7 @@ PERIOD_PATTERN = re.compile(
     rf"""\b(?:
         (?P<today>today)
       | (?P<yesterday>(?:since\ )?yesterday)
+      | (?P<all_time>all[-\ ]time(?!\ ?frame)|ath)
       | (?:this\ |since\ the\ (?:start|beginning)\ of\ (?:the|this)\ )
         (?P<current_unit>week|month|quarter|year)
       | (?P<year_to_date>ytd|year[-\ ]to[-\ ]date)
@@ -39,11 +40,14 @@ PERIOD_PATTERN = re.compile(
       | (?P<preposition>since|in|during)\ (?:
             (?:(?P<day_before>[0-3]?\d)(?:st|nd|rd|th)?\ )?(?P<month>{_MONTH})
             (?:\ (?P<day_after>[0-3]?\d)(?:st|nd|rd|th)?\b)?(?:,?\ (?P<month_year>{_YEAR}))?
-          | (?P<year>{_YEAR})
+          | (?P<year>{_YEAR})(?!-)
         )
     )\b""",
     re.VERBOSE,
 )
+
+# The named groups of a match of `PERIOD_PATTERN`. It is relative, so a follow-up can apply it to other data.
+Period = dict[str, str]
 
 
 @dataclass(frozen=True)
@@ -62,28 +66,32 @@ class HourRange:
     label: str
 
 
-def resolve_period(phrase: str, today: date) -> DayRange | HourRange:
-    """Return the range of `phrase`, a match of `PERIOD_PATTERN`, for data that ends on `today`."""
-    match = PERIOD_PATTERN.match(phrase)
-    if match is None:
-        raise ValueError(f"phrase {phrase!r} does not match PERIOD_PATTERN")
-    if match["today"]:
+def find_period(text: str) -> Period | None:
+    match = PERIOD_PATTERN.search(text)
+    return {name: value or "" for name, value in match.groupdict().items()} if match else None
+
+
+def resolve_period(period: Period, today: date) -> DayRange | HourRange:
+    """Return the range that `period` covers in data that ends on `today`."""
+    if period["all_time"]:
+        return DayRange(date.min, today, "over the longest period available")
+    if period["today"]:
         return DayRange(today, today, "in the latest session")
-    if match["yesterday"]:
+    if period["yesterday"]:
         yesterday = today - timedelta(days=1)
-        if phrase.startswith("since"):
+        if period["yesterday"].startswith("since"):
             return DayRange(today, today, "since the previous close")
         return DayRange(yesterday, yesterday, "the day before its latest session")
-    if match["current_unit"] or match["year_to_date"]:
-        unit = match["current_unit"] or "year"
+    if period["current_unit"] or period["year_to_date"]:
+        unit = period["current_unit"] or "year"
         return DayRange(_get_unit_start(today, unit), today, f"in the {unit} to date")
-    if match["unit"]:
-        count_text = match["count"] or "1"
-        return _resolve_trailing_period(COUNT_WORDS.get(count_text) or int(count_text), match["unit"], today)
-    if match["weekday"]:
-        day_count = (today.weekday() - WEEKDAY_NAMES.index(match["weekday"])) % 7 or 7
-        return DayRange(today - timedelta(days=day_count - 1), today, f"since {match['weekday'].title()}")
-    return _resolve_calendar_period(match, today)
+    if period["unit"]:
+        count_text = period["count"] or "1"
+        return _resolve_trailing_period(COUNT_WORDS.get(count_text) or int(count_text), period["unit"], today)
+    if period["weekday"]:
+        day_count = (today.weekday() - WEEKDAY_NAMES.index(period["weekday"])) % 7 or 7
+        return DayRange(today - timedelta(days=day_count - 1), today, f"since {period['weekday'].title()}")
+    return _resolve_calendar_period(period, today)
 
 
 def _get_unit_start(today: date, unit: str) -> date:
@@ -105,20 +113,20 @@ def _resolve_trailing_period(count: int, unit: str, today: date) -> DayRange | H
     return DayRange((pd.Timestamp(today) - offset).date() + timedelta(days=1), today, label)
 
 
-def _resolve_calendar_period(match: re.Match[str], today: date) -> DayRange:
-    if match["year"]:
-        year = int(match["year"])
+def _resolve_calendar_period(period: Period, today: date) -> DayRange:
+    if period["year"]:
+        year = int(period["year"])
         first_day, last_day, name = date(year, 1, 1), date(year, 12, 31), str(year)
     else:
-        month = [name[:3] for name in MONTH_NAMES].index(match["month"][:3]) + 1
-        day = int(match["day_before"] or match["day_after"] or 0)
-        year = int(match["month_year"] or today.year - ((month, day) > (today.month, today.day)))
+        month = [name[:3] for name in MONTH_NAMES].index(period["month"][:3]) + 1
+        day = int(period["day_before"] or period["day_after"] or 0)
+        year = int(period["month_year"] or today.year - ((month, day) > (today.month, today.day)))
         first_day = date(year, month, 1)
         last_day = first_day.replace(day=pd.Timestamp(first_day).days_in_month)
         name = f"{first_day:%B %Y}"
         if day:
             named_day = first_day.replace(day=min(day, last_day.day))
             return DayRange(named_day + timedelta(days=1), today, f"since {named_day.day} {name}")
-    if match["preposition"] == "since":
+    if period["preposition"] == "since":
         return DayRange(first_day, today, f"since the start of {name}")
     return DayRange(first_day, last_day, f"in {name}")

@@ -10,26 +10,26 @@ _GRAMMAR = """
     looking looks m many me mean more most much my near nearest next no not now of off ok okay on or our out
     over past please previous quick re really recent recently right s same say see should show since so some
     soon start still t tell than thanks that the their them then there these they think this those to too
-    under up us ve very versus vs want was we well were what whats when where which why will with worth would
-    yet you your
+    under up us ve versus very vs want was we well were what whats when where which why will with worth
+    would yet you your
 """
 _TRADING = """
-    action advice analyse analysis analyze asset average averages bar bars bearish break breakdown breaking
-    breakout bullish buy buying candle candles ceiling change changed chart choppy close closed coin crash
-    daily date day days direction drop dropped earnings entry fall fallen falling floor forecast gain gained
-    happened happening headline headlines high higher highs hit hold hour hourly hours indicator intraday
-    invest key level levels line long lose loss lost low lower lows main major mid min minute minutes momentum
-    month monthly months move moved moving news open overview pair perform performance performed period
-    prediction price prices profit quarter quote range ranging reach recover report reporting reports
-    resistance results return rise risen rising risky sell selling shares short sideways signal stock stop
-    strength strong summary support swing take term time timeframe timeframes today tomorrow trade trading
-    trend trending trends true downtrend uptrend value volatile volatility volume week weekly weeks year years
-    yesterday ytd zone zones
+    action advice analyse analysis analyze asset ath average averages bar bars bearish break breakdown
+    breaking breakout bullish buy buying candle candles ceiling change changed chart choppy close closed
+    coin compare crash daily date day days direction downtrend drop dropped earnings entry fall fallen
+    falling floor forecast gain gained happened happening headline headlines high higher highs hit hold hour
+    hourly hours indicator intraday invest key level levels line long lose loss lost low lower lows main
+    major mid min minute minutes momentum month monthly months move moved moving news open overview pair
+    perform performance performed period prediction price prices profit quarter quote range ranging reach
+    recover report reporting reports resistance results return rise risen rising risky sell selling shares
+    short sideways signal stock stop strength strong summary support swing take term time timeframe
+    timeframes today tomorrow trade trading trend trending trends true uptrend value volatile volatility
+    volume week weekly weeks year years yesterday ytd zone zones
 """
 _INDICATORS = """
-    adx atr band bands bb bollinger cci channel channels cloud dma dmi donchian ema exponential flow ichimoku
-    index keltner ma macd mfi money overbought oversold parabolic psar rate relative roc rsi rvol sar simple
-    sma stoch stochastic stochastics supertrend vwap
+    adx atr band bands bb bollinger cci channel channels cloud dma dmi donchian ema exponential flow
+    ichimoku index keltner ma macd mfi money overbought oversold parabolic psar rate relative roc rsi rvol
+    sar simple sma stoch stochastic stochastics supertrend vwap
 """
 
 # A question made only of these words names no asset. One that is also a ticker, such as NOW or KEY, counts
@@ -45,10 +45,10 @@ QUESTION_WORDS = frozenset(
 )
 
 _EVERYDAY_ASSET_TEXT = """
-    affirm algo amp app apt arb arm atom block cable cake carnival carr cat cl cor cop cost dash dd de deck
-    dot ed el etc euro ew fang fast fe hood hubs hum ice ip keys len link lin luv met mo mosaic ms mu net op
-    optimism path peg pep ph pins pm pound progressive quant race render riot ripple rut sand sap se shell
-    shop snap snow spot stellar strategy tao target team tel travelers vet waters wat yum zoom
+    affirm algo amp app apt arb arm atom block cable cake carnival carr cat cl cop cor cost dash dd de deck
+    dot ed el etc ew fang fast fe hood hubs hum ice ip keys len lin link luv met mo mosaic ms mu net op
+    optimism path peg pep ph pins pm progressive quant race render riot ripple rut sand sap se shell shop
+    snap snow spot stellar strategy tao target team tel travelers vet wat waters yum zoom
 """
 # Tickers and names that are also ordinary words or abbreviations. In lower case they count as the asset only
 # where a question puts its asset.

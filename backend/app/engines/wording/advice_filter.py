@@ -44,6 +44,10 @@ _PATTERNS = (
     rf"\b(?:time|moment|chance|place|spot|level|point|zone|area|price|reasons?|opportunity|wise|smart|prudent|best|safe|safer|sense|idea|late|stocks?|coins?|shares|etfs?|one|(?:move|play|plan|strategy)\ is)\ (?:for\ \w+\ )?to\ {_TRADE_VERB}\b",
     rf"\b{_TRADE_GERUND}\b.{{0,40}}\b(?:makes\ sense|pay\ off|(?:is|be|looks|seems)\ (?:a\ |the\ )?(?:good|smart|wise|prudent|best|safe|sensible|right|mistake|risky|reasonable|attractive))\b",
     r"\bshould\ be\ (?:bought|sold|shorted|avoided|held|faded|accumulated|closed|placed|taken)\b",
+    r"\b(?:and|but|or)\ (?:then\ )?(?:buy|sell|go\ (?:long|short)|take\ profits?)\b(?![- ](?:off|side|orders|volume))",
+    r"\b(?:in|to|for)\ your\ portfolio\b|\bbest\ (?:left|avoided)\b|\b(?:be|are|gets?)\ rewarded\b",
+    r"\bfor\ an?\ (?:\w+\ )?(?:long|short|position|entry|swing\ trade)(?=$|[.,;]|\ (?:here|at|above|below)\b)",
+    r"\b(?:longs|shorts|dips|rallies)\ (?:are|look|remain)\ (?:favou?red|preferred|attractive|buyable)\b|\bfavou?rs?\ (?:the\ )?(?:long|short|bull|bear|buyer|seller|upside|downside)",
     # Signals and trade parameters.
     r"\b(?:buy(?:ing)?|sell(?:ing)?|long|short(?:ing)?|entry|exit|accumulation)\ (?:signals?|opportunit\w+|zone|setup|point|trigger|candidate|idea|alert)\b",
     r"\b(?:good|great|attractive|ideal|nice|solid|(?:the|your)\ best|perfect|safe|low-risk|excellent|compelling|favou?rable|decent|bad|poor)\ (?:entry|exit|buy|long|short|investment|bet|risk)\b(?!-term)",
@@ -62,7 +66,9 @@ _PATTERNS = (
     rf"\b(?:upside|downside)\ (?:to|of|towards?|potential|risk|is)\b|%\ (?:upside|downside)|\broom\ to\ {_MOVE_VERB}|\bnext\ stop\b|\bto\ the\ moon\b",
     rf"\b(?:headed|heading|on\ (?:its|the)\ way|on\ track|path|door|bound)\ (?:for|to|towards?)\ {_AMOUNT}|\d\ (?:is|comes)\ (?:next|in\ sight|in\ play|within\ reach|on\ the\ cards|coming)\b",
     r"\d[\d.,]*k?\ (?:by|before)\ (?:the\ )?(?:year[- ]end|end\ of|next|summer|christmas)\b",
+    r"\bsees?\b.{0,40}\b(?:at|to|reaching|hitting|topping)\ [$€£]\d[\d.,]*+(?!\ ?(?:[bmt]illion|bn|[bm])\b)|%\ (?:more|further)\ to\b",
     # Forecasts.
+    r"\b(?:chances\ are|odds\ are|(?:good|strong|decent|high|fair)\ (?:chance|probability)|probably|path\ of\ least\ resistance)\b|\d\ is\ on\ the\ table\b",
     rf"(?:\b(?:will|won't|should|could|may|might|would|can|gonna)|'ll)\ (?:\w+ly\ |not\ |soon\ |still\ |well\ |now\ |then\ )*{_MOVE_VERB}\b",
     rf"\b(?:(?:un)?likely|expected|poised|set|going|about|bound|ready|primed|due|projected|forecast|predicted|sure|certain)\ to\ {_MOVE_VERB}\b",
     rf"\b(?:(?:due|poised|primed|set|ripe|ready|headed|heading|brace|prepare)\ for|expects?|anticipates?|predicts?|odds\ favou?r)\ (?:\w+\ ){{0,2}}{_MOVE_NOUN}\b",

@@ -27,9 +27,9 @@ export function getTrendStyle(direction: TrendDirection | null): TrendStyle {
   return direction ? TREND_STYLES[direction] : { icon: 'subtract', label: 'No data', tone: 'muted' };
 }
 
-export function getReportTitle({ asset, picture }: ReportPreview): string {
-  if (asset) return `${asset.displaySymbol} report`;
-  return picture ? 'Chart report' : 'Report';
+export function getReportTitle({ asset, status }: ReportPreview): string {
+  if (status === 'done') return `${asset?.displaySymbol ?? 'Chart'} report`;
+  return status === 'pending' ? 'Analysing' : 'Report';
 }
 
 /** Returns the time of a price from today, the trading day of a stale one, and otherwise both. */

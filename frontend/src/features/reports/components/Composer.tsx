@@ -74,7 +74,7 @@ export function Composer({ canFollowUp, onChangeQuestion, question }: ComposerPr
           <View style={styles.fill}>
             <Text variant="strong">Chart added</Text>
             <Text color="muted" variant="caption">
-              Only you can see it.
+              Private to your account
             </Text>
           </View>
           <IconButton color="muted" icon="close" label="Remove chart" onPress={clearImage} variant="plain" />

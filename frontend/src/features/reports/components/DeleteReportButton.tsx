@@ -2,11 +2,12 @@ import { useState } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { TextButton } from '@/components/ui/TextButton';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useDeleteReportMutation } from '@/services/api/generated';
 
-type DeleteReportButtonProps = { onDeleted?: () => void; reportId: string; variant?: 'plain' };
+type DeleteReportButtonProps = { onDeleted?: () => void; reportId: string; variant: 'icon' | 'text' };
 
 export function DeleteReportButton({ onDeleted, reportId, variant }: DeleteReportButtonProps) {
   const isOffline = useIsOffline();
@@ -19,16 +20,14 @@ export function DeleteReportButton({ onDeleted, reportId, variant }: DeleteRepor
     onDeleted?.();
   }
 
+  const button = { isDisabled: isOffline, label: 'Delete report', onPress: () => setIsConfirming(true) };
   return (
     <>
-      <IconButton
-        color="muted"
-        icon="delete"
-        isDisabled={isOffline}
-        label="Delete report"
-        onPress={() => setIsConfirming(true)}
-        variant={variant}
-      />
+      {variant === 'icon' ? (
+        <IconButton {...button} color="muted" icon="delete" variant="plain" />
+      ) : (
+        <TextButton {...button} tone="danger" />
+      )}
       <ConfirmSheet
         confirmLabel="Delete"
         isLoading={isLoading}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -7,6 +7,7 @@ import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
+import { Spacing } from '@/constants/theme';
 import { AssetPickerSheet } from '@/features/market/components/AssetPickerSheet';
 import { DeleteReportButton } from '@/features/reports/components/DeleteReportButton';
 import { useReportSubmission } from '@/features/reports/useReportSubmission';
@@ -31,7 +32,11 @@ const FAILURE_TEXTS: Record<ReportFailure, { icon: IconName; message: string; ti
     message: 'Send a screenshot or a photo with candles, bars or a price line.',
     title: 'That doesn’t look like a chart',
   },
-  unknownAsset: { icon: 'search', message: 'We couldn’t tell which asset you mean.', title: 'Which asset?' },
+  unknownAsset: {
+    icon: 'search',
+    message: 'We couldn’t tell which asset you mean. Choose one to get its facts; Evenkeel gives no advice.',
+    title: 'Which asset?',
+  },
   unrecognizedChart: {
     icon: 'search',
     message: 'Choose its ticker, or get an approximate report from the picture alone.',
@@ -73,14 +78,12 @@ export function FailureCard({ onDeleted, onRetried, report }: FailureCardProps) 
     <Card>
       <Row gap="md" style={styles.header}>
         <IconCircle name={icon} tone="warning" />
-        <View style={styles.texts}>
-          <Text role="heading" variant="strong">
-            {failure === 'noMarketData' && report.symbol ? `${title} for ${report.symbol}` : title}
-          </Text>
-          <Text color="muted">{message} No credit was used.</Text>
-        </View>
-        <DeleteReportButton onDeleted={onDeleted} reportId={report.id} variant="plain" />
+        <Text role="heading" style={styles.title} variant="strong">
+          {failure === 'noMarketData' && report.symbol ? `${title} for ${report.symbol}` : title}
+        </Text>
+        <DeleteReportButton onDeleted={onDeleted} reportId={report.id} variant="icon" />
       </Row>
+      <Text color="muted">{message} No credit was used.</Text>
       {failure !== 'notAChart' && (
         <Row isWrapping style={styles.actions}>
           {report.suggestions.map(({ displaySymbol, name, symbol }) =>
@@ -112,7 +115,7 @@ export function FailureCard({ onDeleted, onRetried, report }: FailureCardProps) 
 
 const styles = StyleSheet.create({
   // A chip's touch target already spaces the rows.
-  actions: { columnGap: 6, rowGap: 0 },
-  header: { alignItems: 'flex-start' },
-  texts: { flex: 1, gap: 2 },
+  actions: { columnGap: 6, marginVertical: -6, rowGap: 0 },
+  header: { marginRight: -Spacing.sm, marginVertical: -Spacing.xs },
+  title: { flex: 1 },
 });

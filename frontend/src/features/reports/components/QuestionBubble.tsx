@@ -10,7 +10,7 @@ type QuestionBubbleProps = { report: ReportPreview };
 export function QuestionBubble({ report: { hasImage, id, question, requestedSymbol } }: QuestionBubbleProps) {
   return (
     <View style={styles.bubble}>
-      {hasImage && <ReportImage height={140} reportId={id} />}
+      {hasImage && <ReportImage contentFit="cover" height={160} reportId={id} />}
       {question || requestedSymbol ? (
         <Text numberOfLines={8} style={styles.text} variant="bodyLarge">
           {requestedSymbol ? (

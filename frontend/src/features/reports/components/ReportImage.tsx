@@ -7,10 +7,10 @@ import { useServices } from '@/services/services';
 import { useAppSelector } from '@/store/hooks';
 import { selectToken } from '@/store/session';
 
-type ReportImageProps = { height: number; reportId: string };
+type ReportImageProps = { contentFit: 'contain' | 'cover'; height: number; reportId: string };
 
 /** The chart that the user sent. It is never cached on disk, so signing out leaves no copy. */
-export function ReportImage({ height, reportId }: ReportImageProps) {
+export function ReportImage({ contentFit, height, reportId }: ReportImageProps) {
   const { apiUrl } = useServices();
   const token = useAppSelector(selectToken);
   return (
@@ -19,7 +19,7 @@ export function ReportImage({ height, reportId }: ReportImageProps) {
       <Image
         accessibilityLabel="The chart you sent"
         cachePolicy="memory"
-        contentFit="contain"
+        contentFit={contentFit}
         recyclingKey={reportId}
         source={{ headers: { Authorization: `Bearer ${token}` }, uri: `${apiUrl}/reports/${reportId}/image` }}
         style={StyleSheet.absoluteFill}

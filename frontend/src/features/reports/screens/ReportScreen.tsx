@@ -34,8 +34,7 @@ export function ReportScreen() {
   const shareCard = useRef<View>(null);
   const [isSharing, setIsSharing] = useState(false);
   const report = query.data?.status === 'done' ? query.data : undefined;
-  const pendingTitle = query.data?.status === 'pending' ? 'Analysing' : 'Report';
-  const title = report ? getReportTitle(report) : pendingTitle;
+  const title = query.data ? getReportTitle(query.data) : 'Report';
 
   async function shareReport() {
     setIsSharing(true);
@@ -51,16 +50,13 @@ export function ReportScreen() {
       <Screen
         actions={
           report && (
-            <>
-              <DeleteReportButton onDeleted={goBack} reportId={id} />
-              <IconButton
-                color="accent"
-                icon="share"
-                isDisabled={isSharing}
-                label="Share"
-                onPress={() => void shareReport()}
-              />
-            </>
+            <IconButton
+              color="accent"
+              icon="share"
+              isDisabled={isSharing}
+              label="Share"
+              onPress={() => void shareReport()}
+            />
           )
         }
         subtitle={
@@ -104,12 +100,13 @@ function ReportBody({ report }: { report: ReportDetail }) {
       {report.hasImage && (
         <>
           <SectionHeader title="Your chart" />
-          <ReportImage height={320} reportId={report.id} />
+          <ReportImage contentFit="contain" height={320} reportId={report.id} />
         </>
       )}
       <Text align="center" color="muted" variant="caption">
         {DISCLAIMER}
       </Text>
+      <DeleteReportButton onDeleted={goBack} reportId={report.id} variant="text" />
     </>
   );
 }
