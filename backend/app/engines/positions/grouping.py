@@ -9,6 +9,7 @@ from operator import attrgetter, itemgetter
 from types import MappingProxyType
 from typing import NamedTuple
 
+from app.engines.garbage_collection import pause_garbage_collection
 from app.engines.positions.money import EXACT_CONTEXT, divide
 from app.engines.positions.open_position import OpenPosition
 from app.engines.positions.round_trips import convert_round_trips
@@ -35,6 +36,7 @@ class Book(NamedTuple):
     is_spot: bool = False
 
 
+@pause_garbage_collection()
 def group_activity(
     activity: Activity, abandoned_positions: Mapping[tuple[Book, str], str] = MappingProxyType({})
 ) -> Grouping:

@@ -9,6 +9,7 @@ from sqlalchemy import BigInteger, any_, delete, func, literal, select, text, up
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from app.core.runtime import Context
+from app.engines.garbage_collection import pause_garbage_collection
 from app.engines.positions.grouping import group_activity
 from app.engines.positions.types import Activity, Fill, Position, ReportedStop
 from app.features.accounts.models import User
@@ -51,6 +52,7 @@ class ConnectionCounts:
     orphan_close_count: int
 
 
+@pause_garbage_collection()
 def preview_activity(
     context: Context, user: User, connection_id: UUID | None, activity: Activity, source: str
 ) -> ActivityOutcome:
@@ -58,6 +60,7 @@ def preview_activity(
     return _describe_outcome(activity, *_derive_activity(context, user, connection_id, activity, source))
 
 
+@pause_garbage_collection()
 def store_activity(
     context: Context,
     user: User,
@@ -95,10 +98,11 @@ def store_activity(
     _claim_duplicates(context, partition.duplicates, batch_id)
     _write_trades(context, user, connection_id, derivation, changes)
     _apply_reported_stops(context, user, connection_id, activity.stops, changes)
-    changes.publish()
+    changes.publish(is_annotation_only=not partition.new_records)
     return _describe_outcome(activity, partition, derivation)
 
 
+@pause_garbage_collection()
 def remove_batch(context: Context, user: User, connection_id: UUID, batch_id: UUID) -> int:
     """Delete the records that only this batch holds, and return the number of trades that this removed."""
     changes = ChangeLog(context, user)

@@ -40,12 +40,14 @@ class ChangeLog:
     def record_period(self, start_at: datetime, end_at: datetime) -> None:
         self._times += (start_at, end_at)
 
-    def publish(self) -> None:
+    def publish(self, *, is_annotation_only: bool = False) -> None:
         """Link planned trades to the changed ones, then emit `TRADES_CHANGED`."""
         if not self._times:
             return
         for trade in link_planned_trades(self._context, self._user, min(self._times), max(self._times)):
             self.record_trade(trade)
         self._context.session.flush()
-        change = TradesChange(self._user, list(self._trade_ids), min(self._times), max(self._times))
+        change = TradesChange(
+            self._user, list(self._trade_ids), min(self._times), max(self._times), is_annotation_only
+        )
         TRADES_CHANGED.emit(self._context, change)

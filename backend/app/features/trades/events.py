@@ -14,6 +14,8 @@ class TradesChange:
     # The earliest and latest opening or closing time, old or new, of those and of the deleted trades.
     start_at: datetime
     end_at: datetime
+    # Only stops, targets, setups or links changed, so no trade outside `trade_ids` is affected.
+    is_annotation_only: bool = False
 
 
 # Emitted after the flush. An edit of only a tag or a note does not emit it.

@@ -1,19 +1,16 @@
 """Reads the journal: filtered pages with their day totals, and single trades."""
 
 from collections.abc import Sequence
-from datetime import date, datetime, timedelta
+from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    ColumnElement,
     Date,
     Select,
     case,
     cast,
-    exists,
     func,
-    literal_column,
     or_,
     select,
     tuple_,
@@ -21,12 +18,18 @@ from sqlalchemy import (
 
 from app.core.errors import InvalidRequestError, NotFoundError, ProRequiredError
 from app.core.runtime import Context
-from app.engines.calendar_periods import get_day_start, get_local_date
+from app.engines.calendar_periods import get_local_date
 from app.engines.rules.verdict import RuleState
 from app.features.accounts.models import User
-from app.features.judging.models import TradeJudgement
 from app.features.judging.results import load_rule_results
 from app.features.judging.schemas import RuleResult
+from app.features.trades.filters import (
+    IS_NOT_CLOSED,
+    IS_UNTAGGED,
+    Condition,
+    build_date_conditions,
+    build_filter_conditions,
+)
 from app.features.trades.instruments import find_traded_asset
 from app.features.trades.models import LinkState, Trade, TradeStatus
 from app.features.trades.schemas import (
@@ -42,13 +45,8 @@ from app.features.trades.schemas import (
 _MAX_UNTAGGED_COUNT = 100
 # A linked planned trade is shown through its real trade.
 _IS_LISTED = Trade.link_state.is_distinct_from(LinkState.LINKED)
-# A literal, so that the planner can match the partial index.
-_IS_NOT_CLOSED = Trade.status != literal_column("'closed'")
-_IS_UNTAGGED = Trade.tag.is_(None) & (Trade.status != TradeStatus.PLANNED)
 _NEWEST_FIRST = (Trade.listed_at.desc(), Trade.id.desc())
 _SORT_KEY = tuple_(Trade.listed_at, Trade.id)
-
-Condition = ColumnElement[bool]
 
 
 def get_trade(context: Context, user: User, trade_id: UUID) -> Trade:
@@ -85,18 +83,18 @@ def list_journal_page(context: Context, user: User, filters: TradeFilter) -> Jou
     cutoff = _find_newest_hidden_key(context, user)
     visible = [Trade.user_id == user.id, _IS_LISTED]
     if cutoff:
-        visible.append(or_(_IS_NOT_CLOSED, cutoff < _SORT_KEY))
-    conditions = [*visible, *_build_filter_conditions(user, filters)]
+        visible.append(or_(IS_NOT_CLOSED, cutoff < _SORT_KEY))
+    conditions = [*visible, *build_filter_conditions(context, user, filters)]
     query = select(Trade).where(*conditions).order_by(*_NEWEST_FIRST).limit(filters.limit + 1)
     if filters.cursor:
         query = query.where(_parse_cursor(filters.cursor) > _SORT_KEY)
     rows = context.session.scalars(query).all()
     trades, has_more = rows[: filters.limit], len(rows) > filters.limit
     results = load_rule_results(context, [trade.id for trade in trades])
-    untagged = select(Trade.id).where(*visible, _IS_UNTAGGED).limit(_MAX_UNTAGGED_COUNT)
+    untagged = select(Trade.id).where(*visible, IS_UNTAGGED).limit(_MAX_UNTAGGED_COUNT)
     hidden_trade_count = 0
     if cutoff and not has_more:
-        hidden = select(Trade.id).where(Trade.user_id == user.id, ~_IS_NOT_CLOSED, cutoff >= _SORT_KEY)
+        hidden = select(Trade.id).where(Trade.user_id == user.id, ~IS_NOT_CLOSED, cutoff >= _SORT_KEY)
         hidden_trade_count = _count_rows(context, hidden)
     return JournalPage(
         items=[JournalTrade(**_build_fields(user, trade, results.get(trade.id, []))) for trade in trades],
@@ -130,7 +128,7 @@ def _find_newest_hidden_key(context: Context, user: User) -> tuple[datetime, UUI
     limit = user.limits.visible_closed_trade_count
     if limit is None:
         return None
-    query = select(Trade.listed_at, Trade.id).where(Trade.user_id == user.id, ~_IS_NOT_CLOSED)
+    query = select(Trade.listed_at, Trade.id).where(Trade.user_id == user.id, ~IS_NOT_CLOSED)
     row = context.session.execute(query.order_by(*_NEWEST_FIRST).offset(limit).limit(1)).first()
     return (row.listed_at, row.id) if row else None
 
@@ -141,57 +139,6 @@ def _parse_cursor(cursor: str) -> tuple[datetime, UUID]:
         return datetime.fromisoformat(time), UUID(trade_id)
     except ValueError as error:
         raise InvalidRequestError(f"cursor {cursor!r} is not a value of nextCursor") from error
-
-
-def _parse_ids(ids: str) -> list[UUID]:
-    try:
-        return [UUID(trade_id) for trade_id in ids.split(",")]
-    except ValueError as error:
-        raise InvalidRequestError("ids is not a comma-separated list of UUIDs") from error
-
-
-def _build_filter_conditions(user: User, filters: TradeFilter) -> list[Condition]:
-    equalities = (
-        (Trade.status, filters.status),
-        (Trade.side, filters.side),
-        (Trade.tag, filters.tag),
-        (Trade.connection_id, filters.connection_id),
-        (Trade.setup_plan_id, filters.setup_plan_id),
-    )
-    conditions: list[Condition] = [column == value for column, value in equalities if value is not None]
-    flags = (
-        (filters.status in (TradeStatus.OPEN, TradeStatus.PLANNED), _IS_NOT_CLOSED),
-        (filters.is_untagged, _IS_UNTAGGED),
-        (filters.is_manual, Trade.connection_id.is_(None)),
-        (filters.has_no_setup, Trade.setup_plan_id.is_(None)),
-    )
-    conditions += [condition for is_set, condition in flags if is_set]
-    judgement = exists().where(TradeJudgement.user_id == user.id, TradeJudgement.trade_id == Trade.id)
-    if filters.has_broken_rule is not None:
-        is_broken = judgement.where(TradeJudgement.broken_count > literal_column("0"))
-        conditions.append(is_broken if filters.has_broken_rule else ~is_broken)
-    if filters.broken_rule_key:
-        conditions.append(judgement.where(TradeJudgement.broken_keys.contains([filters.broken_rule_key])))
-    if search_text := (filters.query or "").strip():
-        conditions.append(
-            or_(
-                Trade.symbol.contains(search_text.upper(), autoescape=True),
-                Trade.asset_symbol == search_text.upper().replace("/", ""),
-                Trade.note.icontains(search_text, autoescape=True),
-            )
-        )
-    if filters.ids:
-        conditions.append(Trade.id.in_(_parse_ids(filters.ids)))
-    return conditions + _build_date_conditions(user, filters.from_date, filters.to_date)
-
-
-def _build_date_conditions(user: User, first_day: date | None, last_day: date | None) -> list[Condition]:
-    conditions = []
-    if first_day:
-        conditions.append(Trade.listed_at >= get_day_start(first_day, user.zone))
-    if last_day:
-        conditions.append(Trade.listed_at < get_day_start(last_day + timedelta(days=1), user.zone))
-    return conditions
 
 
 def _total_days(
@@ -207,7 +154,7 @@ def _total_days(
         select(
             day_column, unconverted_currency, func.count(), func.sum(func.coalesce(Trade.base_pnl, Trade.pnl))
         )
-        .where(*conditions, *_build_date_conditions(user, first_day, last_day))
+        .where(*conditions, *build_date_conditions(user, first_day, last_day))
         .group_by(day_column, unconverted_currency)
         .order_by(day_column.desc(), unconverted_currency.nulls_first())
     )

@@ -47,6 +47,8 @@ class Trade(Base):
         Index("ix_trades_not_closed", "user_id", "listed_at", postgresql_where=text("status <> 'closed'")),
         Index("ix_trades_manual", "user_id", "opened_at", postgresql_where=text("connection_id IS NULL")),
         Index("ix_trades_converted", "listed_at", postgresql_where=text("base_rate IS DISTINCT FROM 1")),
+        Index(None, "user_id", "symbol"),
+        Index("ix_trades_with_note", "user_id", postgresql_where=text("note IS NOT NULL")),
         Index(None, "user_id", "tag", "listed_at"),
         Index(None, "setup_plan_id", "listed_at", postgresql_where=text("setup_plan_id IS NOT NULL")),
     )

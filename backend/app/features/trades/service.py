@@ -88,7 +88,7 @@ def update_trade(context: Context, user: User, trade_id: UUID, update: TradeUpda
     trade.setup_plan_id = values.get("setup_plan_id", trade.setup_plan_id)
     trade.tag = values.get("tag", trade.tag)
     trade.note = values.get("note", trade.note) or None
-    changes.publish()
+    changes.publish(is_annotation_only=not values.keys() & _FIGURE_FIELDS)
     return trade
 
 
@@ -113,7 +113,7 @@ def unlink_trade(context: Context, user: User, trade_id: UUID) -> Trade:
     trade = get_trade(context, user, trade_id)
     unlink_planned_trade(context, trade, LinkState.UNLINKED)
     changes.record_trade(trade)
-    changes.publish()
+    changes.publish(is_annotation_only=True)
     return trade
 
 
