@@ -699,8 +699,16 @@ def upgrade() -> None:
         op.f("ix_trades_user_id_listed_at_id"), "trades", ["user_id", "listed_at", "id"], unique=False
     )
     op.create_index(op.f("ix_trades_user_id_opened_at"), "trades", ["user_id", "opened_at"], unique=False)
+    op.create_index(op.f("ix_trades_user_id_symbol"), "trades", ["user_id", "symbol"], unique=False)
     op.create_index(
         op.f("ix_trades_user_id_tag_listed_at"), "trades", ["user_id", "tag", "listed_at"], unique=False
+    )
+    op.create_index(
+        "ix_trades_with_note",
+        "trades",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("note IS NOT NULL"),
     )
     op.create_table(
         "trade_judgements",
@@ -736,7 +744,9 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_trade_judgements_user_id_opened_at"), table_name="trade_judgements")
     op.drop_table("trade_judgements")
+    op.drop_index("ix_trades_with_note", table_name="trades", postgresql_where=sa.text("note IS NOT NULL"))
     op.drop_index(op.f("ix_trades_user_id_tag_listed_at"), table_name="trades")
+    op.drop_index(op.f("ix_trades_user_id_symbol"), table_name="trades")
     op.drop_index(op.f("ix_trades_user_id_opened_at"), table_name="trades")
     op.drop_index(op.f("ix_trades_user_id_listed_at_id"), table_name="trades")
     op.drop_index(

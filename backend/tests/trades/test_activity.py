@@ -1,6 +1,7 @@
 from decimal import Decimal
 from uuid import uuid4
 
+import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
@@ -14,7 +15,6 @@ from app.engines.positions.types import (
     Side,
     Split,
 )
-from app.features.connections.service import delete_connection, get_connection
 from app.features.trades.activity_service import count_connection_trades, preview_activity
 from tests.support.fills import build_fill, build_round_trip, draw_fills, get_time
 
@@ -179,16 +179,16 @@ def test_trade_that_grows_to_a_manual_trades_size_replaces_it(add_trade, store_f
     assert [(trade["tag"], trade["status"]) for trade in list_trades()] == [("fomo", "open")]
 
 
-def test_deleting_a_connection_leaves_only_the_manual_trade(
-    runtime, pro_user, connection, add_trade, store_fills, list_trades
+@pytest.mark.parametrize(("keeps_trades", "expected_pnls"), [(False, ["100"]), (True, [None, "120"])])
+def test_removing_a_connection_restores_the_manual_trade_unless_trades_are_kept(
+    pro_client, connection, add_trade, store_fills, list_trades, keeps_trades, expected_pnls
 ):
     add_trade()
     store_fills(BUY, SELL, build_fill(40, 3, 100))
 
-    with runtime.open_context() as context:
-        delete_connection(context, pro_user, get_connection(context, pro_user, connection.id))
+    pro_client.delete(f"/connections/{connection.id}", params={"keepTrades": keeps_trades})
 
-    assert [trade["pnl"] for trade in list_trades()] == ["100"]
+    assert [trade["pnl"] for trade in list_trades()] == expected_pnls
 
 
 def test_deleted_synced_trade_stays_deleted_when_its_close_arrives(pro_client, store_fills, list_trades):

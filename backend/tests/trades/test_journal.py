@@ -63,6 +63,8 @@ def test_currencies_without_a_rate_are_not_summed(pro_client, add_trade):
     ("params", "expected_symbols"),
     [
         ({"status": "open"}, ["EURUSD"]),
+        ({"symbol": "AAPL"}, ["AAPL"]),
+        ({"symbol": "AAP"}, []),
         ({"tag": "fomo"}, ["AAPL"]),
         ({"isUntagged": True}, ["EURUSD"]),
         ({"query": "aap"}, ["AAPL"]),

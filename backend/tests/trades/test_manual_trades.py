@@ -1,3 +1,5 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
@@ -91,6 +93,19 @@ def test_editing_a_figure_derives_pnl_again(pro_client, add_trade):
 
 def test_editing_the_symbol_takes_its_multiplier(pro_client, add_trade):
     assert pro_client.patch(f"/trades/{add_trade()['id']}", json={"symbol": "MESM6"}).json()["pnl"] == "500"
+
+
+def test_null_multiplier_takes_the_default_of_the_new_kind(pro_client, add_trade):
+    update = {"kind": "option", "multiplier": None}
+
+    assert pro_client.patch(f"/trades/{add_trade()['id']}", json=update).json()["pnl"] == "10000"
+
+
+def test_simultaneous_requests_with_one_external_id_store_one_trade(add_trade, list_trades):
+    with ThreadPoolExecutor(4) as executor:
+        list(executor.map(lambda _: add_trade(externalId="queued"), range(4)))
+
+    assert len(list_trades()) == 1
 
 
 def test_refused_edit_changes_nothing(pro_client, add_trade):

@@ -21,6 +21,8 @@ from app.features.trades.records import IncomingRecord, Item, decode_item
 # Covers the whole local day of a record that has no time of day.
 _MATCH_MARGIN = timedelta(hours=25)
 
+_StoredRow = Row[*tuple[Any, ...]]
+
 
 @dataclass(slots=True)
 class Duplicate:
@@ -84,7 +86,9 @@ def partition_records(
     return partition
 
 
-def _build_duplicate(incoming: IncomingRecord, row: Row[Any], source: str, is_same_source: bool) -> Duplicate:
+def _build_duplicate(
+    incoming: IncomingRecord, row: _StoredRow, source: str, is_same_source: bool
+) -> Duplicate:
     alias = f"{source}:{incoming.key}"
     is_known = is_same_source or alias in row.aliases
     return Duplicate(incoming, row.id, row.batch_ids, None if is_known else alias)
@@ -96,10 +100,10 @@ class _Candidates:
     def __init__(self, zone: ZoneInfo, source: str) -> None:
         self._zone = zone
         self._alias_prefix = f"{source}:"
-        self._rows: dict[Hashable, list[tuple[str, Row[Any]]]] = defaultdict(list)
+        self._rows: dict[Hashable, list[tuple[str, _StoredRow]]] = defaultdict(list)
         self._taken_ids: set[int] = set()
 
-    def add_row(self, row: Row[Any]) -> None:
+    def add_row(self, row: _StoredRow) -> None:
         item = decode_item(row.kind, row.payload)
         content, day = _describe_content(item), get_local_date(row.occurred_at, self._zone)
         aliases = [alias for alias in row.aliases if alias.startswith(self._alias_prefix)]
@@ -113,7 +117,7 @@ class _Candidates:
         for index in indexes:
             self._rows[index].append((item.account, row))
 
-    def take_match(self, incoming: IncomingRecord) -> Row[Any] | None:
+    def take_match(self, incoming: IncomingRecord) -> _StoredRow | None:
         if not self._rows:
             return None
         item, time = incoming.item, incoming.occurred_at

@@ -33,6 +33,7 @@ def _parse_ids(ids: str) -> list[UUID]:
 def build_filter_conditions(context: Context, user: User, filters: TradeFilter) -> list[Condition]:
     equalities = (
         (Trade.status, filters.status),
+        (Trade.symbol, filters.symbol),
         (Trade.side, filters.side),
         (Trade.tag, filters.tag),
         (Trade.connection_id, filters.connection_id),

@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, StringConstraints
+from pydantic import AfterValidator, AwareDatetime, Field, StringConstraints
 
 from app.core.schemas import ApiModel, CurrencyCode, DecimalInput, DecimalString, Page
 from app.engines.positions.types import InstrumentKind, Side, TradeTag
@@ -17,7 +17,11 @@ TradeSymbol = Annotated[
     StringConstraints(strip_whitespace=True, to_upper=True, min_length=1, max_length=40, pattern=r"^[ -~]+$"),
 ]
 TradeNote = Annotated[str, Field(max_length=5000)]
-TradeTime = Annotated[AwareDatetime, Field(ge=datetime(1970, 1, 1, tzinfo=UTC))]
+TradeTime = Annotated[
+    AwareDatetime,
+    Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC)),
+    AfterValidator(lambda time: time.astimezone(UTC)),
+]
 ExternalId = Annotated[str, Field(min_length=1, max_length=200)]
 PositiveDecimal = Annotated[DecimalInput, Field(gt=0)]
 NonNegativeDecimal = Annotated[DecimalInput, Field(ge=0)]
@@ -48,7 +52,10 @@ class TradeCreation(ApiModel):
 
 
 class TradeUpdate(ApiModel):
-    """An absent field keeps its value. Null clears an optional field, and keeps a required one."""
+    """An absent field keeps its value. Null clears an optional field, and keeps a required one.
+
+    Null sets `kind`, `multiplier` or `currency` to the symbol's default.
+    """
 
     symbol: TradeSymbol | None = None
     kind: InstrumentKind | None = None
@@ -84,6 +91,7 @@ class TradeFilter(ApiModel):
     """Dates are inclusive, in the user's time zone, and refer to the close or, while open, the entry."""
 
     status: TradeStatus | None = None
+    symbol: Annotated[str, Field(max_length=200, description="The whole symbol, as stored.")] | None = None
     side: Side | None = None
     tag: TradeTag | None = None
     is_untagged: bool = False

@@ -25,7 +25,7 @@ from app.features.trades.stops import correct_initial_stop, move_stop, reset_sto
 
 _LEG_FIELDS = frozenset({"qty", "entry", "exit", "opened_at", "closed_at"})
 _FIGURE_FIELDS = _LEG_FIELDS | {"symbol", "kind", "multiplier", "currency", "side", "fees"}
-_REQUIRED_FIELDS = _FIGURE_FIELDS - {"exit", "closed_at"}
+_REQUIRED_FIELDS = frozenset({"symbol", "side", "qty", "entry", "fees", "opened_at"})
 _UNJUDGED_FIELDS = frozenset({"tag", "note"})
 
 

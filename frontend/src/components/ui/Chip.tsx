@@ -10,23 +10,37 @@ type ChipProps = {
   icon?: IconName;
   isDisabled?: boolean;
   isSelected?: boolean;
+  /** Shares the width of its row with its neighbours, in place of a fixed padding. */
+  isStretched?: boolean;
   label: string;
   onPress: () => void;
   /** The colour while selected. */
   tone?: Tone;
 };
 
-export function Chip({ icon, isDisabled, isSelected = false, label, onPress, tone = 'accent' }: ChipProps) {
+export function Chip({
+  icon,
+  isDisabled,
+  isSelected = false,
+  isStretched,
+  label,
+  onPress,
+  tone = 'accent',
+}: ChipProps) {
   const color = isSelected ? tone : 'muted';
   return (
     <Touchable
       aria-selected={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, isStretched && styles.stretchedTarget]}
     >
       <View
-        style={[styles.chip, isSelected && { backgroundColor: getTint(tone), borderColor: Colors[tone] }]}
+        style={[
+          styles.chip,
+          isStretched && styles.stretchedChip,
+          isSelected && { backgroundColor: getTint(tone), borderColor: Colors[tone] },
+        ]}
       >
         {icon && <Icon color={color} name={icon} size={14} />}
         <Text color={color} numberOfLines={1} variant="captionStrong">
@@ -50,5 +64,7 @@ const styles = StyleSheet.create({
     minWidth: TOUCH_TARGET,
     paddingHorizontal: Spacing.md,
   },
+  stretchedChip: { paddingHorizontal: 2 },
+  stretchedTarget: { flexGrow: 1 },
   target: { justifyContent: 'center', minHeight: TOUCH_TARGET },
 });

@@ -11,7 +11,6 @@ import type {
   TradeUpdate,
 } from '@/services/api/generated';
 import { convertToUpdate } from '@/store/journal';
-import { parseDecimal } from '@/utils/numbers';
 import { decimalSchema, positiveDecimalSchema } from '@/utils/validation';
 
 export const MAX_NOTE_LENGTH = 5000;
@@ -40,9 +39,9 @@ export const costSchema = limitDigits(
   decimalSchema.refine((value) => Number(value) >= 0, 'Enter 0 or more.'),
 );
 
-export function isFuture(time: Date): boolean {
-  return time.getTime() > Date.now() + FUTURE_TOLERANCE_MS;
-}
+export const pastTimeSchema = z
+  .date()
+  .refine((time) => time.getTime() <= Date.now() + FUTURE_TOLERANCE_MS, 'That is in the future.');
 
 /** Returns why `price` cannot be the first stop or the target of a trade, if it cannot. */
 export function findLevelProblem(level: 'stop' | 'target', price: string | null, side: Side, entry: string) {
@@ -59,13 +58,12 @@ const fieldsSchema = z.object({
     .toUpperCase()
     .regex(/^([A-Z0-9]{2,12})?$/, 'Use a code, like USD.'),
   entry: amountSchema,
-  // Validated only while the field is shown.
   exit: z.string(),
   fees: allowEmpty(costSchema),
   kind: z.custom<InstrumentKind | null>(),
   multiplier: allowEmpty(amountSchema),
   note: z.string().max(MAX_NOTE_LENGTH),
-  openedAt: z.date(),
+  openedAt: pastTimeSchema,
   qty: amountSchema,
   setupPlanId: z.string().nullable(),
   side: z.enum(['long', 'short']),
@@ -84,34 +82,36 @@ const fieldsSchema = z.object({
 
 export type TradeFormValues = z.input<typeof fieldsSchema>;
 
-/** `isMultiplierRequired` is set for a futures symbol whose contract size the server does not know. */
-export function buildTradeSchema(isMultiplierRequired: boolean) {
+/**
+ * Rules that depend on another field read it from `typed`, so that every field reports its error at once.
+ * `isMultiplierRequired` is set for a futures symbol whose contract size the server does not know.
+ */
+export function buildTradeSchema(typed: TradeFormValues, isMultiplierRequired: boolean) {
+  const isClosed = typed.status === 'closed';
+  const entry = amountSchema.safeParse(typed.entry).data;
+  const buildLevelSchema = (level: 'stop' | 'target') =>
+    allowEmpty(amountSchema).superRefine((price, context) => {
+      const problem = entry && findLevelProblem(level, price, typed.side, entry);
+      if (problem) context.addIssue(problem);
+    });
+
   return fieldsSchema
-    .superRefine((values, context) => {
-      const { closedAt, entry, exit, multiplier, openedAt, side, status, stop, target } = values;
-      const isClosed = status === 'closed';
-      const problems = {
-        closedAt:
-          isClosed &&
-          (closedAt < openedAt
-            ? 'The exit can’t be before the entry.'
-            : isFuture(closedAt) && 'That is in the future.'),
-        exit: isClosed && costSchema.safeParse(exit).error?.issues[0]?.message,
-        multiplier:
-          isMultiplierRequired && multiplier === null && 'Enter what one point is worth per contract.',
-        openedAt: status !== 'planned' && isFuture(openedAt) && 'That is in the future.',
-        stop: findLevelProblem('stop', stop, side, entry),
-        target: findLevelProblem('target', target, side, entry),
-      };
-      for (const [field, message] of Object.entries(problems)) {
-        if (message) context.addIssue({ code: 'custom', message, path: [field] });
-      }
+    .extend({
+      closedAt: isClosed
+        ? pastTimeSchema.min(typed.openedAt, 'The exit can’t be before the entry.')
+        : z.date().transform(() => null),
+      exit: isClosed ? costSchema : z.string().transform(() => null),
+      multiplier: allowEmpty(amountSchema).refine(
+        (multiplier) => multiplier !== null || !isMultiplierRequired,
+        'Enter what one point is worth per contract.',
+      ),
+      stop: buildLevelSchema('stop'),
+      target: buildLevelSchema('target'),
     })
-    .transform(({ closedAt, currency, exit, fees, note, openedAt, ...values }): TradeCreation => ({
+    .transform(({ closedAt, currency, fees, note, openedAt, ...values }): TradeCreation => ({
       ...values,
-      closedAt: values.status === 'closed' ? closedAt.toISOString() : null,
+      closedAt: closedAt?.toISOString() ?? null,
       currency: currency || null,
-      exit: values.status === 'closed' ? parseDecimal(exit) : null,
       fees: fees ?? '0',
       note: note.trim() || null,
       openedAt: openedAt.toISOString(),

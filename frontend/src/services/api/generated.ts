@@ -391,6 +391,7 @@ const injectedRtkApi = api
           url: `/trades`,
           params: {
             status: queryArg.status,
+            symbol: queryArg['symbol'],
             side: queryArg.side,
             tag: queryArg.tag,
             isUntagged: queryArg.isUntagged,
@@ -720,6 +721,7 @@ export type SaveScannerSetupApiArg = {
 export type ListTradesApiResponse = /** status 200 Successful Response */ JournalPage;
 export type ListTradesApiArg = {
   status?: TradeStatus | null;
+  symbol?: string | null;
   side?: Side | null;
   tag?: TradeTag | null;
   isUntagged?: boolean;

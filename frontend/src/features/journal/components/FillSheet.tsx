@@ -9,17 +9,14 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { FieldPair } from './FieldPair';
 import { FormInstantField } from './FormInstantField';
 import { WriteSheet } from './WriteSheet';
-import { allowEmpty, amountSchema, costSchema, isFuture } from '../tradeForm';
+import { allowEmpty, amountSchema, costSchema, pastTimeSchema } from '../tradeForm';
 import { formatQty } from '../tradeFormat';
 import type { LoadedTrade } from '../useTrade';
 
 function buildFillSchema(trade: LoadedTrade, isEntry: boolean) {
   const lastFillTime = new Date(trade.fills?.at(-1)?.executedAt ?? trade.openedAt);
   return z.object({
-    executedAt: z
-      .date()
-      .min(lastFillTime, 'That is before the last fill.')
-      .refine((time) => !isFuture(time), 'That is in the future.'),
+    executedAt: pastTimeSchema.min(lastFillTime, 'That is before the last fill.'),
     fee: allowEmpty(costSchema),
     price: isEntry ? amountSchema : costSchema,
     qty: amountSchema.refine(

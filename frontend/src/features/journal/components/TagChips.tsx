@@ -15,6 +15,7 @@ export function TagChips({ onChange, value }: TagChipsProps) {
       {(Object.keys(TAGS) as TradeTag[]).map((tag) => (
         <Chip
           isSelected={tag === value}
+          isStretched
           key={tag}
           onPress={() => {
             playSelectionHaptic();

@@ -1,25 +1,17 @@
-import { CandleChart } from '@/components/charts/CandleChart';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { BarChart } from '@/features/market/components/BarChart';
+import { TIMEFRAME_LABELS } from '@/features/market/labels';
 import { QueryView } from '@/features/shared/QueryView';
-import { useAccount } from '@/hooks/useAccount';
 import { useListBarsQuery, type CandleSeries, type Timeframe } from '@/services/api/generated';
-import { formatInstant } from '@/utils/dates';
 
 import { buildBarWindow, buildFillMarkers, canShowTrade } from '../chartWindow';
-import { formatTradePrice } from '../tradeFormat';
 import type { LoadedTrade } from '../useTrade';
 
 const CHART_HEIGHT = 220;
-const TIME_PATTERNS: Record<Timeframe, string> = {
-  '5m': 'HH:mm',
-  '15m': 'HH:mm',
-  '1h': 'd MMM',
-  '1d': 'd MMM',
-};
 
 type TradeChartProps = { symbol: string; timeframes: Timeframe[]; trade: LoadedTrade };
 
@@ -54,34 +46,27 @@ export function TradeChart({
 }
 
 function FillChart({ series, trade }: { series: CandleSeries; trade: LoadedTrade }) {
-  const { timezone } = useAccount();
   const { asset, isSimulated, items, timeframe } = series;
   const isPlanned = trade.status === 'planned';
   const levels = [
-    { label: 'entry', price: trade.entry, tone: 'accent' },
-    { label: 'stop', price: trade.stop, tone: 'danger' },
-    { label: 'target', price: trade.target, tone: 'success' },
+    { price: trade.entry, tone: 'accent' },
+    { price: trade.stop, tone: 'danger' },
+    { price: trade.target, tone: 'success' },
   ] as const;
-  const lines = levels.flatMap(({ price, ...level }) =>
-    price ? [{ ...level, price: Number(price), text: price }] : [],
-  );
 
   return (
     <Card>
-      <CandleChart
+      <BarChart
+        asset={asset}
         candles={items}
-        formatTime={({ time }) =>
-          formatInstant(time, TIME_PATTERNS[timeframe], timeframe === '1d' ? 'UTC' : timezone)
-        }
         height={CHART_HEIGHT}
-        lines={lines}
+        lines={levels.flatMap(({ price, tone }) => (price ? [{ price: Number(price), tone }] : []))}
         markers={isPlanned ? [] : buildFillMarkers(items, trade, trade.fills ?? [])}
-        priceDecimals={asset.pricePrecision}
-        summary={`Chart of ${asset.displaySymbol} with ${lines.map(({ label, text }) => `${label} ${formatTradePrice(text)}`).join(', ')}`}
+        timeframe={timeframe}
       />
       <Row isSpread isWrapping>
         <Text color="muted" variant="caption">
-          {timeframe} candles{isSimulated && ' · Simulated data'}
+          {TIMEFRAME_LABELS[timeframe]} candles{isSimulated && ' · Simulated data'}
         </Text>
         {!isPlanned && (
           <Row gap="md">

@@ -60,7 +60,8 @@ export function TradeForm({
   const [isMultiplierRequired, setIsMultiplierRequired] = useState(false);
   const form = useForm<TradeFormValues, unknown, TradeCreation>({
     defaultValues,
-    resolver: zodResolver(buildTradeSchema(isMultiplierRequired)),
+    resolver: (values, ...options) =>
+      zodResolver(buildTradeSchema(values, isMultiplierRequired))(values, ...options),
   });
   const { control, formState, getFieldState, handleSubmit, setError, setValue } = form;
   const [typedSymbol, kind, side, status] = useWatch({ control, name: ['symbol', 'kind', 'side', 'status'] });

@@ -1,9 +1,9 @@
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { useAccount } from '@/hooks/useAccount';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { useUnlinkTradeMutation } from '@/services/api/generated';
 import { formatDateTime } from '@/utils/dates';
 import { formatMoney } from '@/utils/numbers';

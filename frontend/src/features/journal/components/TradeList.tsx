@@ -71,6 +71,22 @@ export function TradeList({ emptyState, header, query }: TradeListProps) {
   const pages = query.data ?? [];
   const hiddenTradeCount = pages.at(-1)?.hiddenTradeCount ?? 0;
   const items = listItems(pages, outbox);
+  // Above loaded trades it adds the stale notice. Without any, it fills the list.
+  const queryState = (
+    <QueryView
+      query={query}
+      skeleton={
+        <>
+          <Skeleton height={12} width={120} />
+          <SkeletonRows rowCount={2} />
+          <Skeleton height={12} width={120} />
+          <SkeletonRows rowCount={4} />
+        </>
+      }
+    >
+      {() => <View style={styles.spacer} />}
+    </QueryView>
+  );
 
   return (
     <FlashList
@@ -80,7 +96,7 @@ export function TradeList({ emptyState, header, query }: TradeListProps) {
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       keyExtractor={({ key }) => key}
-      ListEmptyComponent={query.data ? emptyState : null}
+      ListEmptyComponent={query.data ? emptyState : queryState}
       ListFooterComponent={
         <View style={styles.footer}>
           {query.isLoadingMore && <ActivityIndicator aria-label="Loading more" color={Colors.muted} />}
@@ -96,19 +112,7 @@ export function TradeList({ emptyState, header, query }: TradeListProps) {
       ListHeaderComponent={
         <>
           {header}
-          <QueryView
-            query={query}
-            skeleton={
-              <>
-                <Skeleton height={12} width={120} />
-                <SkeletonRows rowCount={2} />
-                <Skeleton height={12} width={120} />
-                <SkeletonRows rowCount={4} />
-              </>
-            }
-          >
-            {() => <View style={styles.spacer} />}
-          </QueryView>
+          {query.data && queryState}
         </>
       }
       maintainVisibleContentPosition={{ disabled: true }}

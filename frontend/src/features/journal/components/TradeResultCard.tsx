@@ -12,7 +12,7 @@ import { formatMoney, getSignTone } from '@/utils/numbers';
 
 import { formatQty, formatRMultiple, formatTradePrice } from '../tradeFormat';
 
-type TradeResultCardProps = { trade: JournalTrade };
+type TradeResultCardProps = { source: string; trade: JournalTrade };
 
 function listResultFacts(trade: JournalTrade, baseCurrency: string): string[] {
   const { basePnl, closedAt, currency, fees, openedAt, realizedPnl } = trade;
@@ -27,7 +27,7 @@ function listResultFacts(trade: JournalTrade, baseCurrency: string): string[] {
   return facts.filter((fact) => typeof fact === 'string');
 }
 
-export function TradeResultCard({ trade }: TradeResultCardProps) {
+export function TradeResultCard({ source, trade }: TradeResultCardProps) {
   const { baseCurrency } = useAccount();
   const { currency, entry, exit, initialRisk, pnl, pricePrecision, rMultiple } = trade;
   const facts = listResultFacts(trade, baseCurrency);
@@ -37,9 +37,14 @@ export function TradeResultCard({ trade }: TradeResultCardProps) {
   return (
     <Card leadTone={tone}>
       <View>
-        <Text color="muted" variant="label">
-          {pnl === null ? sizeLabel : 'Net P&L'}
-        </Text>
+        <Row isSpread>
+          <Text color="muted" variant="label">
+            {pnl === null ? sizeLabel : 'Net P&L'}
+          </Text>
+          <Text color="muted" numberOfLines={1} style={styles.figure} variant="caption">
+            {source}
+          </Text>
+        </Row>
         <Row isSpread>
           <Text
             adjustsFontSizeToFit

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
@@ -15,6 +15,9 @@ import { TradeSummary } from './TradeSummary';
 import { formatQty, formatRMultiple, TAGS } from '../tradeFormat';
 import { useOutboxWriter, usePendingTrade } from '../useOutbox';
 
+// On a narrower screen, the four tags need the card's padding to fit on one line.
+const MIN_ALIGNED_TAGS_WIDTH = 350;
+
 type TradeRowProps = { trade: JournalTrade };
 
 /** Opens the trade when pressed, and offers one-tap tags until it has one. Place it in a list card. */
@@ -22,11 +25,13 @@ export function TradeRow(props: TradeRowProps) {
   const { isPending, trade } = usePendingTrade(props.trade);
   const { queueWrite } = useOutboxWriter();
   const { brokenRuleCount, displaySymbol: symbol, id, note, status, tag } = trade;
+  const { width } = useWindowDimensions();
   const needsTag = tag === null && status !== 'planned';
 
   return (
     <>
       <TradeSummary
+        caption={describeResult(trade)}
         entry={trade.entry}
         exit={status === 'closed' ? trade.exit : null}
         onPress={() => router.push(`/trade/${id}`)}
@@ -46,7 +51,7 @@ export function TradeRow(props: TradeRowProps) {
         )}
       </TradeSummary>
       {needsTag && (
-        <View style={styles.tags}>
+        <View style={[styles.tags, width < MIN_ALIGNED_TAGS_WIDTH && styles.wideTags]}>
           <TagChips
             onChange={(value) =>
               void queueWrite({ kind: 'update', symbol, tradeId: id, update: { tag: value } })
@@ -59,32 +64,26 @@ export function TradeRow(props: TradeRowProps) {
   );
 }
 
-function TradeResult({ trade: { currency, pnl, realizedPnl, rMultiple, status } }: TradeRowProps) {
-  const isPlanned = status === 'planned';
-  const caption =
-    status === 'open' && Number(realizedPnl) !== 0
-      ? `${formatMoney(realizedPnl, currency, { isSigned: true })} realised`
-      : rMultiple && formatRMultiple(rMultiple);
+function describeResult({ currency, realizedPnl, rMultiple, status }: JournalTrade): string | null {
+  if (status === 'open' && Number(realizedPnl) !== 0) {
+    return `${formatMoney(realizedPnl, currency, { isSigned: true })} realised`;
+  }
+  return rMultiple && formatRMultiple(rMultiple);
+}
+
+function TradeResult({ trade: { currency, pnl, status } }: TradeRowProps) {
+  if (status === 'planned') return <Badge label="Planned" />;
+  if (pnl === null) return <Badge label="Open" tone="accent" />;
   return (
-    <>
-      {pnl === null ? (
-        <Badge label={isPlanned ? 'Planned' : 'Open'} tone={isPlanned ? 'muted' : 'accent'} />
-      ) : (
-        <Text align="right" color={getSignTone(pnl)} isNumeric variant="strong">
-          {formatMoney(pnl, currency, { isSigned: true })}
-        </Text>
-      )}
-      {caption !== null && (
-        <Text align="right" color="muted" isNumeric variant="caption">
-          {caption}
-        </Text>
-      )}
-    </>
+    <Text color={getSignTone(pnl)} isNumeric variant="strong">
+      {formatMoney(pnl, currency, { isSigned: true })}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
   badges: { gap: 6 },
   // The chips' touch targets already space them from the figures.
-  tags: { marginHorizontal: -Spacing.xs, marginTop: -Spacing.sm, paddingBottom: Spacing.xs },
+  tags: { marginTop: -Spacing.sm, paddingBottom: Spacing.xs },
+  wideTags: { marginHorizontal: -10 },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { Spacing } from '@/constants/theme';
@@ -10,6 +11,8 @@ import type { Side } from '@/services/api/generated';
 import { formatTradePrice, SIDE_LABELS } from '../tradeFormat';
 
 type TradeSummaryProps = {
+  /** Shown under `result`. */
+  caption?: string | null;
   /** Badges under the figures. */
   children?: ReactNode;
   entry: string;
@@ -24,6 +27,7 @@ type TradeSummaryProps = {
 
 /** The pressable part of a journal row, for a stored or an unsent trade. */
 export function TradeSummary({
+  caption,
   children,
   entry,
   exit,
@@ -39,18 +43,25 @@ export function TradeSummary({
     <Touchable onPress={onPress} style={styles.summary}>
       <View style={styles.figures}>
         <Avatar name={symbol} />
-        <View style={styles.names}>
-          <Text numberOfLines={2} variant="strong">
-            {symbol}{' '}
-            <Text color="muted" variant="caption">
-              {SIDE_LABELS[side]}
+        <View style={styles.lines}>
+          <Row>
+            <Text numberOfLines={2} style={styles.fill} variant="strong">
+              {symbol}{' '}
+              <Text color="muted" variant="caption">
+                {SIDE_LABELS[side]}
+              </Text>
             </Text>
-          </Text>
-          <Text color="muted" isNumeric variant="caption">
-            {size} · {prices.join(' → ')}
-          </Text>
+            {result}
+          </Row>
+          <Row style={styles.details}>
+            <Text color="muted" isNumeric style={styles.fill} variant="caption">
+              {size} · {prices.join(' → ')}
+            </Text>
+            <Text color="muted" isNumeric variant="caption">
+              {caption}
+            </Text>
+          </Row>
         </View>
-        <View style={styles.result}>{result}</View>
       </View>
       {children}
     </Touchable>
@@ -58,8 +69,9 @@ export function TradeSummary({
 }
 
 const styles = StyleSheet.create({
+  details: { alignItems: 'flex-start' },
   figures: { alignItems: 'center', flexDirection: 'row', gap: 10 },
-  names: { flex: 1, gap: 1 },
-  result: { alignItems: 'flex-end', gap: 1, maxWidth: '45%' },
+  fill: { flex: 1 },
+  lines: { flex: 1, gap: 1 },
   summary: { gap: Spacing.sm, paddingVertical: 10 },
 });

@@ -57,7 +57,7 @@ function TradeView({ query, storedTrade }: TradeViewProps) {
     ({ kind, rejection, tradeId }) => kind === 'fill' && tradeId === id && !rejection,
   );
   const brokerName = connections?.find((connection) => connection.id === connectionId)?.name ?? 'Imported';
-  const source = isPlanned ? 'Planned' : isManual ? 'By hand' : brokerName;
+  const source = isPlanned ? 'Not taken yet' : isManual ? 'Added by hand' : brokerName;
   const closeSheet = () => setSheet(null);
   const updateTrade = (update: TradeUpdate) =>
     void queueWrite({ kind: 'update', symbol, tradeId: id, update });
@@ -97,13 +97,11 @@ function TradeView({ query, storedTrade }: TradeViewProps) {
       }
       footer={renderFooter()}
       onRefresh={query.refetch}
-      subtitle={[SIDE_LABELS[trade.side], formatTradeTime(trade.openedAt, trade, timezone), source].join(
-        ' · ',
-      )}
+      subtitle={`${SIDE_LABELS[trade.side]} · ${formatTradeTime(trade.openedAt, trade, timezone)}`}
       title={symbol}
     >
       <QueryView query={query} skeleton={null}>
-        {() => <TradeResultCard trade={trade} />}
+        {() => <TradeResultCard source={source} trade={trade} />}
       </QueryView>
       {assetSymbol !== null && (
         <TradeChart symbol={assetSymbol} timeframes={listChartTimeframes(trade)} trade={trade} />
@@ -135,13 +133,13 @@ function TradeView({ query, storedTrade }: TradeViewProps) {
           {note ?? 'What did you see, and how did you feel?'}
         </Text>
       </Card>
-      {trade.ruleResults.length > 0 && <SectionHeader title="Your rules" />}
-      <RuleChecklist results={trade.ruleResults} />
       <SectionHeader
         action={{ label: 'Change', onPress: () => setSheet('levels') }}
         title="Stop and target"
       />
       <TradeLevels trade={trade} />
+      {trade.ruleResults.length > 0 && <SectionHeader title="Your rules" />}
+      <RuleChecklist results={trade.ruleResults} />
       {!isPlanned && <TradeFills trade={trade} />}
       {sheet === 'note' && <NoteSheet onClose={closeSheet} trade={trade} />}
       {sheet === 'levels' && <LevelsSheet onClose={closeSheet} trade={trade} />}
