@@ -8,14 +8,14 @@ test('acceptance 6: a free user sets up, scans once, and then sees the last resu
   await page.goto('/scanner');
   await page.getByText('Trend following').click();
   await page.getByRole('button', { name: 'Save scanner' }).click();
-  const matches = page.getByRole('button', { name: /^Show why/ });
+  const matches = page.getByText(/^(Long|Short) · /);
   await expect(matches).toHaveCount(5);
-  const firstMatchLabel = await matches.first().getAttribute('aria-label');
+  const matchTexts = await matches.allTextContents();
 
   await page.reload();
 
   await expect(page.getByText(/Next scan tomorrow/)).toBeVisible();
-  await expect(matches.first()).toHaveAttribute('aria-label', firstMatchLabel!);
+  await expect(matches).toHaveText(matchTexts);
 });
 
 test('the last results stay after an offline restart', async ({ page, setOffline, signIn }) => {

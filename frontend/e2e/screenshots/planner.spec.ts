@@ -22,7 +22,7 @@ test('a short forex trade, then offline', async ({ page, setOffline, signIn }) =
   await captureScreenshot(page, 'planner-short');
   await setOffline(true);
   await page.getByRole('textbox', { name: 'Size' }).fill('50000');
-  await expect(page.getByText(/You’re offline/)).toBeVisible();
+  await expect(page.getByText(/You’re offline/).last()).toBeVisible();
   await captureScreenshot(page, 'planner-offline', { isFullHeight: true });
 });
 
@@ -36,12 +36,12 @@ test('no asset, no chart, loading and failure', async ({ page, signIn }) => {
   await captureScreenshot(page, 'planner-no-chart');
   await page.route('**/planner/instrument?*', () => {});
   await page.goto('/planner?symbol=AAPL');
-  await expect(page.getByLabel('Loading')).toBeVisible();
+  await expect(page.getByLabel('Loading').last()).toBeVisible();
   await captureScreenshot(page, 'planner-loading');
   await page.route('**/planner/instrument?*', (route) =>
     route.fulfill({ json: { code: 'internalError' }, status: 500 }),
   );
   await page.reload();
-  await expect(page.getByText('This didn’t load')).toBeVisible();
+  await expect(page.getByText('This didn’t load').last()).toBeVisible();
   await captureScreenshot(page, 'planner-error');
 });

@@ -33,10 +33,7 @@ test('results', async ({ page, setOffline, signIn }) => {
   await page.goto('/scanner');
   await expect(page.getByText(/^[+−]\d.*%$/).first()).toBeVisible();
   await captureScreenshot(page, 'scanner');
-  await page
-    .getByRole('button', { name: /^Show why/ })
-    .first()
-    .click();
+  await page.getByText('Show values').click();
   await captureScreenshot(page, 'scanner-match-values');
   await setOffline(true);
   await page.reload();

@@ -55,12 +55,12 @@ test('a direction filters the matches and the funnel', async () => {
   expect(screen.queryByText('NVDA')).toBeNull();
 });
 
-test('a match expands to the values behind it', async () => {
+test('the matches expand to the values behind them', async () => {
   renderApp('/scanner', createScannerApi());
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Show why NVDA matches' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Show values' }));
 
-  expect(screen.getByText('close: 187.42 · SMA 200: 180.50')).toBeVisible();
+  expect(await screen.findAllByText('close: 187.42 · SMA 200: 180.50')).toHaveLength(2);
 });
 
 test('a match opens the planner', async () => {

@@ -2,7 +2,7 @@
 import { Big } from 'big.js';
 import { z } from 'zod';
 
-import type { PlannerInstrument, Side } from '@/services/api/generated';
+import type { PlannerInstrument, Side, TradingPlan } from '@/services/api/generated';
 import { decimalSchema, positiveDecimalSchema } from '@/utils/validation';
 
 const INITIAL_STOP_ATR_COUNT = 2;
@@ -87,6 +87,18 @@ export function getInitialPrices(side: Side, { asset, chartStart }: PlannerInstr
     stop: entry.minus(risk).toFixed(decimals),
     target: entry.plus(risk.times(INITIAL_REWARD_RISK)).toFixed(decimals),
   };
+}
+
+/** Returns the id of `plan` if it is for `side`, or else of a plan from the same template that is. */
+export function findPlanIdForSide(
+  plans: readonly TradingPlan[],
+  plan: TradingPlan | undefined,
+  side: Side,
+): string | null {
+  if (plan?.direction === side) return plan.id;
+  return (
+    plans.find(({ direction, template }) => template === plan?.template && direction === side)?.id ?? null
+  );
 }
 
 /** Returns the stop and the target at the same distances on the other side of the entry. */

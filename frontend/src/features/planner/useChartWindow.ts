@@ -34,21 +34,28 @@ export function useChartWindow(totalCount: number) {
     scheduleOnRN(setVisible, next);
   };
 
+  const storeGestureStart = () => {
+    'worklet';
+    atGestureStart.set(current.get());
+  };
+
   function createGesture(slotWidth: number) {
     const pan = Gesture.Pan()
       .withTestId('chartPan')
       .maxPointers(1)
       .activeOffsetX([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE])
       .failOffsetY([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE])
-      .onStart(() => atGestureStart.set(current.get()))
+      .onStart(storeGestureStart)
       .onUpdate(({ translationX }) => {
+        'worklet';
         const { count, offset } = atGestureStart.get();
         moveWindow({ count, offset: offset + translationX / slotWidth });
       });
     const pinch = Gesture.Pinch()
       .withTestId('chartPinch')
-      .onStart(() => atGestureStart.set(current.get()))
+      .onStart(storeGestureStart)
       .onUpdate(({ scale }) => {
+        'worklet';
         const { count, offset } = atGestureStart.get();
         moveWindow({ count: count / scale, offset });
       });

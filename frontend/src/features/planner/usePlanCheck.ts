@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
+import { useMarketPolling } from '@/features/market/freshness';
 import type { Terms } from '@/features/planner/tradeTerms';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useCheckPlannedTradeQuery, type PlanCheckRequest } from '@/services/api/generated';
@@ -13,7 +14,8 @@ export function usePlanCheck(symbol: string, terms: Terms | null) {
   const planCheckRequest = JSON.parse(sentJson) as PlanCheckRequest | null;
   const { currentData, data, error, refetch } = useCheckPlannedTradeQuery(
     planCheckRequest ? { planCheckRequest } : skipToken,
-    { refetchOnMountOrArgChange: true },
+    // Rules about the hour and the last bar change without any edit.
+    { ...useMarketPolling(), refetchOnMountOrArgChange: true },
   );
   return {
     check: data,

@@ -2,11 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Spacing } from '@/constants/theme';
 import { FreshnessLabel } from '@/features/market/components/FreshnessLabel';
+import { useMarketPolling } from '@/features/market/freshness';
 import { TIMEFRAME_OPTIONS } from '@/features/market/labels';
 import { CHART_HEIGHT, PlannerChart, type LineProps } from '@/features/planner/components/PlannerChart';
 import { QueryView } from '@/features/shared/QueryView';
@@ -19,7 +21,7 @@ type ChartCardProps = LineProps & { initialTimeframe: Timeframe; symbol: string 
 
 export function ChartCard({ initialTimeframe, symbol, ...lineProps }: ChartCardProps) {
   const [timeframe, setTimeframe] = useState(initialTimeframe);
-  const bars = useCachedQuery(useListBarsQuery({ limit: BAR_COUNT, symbol, timeframe }));
+  const bars = useCachedQuery(useListBarsQuery({ limit: BAR_COUNT, symbol, timeframe }, useMarketPolling()));
   const levels = useCachedQuery(useListLevelsQuery({ symbol, timeframe }));
 
   return (
@@ -48,7 +50,14 @@ export function ChartCard({ initialTimeframe, symbol, ...lineProps }: ChartCardP
           }
         </QueryView>
       </View>
-      {bars.data?.asOf ? <FreshnessLabel {...bars.data} asOf={bars.data.asOf} /> : null}
+      <Row isSpread isWrapping>
+        {bars.data?.asOf ? <FreshnessLabel {...bars.data} asOf={bars.data.asOf} /> : null}
+        {levels.data?.items.length ? (
+          <Text color="muted" variant="caption">
+            - - Key levels
+          </Text>
+        ) : null}
+      </Row>
     </Card>
   );
 }

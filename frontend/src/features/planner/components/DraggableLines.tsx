@@ -70,14 +70,17 @@ export function DraggableLines({
     .withTestId('lineDrag')
     .minDistance(2)
     .onTouchesDown(({ changedTouches: [touch] }, manager) => {
+      'worklet';
       // A touch away from the lines scrolls the screen.
       if (touch && !findNearestHandle(touch.y)) manager.fail();
     })
     .onBegin(({ y }) => {
+      'worklet';
       const name = findNearestHandle(y);
       grab.set(name ? { isSnapped: false, name, offsetY: getY(livePrices.get()[name]) - y } : null);
     })
     .onUpdate((event) => {
+      'worklet';
       const grabbed = grab.get();
       if (!grabbed) return;
       const y = clamp(event.y + grabbed.offsetY, 0, plotHeight);
@@ -92,6 +95,7 @@ export function DraggableLines({
       scheduleOnRN(onDrag, { name: grabbed.name, price });
     })
     .onEnd(() => {
+      'worklet';
       const name = grab.get()?.name;
       if (name) scheduleOnRN(onDrop, { name, price: livePrices.get()[name].toFixed(priceDecimals) });
     });

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
+import Svg, { Line } from 'react-native-svg';
 
 import { CandleChart } from '@/components/charts/CandleChart';
 import { getPriceRange, type CandleLayout } from '@/components/charts/candleLayout';
 import { IconButton } from '@/components/ui/IconButton';
-import { Colors, Fonts, getTint } from '@/constants/theme';
+import { getTint } from '@/constants/theme';
 import { formatAxisTime } from '@/features/market/barTimes';
 import {
   DraggableLines,
@@ -100,25 +100,18 @@ type LevelLinesProps = { layout: CandleLayout; levels: readonly PriceLevel[] };
 function LevelLines({ layout, levels }: LevelLinesProps) {
   return (
     <Svg height={layout.plotHeight} width={layout.plotWidth}>
-      {levels.map(({ kind, price }) => {
-        const y = layout.priceScale(price);
-        return (
-          <G key={price}>
-            <Line
-              testID="level"
-              stroke={getTint('muted', 0.6)}
-              strokeDasharray="3 4"
-              x1={0}
-              x2={layout.plotWidth}
-              y1={y}
-              y2={y}
-            />
-            <SvgText fill={Colors.muted} fontFamily={Fonts.regular} fontSize={11} x={0} y={y - 3}>
-              {kind === 'support' ? 'Support' : 'Resistance'}
-            </SvgText>
-          </G>
-        );
-      })}
+      {levels.map(({ price }) => (
+        <Line
+          key={price}
+          stroke={getTint('muted', 0.7)}
+          strokeDasharray="3 4"
+          testID="level"
+          x1={0}
+          x2={layout.plotWidth}
+          y1={layout.priceScale(price)}
+          y2={layout.priceScale(price)}
+        />
+      ))}
     </Svg>
   );
 }

@@ -11,10 +11,11 @@ import { useOutboxWriter } from '@/features/journal/useOutbox';
 import { ChartCard } from '@/features/planner/components/ChartCard';
 import type { LineDrag } from '@/features/planner/components/DraggableLines';
 import { FigureTiles } from '@/features/planner/components/FigureTiles';
-import { PlanChecklist } from '@/features/planner/components/PlanChecklist';
+import { PlanChecklist, PlanCheckTally } from '@/features/planner/components/PlanChecklist';
 import { PriceFields, SizeFields } from '@/features/planner/components/TermsFields';
 import {
   computeFigures,
+  findPlanIdForSide,
   findSideErrors,
   getInitialPrices,
   hasValidSides,
@@ -70,7 +71,8 @@ export function PlannerForm({ initialPlanId, initialSide, instrument, plans }: P
   const figures =
     parsedTerms && qty ? computeFigures({ ...parsedTerms, ...draggedPrice, qty }, instrument) : null;
   const setup = plans.find(({ id }) => id === values.setupPlanId);
-  const isSizeSettled = terms !== null && (terms.qty !== null || planCheck.isCurrent);
+  // A size from the risk rule is about to change while its check is pending.
+  const isSizePending = values.qty === null && !planCheck.isCurrent && !planCheck.error;
 
   // The guard has to see that nothing is unsaved before the screen is left.
   useEffect(() => {
@@ -84,9 +86,8 @@ export function PlannerForm({ initialPlanId, initialSide, instrument, plans }: P
 
   function switchSide() {
     const newSide = side === 'long' ? 'short' : 'long';
-    const counterpart = plans.find((plan) => plan.template === setup?.template && plan.direction === newSide);
     setValue('side', newSide, EDIT_OPTIONS);
-    setValue('setupPlanId', counterpart?.id ?? null, EDIT_OPTIONS);
+    setValue('setupPlanId', findPlanIdForSide(plans, setup, newSide), EDIT_OPTIONS);
     if (!prices || !hasValidSides(side, prices)) return;
     const { stop, target } = mirrorPrices(prices);
     setValue('stop', stop, EDIT_OPTIONS);
@@ -118,8 +119,9 @@ export function PlannerForm({ initialPlanId, initialSide, instrument, plans }: P
       footer={
         <>
           <ErrorNotice error={rejection} />
+          <PlanCheckTally hasValidTerms={terms !== null} planCheck={planCheck} />
           <Button
-            isDisabled={!isSizeSettled}
+            isDisabled={!terms || !qty || isSizePending}
             isLoading={formState.isSubmitting}
             label="Save planned trade"
             onPress={() => void saveTrade()}
@@ -153,7 +155,7 @@ export function PlannerForm({ initialPlanId, initialSide, instrument, plans }: P
         isSizeTyped={values.qty !== null}
         onUseRiskRule={() => setValue('qty', null, EDIT_OPTIONS)}
         qtyText={values.qty ?? qty ?? ''}
-        riskRuleQty={planCheck.check?.riskRuleQty}
+        riskRuleQty={terms && !planCheck.error ? planCheck.check?.riskRuleQty : null}
       />
       <SetupPicker
         direction={side}

@@ -7,6 +7,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { AssetPickerSheet } from '@/features/market/components/AssetPickerSheet';
 import { PlannerForm } from '@/features/planner/components/PlannerForm';
+import { findPlanIdForSide } from '@/features/planner/tradeTerms';
 import { QueryView } from '@/features/shared/QueryView';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useGetPlannerInstrumentQuery, useListPlansQuery } from '@/services/api/generated';
@@ -57,7 +58,7 @@ function PlannerLoader({ planId, side, symbol }: PlannerParams & { symbol: strin
     const setup = linkedPlan ?? plans.data.items.find(({ isDefault }) => isDefault);
     return (
       <PlannerForm
-        initialPlanId={setup?.direction === initialSide ? setup.id : null}
+        initialPlanId={findPlanIdForSide(plans.data.items, setup, initialSide)}
         initialSide={initialSide}
         instrument={instrument.data}
         plans={plans.data.items}

@@ -4,6 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { RuleChecklist } from '@/features/plans/components/RuleChecklist';
+import { describeStateCounts } from '@/features/shared/ruleStates';
 import type { RuleResult } from '@/services/api/generated';
 
 type AccountRulesProps = { results: RuleResult[] };
@@ -11,21 +12,21 @@ type AccountRulesProps = { results: RuleResult[] };
 /** The rules that are the same for every asset. Broken ones always show; the others fold into one row. */
 export function AccountRules({ results }: AccountRulesProps) {
   const [isExpanded, setIsExpanded] = useState(false);
-  if (results.length === 0) return null;
-  const counts = (['broken', 'followed', 'open'] as const)
-    .map((state) => ({ count: results.filter((result) => result.state === state).length, state }))
-    .filter(({ count }) => count > 0);
+  const foldedResults = results.filter(({ state }) => state !== 'broken');
   return (
     <>
-      <ListCard>
-        <ListRow
-          onPress={() => setIsExpanded(!isExpanded)}
-          subtitle={counts.map(({ count, state }) => `${count} ${state}`).join(' · ')}
-          title="Your limits and hours"
-          trailing={<Icon color="muted" name={isExpanded ? 'chevronUp' : 'chevronDown'} size={18} />}
-        />
-      </ListCard>
-      <RuleChecklist results={isExpanded ? results : results.filter(({ state }) => state === 'broken')} />
+      <RuleChecklist results={results.filter(({ state }) => state === 'broken')} />
+      {foldedResults.length > 0 && (
+        <ListCard>
+          <ListRow
+            onPress={() => setIsExpanded(!isExpanded)}
+            title="Limits and hours"
+            trailing={<Icon color="muted" name={isExpanded ? 'chevronUp' : 'chevronDown'} size={18} />}
+            value={describeStateCounts(foldedResults)}
+          />
+        </ListCard>
+      )}
+      {isExpanded && <RuleChecklist results={foldedResults} />}
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Colors, Radii, Spacing } from '@/constants/theme';
 import { AssetRow } from '@/features/market/components/AssetRow';
@@ -13,12 +12,11 @@ type MatchRowProps = {
   conditions: readonly ScanCondition[];
   isExpanded: boolean;
   match: ScanMatch;
-  onToggle: () => void;
   /** The symbols of this row's page of the list. Its rows share one request for quotes. */
   pageSymbols: string;
 };
 
-export function MatchRow({ conditions, isExpanded, match, onToggle, pageSymbols }: MatchRowProps) {
+export function MatchRow({ conditions, isExpanded, match, pageSymbols }: MatchRowProps) {
   const { asset, direction, planId, price, sparkline, symbol } = match;
   const { currentData: quotes } = useListQuotesQuery({ symbols: pageSymbols });
   const quote = quotes?.items.find((item) => item.symbol === symbol);
@@ -26,15 +24,6 @@ export function MatchRow({ conditions, isExpanded, match, onToggle, pageSymbols 
   return (
     <>
       <AssetRow
-        action={
-          <IconButton
-            color="muted"
-            icon={isExpanded ? 'chevronUp' : 'chevronDown'}
-            label={`${isExpanded ? 'Hide' : 'Show'} why ${asset.displaySymbol} matches`}
-            onPress={onToggle}
-            variant="plain"
-          />
-        }
         asset={asset}
         onPress={() => router.push({ params: { planId, side: direction, symbol }, pathname: '/planner' })}
         subtitle={

@@ -9,8 +9,10 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListCardItem } from '@/components/ui/ListCardItem';
 import { ListRow } from '@/components/ui/ListRow';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import { Spacing } from '@/constants/theme';
 import { AccountRules } from '@/features/scanner/components/AccountRules';
 import { MatchRow } from '@/features/scanner/components/MatchRow';
@@ -38,7 +40,7 @@ function countMatches({ matchCount, plans }: ScanResult, direction: DirectionFil
 
 export function ScanResults({ result, scanner }: ScanResultsProps) {
   const [selectedDirection, setDirection] = useState<DirectionFilter>('all');
-  const [expandedKey, setExpandedKey] = useState<string | null>(null);
+  const [areValuesShown, setAreValuesShown] = useState(false);
   const hasBothDirections = result.plans.length > 1;
   const direction = hasBothDirections ? selectedDirection : 'all';
   const matches = result.matches.filter((match) => direction === 'all' || match.direction === direction);
@@ -46,16 +48,14 @@ export function ScanResults({ result, scanner }: ScanResultsProps) {
   const hasCheckedAssets = result.checkedAssetCount > 0;
 
   function renderMatch(match: ScanMatch, index: number) {
-    const key = getMatchKey(match);
     const pageStart = index - (index % QUOTE_PAGE_SIZE);
     const page = matches.slice(pageStart, pageStart + QUOTE_PAGE_SIZE);
     return (
       <ListCardItem isFirst={index === 0} isLast={index === matches.length - 1}>
         <MatchRow
           conditions={result.plans.find(({ id }) => id === match.planId)?.conditions ?? []}
-          isExpanded={key === expandedKey}
+          isExpanded={areValuesShown}
           match={match}
-          onToggle={() => setExpandedKey(key === expandedKey ? null : key)}
           pageSymbols={page.map(({ symbol }) => symbol).join(',')}
         />
       </ListCardItem>
@@ -83,10 +83,16 @@ export function ScanResults({ result, scanner }: ScanResultsProps) {
           value={direction}
         />
       )}
-      {scanner.hasBrokenRule && matches.length > 0 && (
-        <Text color="warning" variant="label">
-          Entry conditions only
-        </Text>
+      {matches.length > 0 && (
+        <Row isSpread style={styles.listHeading}>
+          <Text color={scanner.hasBrokenRule ? 'warning' : 'muted'} variant="label">
+            {scanner.hasBrokenRule ? 'Entry conditions only' : 'Newest first'}
+          </Text>
+          <TextButton
+            label={areValuesShown ? 'Hide values' : 'Show values'}
+            onPress={() => setAreValuesShown(!areValuesShown)}
+          />
+        </Row>
       )}
     </View>
   );
@@ -135,4 +141,6 @@ export function ScanResults({ result, scanner }: ScanResultsProps) {
 const styles = StyleSheet.create({
   footer: { gap: Spacing.md, paddingVertical: Spacing.md },
   header: { gap: Spacing.md, paddingBottom: Spacing.md },
+  // The negative margin offsets the height of the button's touch target.
+  listHeading: { marginVertical: -Spacing.md },
 });
