@@ -14,6 +14,7 @@ import { ExportRow } from '@/features/account/components/ExportRow';
 import { MembershipCard } from '@/features/account/components/MembershipCard';
 import { TradingSettings } from '@/features/account/components/TradingSettings';
 import { SubscriptionSection } from '@/features/billing/components/SubscriptionSection';
+import { ExportTradesRow } from '@/features/imports/components/ExportTradesRow';
 import { useOpenLegalPage } from '@/features/shared/useOpenLegalPage';
 import { useAccount } from '@/hooks/useAccount';
 import { useGetAccountQuery } from '@/services/api/generated';
@@ -51,6 +52,7 @@ export function AccountScreen() {
       <SubscriptionSection />
       <SectionHeader title="Your data" />
       <ListCard>
+        <ExportTradesRow />
         <ExportRow />
         {hasPassword && <ListRow onPress={() => router.push('/change-password')} title="Change password" />}
         <DeleteAccountRow />

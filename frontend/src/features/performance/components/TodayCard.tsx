@@ -1,3 +1,93 @@
-export function TodayCard() {
-  return null;
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { Gauge } from '@/components/charts/Gauge';
+import { Card } from '@/components/ui/Card';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { Spacing, type Tone } from '@/constants/theme';
+import { QueryView } from '@/features/shared/QueryView';
+import { useAccount } from '@/hooks/useAccount';
+import { useCachedQuery } from '@/hooks/useCachedQuery';
+import {
+  useGetPerformanceQuery,
+  useGetPlanUsageQuery,
+  type Performance,
+  type ScoreBreakdown,
+} from '@/services/api/generated';
+import { formatDate, getLocalDate } from '@/utils/dates';
+import { formatCount } from '@/utils/numbers';
+
+const MAX_LIMIT_COUNT = 2;
+const WARNING_FRACTION = 0.8;
+
+function describeScore(breakdown: ScoreBreakdown | null): string {
+  if (!breakdown) return 'No closed trades yet';
+  const { evaluatedRuleCount, followedRuleCount, tradeCount } = breakdown;
+  if (evaluatedRuleCount === 0) return `${formatCount(tradeCount, 'trade')}, scored on tags`;
+  return `${followedRuleCount} of ${formatCount(evaluatedRuleCount, 'rule')} followed`;
 }
+
+function getUsageTone(fraction: number): Tone {
+  if (fraction >= 1) return 'danger';
+  return fraction >= WARNING_FRACTION ? 'warning' : 'accent';
+}
+
+/** Today's score, and the limits of the default plan that are nearest to being reached. */
+export function TodayCard() {
+  const { timezone } = useAccount();
+  const today = useCachedQuery(useGetPerformanceQuery({ range: 'today' }));
+  const usage = useCachedQuery(useGetPlanUsageQuery()).data;
+  const limits = [...(usage?.limits ?? [])]
+    .sort((first, second) => second.fraction - first.fraction)
+    .slice(0, MAX_LIMIT_COUNT);
+
+  function renderCard({ isSample, lastDay, scoreBreakdown }: Performance) {
+    const breakdown = isSample ? null : scoreBreakdown;
+    return (
+      <Touchable onPress={() => router.navigate('/performance')}>
+        <Card leadTone="accent" style={styles.card}>
+          <Gauge label="Score" value={breakdown?.score ?? null} />
+          <View style={styles.details}>
+            <View>
+              <Text color="muted" variant="label">
+                {/* A cached reply can be from an earlier day. */}
+                {lastDay === getLocalDate(new Date(), timezone)
+                  ? 'Today'
+                  : formatDate(lastDay, { hasWeekday: true })}
+              </Text>
+              <Text variant="heading">{describeScore(breakdown)}</Text>
+            </View>
+            {limits.map(({ detail, fraction, key, title }) => (
+              <View key={key} style={styles.limit}>
+                <Text color="muted" variant="caption">
+                  {title}: {detail}
+                </Text>
+                <ProgressBar fraction={fraction} label={title} tone={getUsageTone(fraction)} />
+              </View>
+            ))}
+            {limits.length === 0 && (
+              <Text color="muted" variant="caption">
+                The score rates how well you keep to your plan, not your profit.
+              </Text>
+            )}
+          </View>
+        </Card>
+      </Touchable>
+    );
+  }
+
+  return (
+    <QueryView isCompact query={today} skeleton={<Skeleton height={130} />}>
+      {renderCard}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', flexDirection: 'row', gap: Spacing.lg },
+  details: { flex: 1, gap: 6 },
+  limit: { gap: Spacing.xs },
+});

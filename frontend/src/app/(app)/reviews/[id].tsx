@@ -1,0 +1,3 @@
+import { ReviewScreen } from '@/features/reviews/screens/ReviewScreen';
+
+export default ReviewScreen;

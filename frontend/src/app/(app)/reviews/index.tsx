@@ -1,0 +1,3 @@
+import { ReviewsScreen } from '@/features/reviews/screens/ReviewsScreen';
+
+export default ReviewsScreen;

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { Spacing } from '@/constants/theme';
+import { formatAmount } from '@/features/performance/format';
+import { openClosedTrades } from '@/features/performance/navigation';
+import type { ReviewFinding } from '@/services/api/generated';
+
+type FindingRowProps = { currency: string; finding: ReviewFinding; leading: ReactNode };
+
+export function FindingRow({
+  currency,
+  finding: { cost, evidence, title, tradeCount, tradeIds },
+  leading,
+}: FindingRowProps) {
+  const listTitle = tradeIds.length < tradeCount ? `${title}: largest ${tradeIds.length}` : title;
+  return (
+    <Touchable onPress={() => openClosedTrades(listTitle, { ids: tradeIds.join(',') })} style={styles.row}>
+      {leading}
+      <View style={styles.texts}>
+        <Text variant="strong">{title}</Text>
+        <Text color="muted" variant="caption">
+          {evidence}
+        </Text>
+        {cost !== null && (
+          <Text color="danger" variant="captionStrong">
+            Cost you {formatAmount(cost, currency, false)}
+          </Text>
+        )}
+      </View>
+      <Icon color="muted" name="chevronRight" size={18} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'center', flexDirection: 'row', gap: Spacing.md, paddingVertical: Spacing.md },
+  texts: { flex: 1, gap: 2 },
+});
