@@ -51,7 +51,7 @@ export const TextStyles = {
   label: {
     fontFamily: Fonts.semibold,
     fontSize: 11,
-    letterSpacing: 0.3,
+    letterSpacing: 0.1,
     lineHeight: 15,
     textTransform: 'uppercase',
   },

@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     gap: 2,
-    minWidth: '28%',
+    minWidth: '30%',
     paddingHorizontal: 10,
     paddingVertical: Spacing.md,
   },

@@ -17,7 +17,7 @@ export function Row({ children, gap = 'sm', isSpread, isWrapping, style }: RowPr
     <View
       style={[
         styles.row,
-        { gap: Spacing[gap] },
+        { columnGap: Spacing[gap], rowGap: Spacing[gap] },
         isSpread && styles.spread,
         isWrapping && styles.wrapping,
         style,

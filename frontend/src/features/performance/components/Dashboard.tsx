@@ -28,7 +28,7 @@ export function Dashboard({ filter: { connectionId, isManual }, performance }: D
       )}
       {scoreBreakdown && (
         <>
-          <SectionHeader title={`How you scored ${scoreBreakdown.score}`} />
+          <SectionHeader title="Behind your score" />
           <ScoreCard breakdown={scoreBreakdown} weeklyScores={weeklyScores} />
         </>
       )}

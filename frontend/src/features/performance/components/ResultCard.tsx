@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
 
 import { Gauge } from '@/components/charts/Gauge';
+import { LinePath } from '@/components/charts/LinePath';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -14,6 +16,10 @@ import { playSelectionHaptic } from '@/utils/haptics';
 import { formatCount, formatMoney, getSignTone } from '@/utils/numbers';
 
 const MAX_HERO_LENGTH = 11;
+const LEGEND_LINE: [number, number][] = [
+  [1, 2],
+  [18, 2],
+];
 
 type ResultCardProps = { performance: Performance };
 
@@ -51,7 +57,7 @@ export function ResultCard({ performance }: ResultCardProps) {
             {formatCount(winCount, 'win')} · {formatCount(lossCount, 'loss', 'losses')}
           </Text>
         </View>
-        <Gauge label="Score" size={80} value={score} />
+        <Gauge label="Score" size={88} value={score} />
       </Row>
       {curve.length > 0 && (
         <EquityChart
@@ -64,12 +70,17 @@ export function ResultCard({ performance }: ResultCardProps) {
         />
       )}
       {hasBrokenRule && (
-        <Text color="muted" variant="caption">
-          <Text color="accent" variant="captionStrong">
-            - - - {formatAmount(shown.compliantPnl, currency)}
-          </Text>{' '}
-          on trades that broke no rule
-        </Text>
+        <Row>
+          <Svg height={4} width={18}>
+            <LinePath isDashed points={LEGEND_LINE} strokeWidth={1.5} tone="accent" />
+          </Svg>
+          <Text color="muted" style={styles.figures} variant="caption">
+            <Text color="accent" variant="captionStrong">
+              {formatAmount(shown.compliantPnl, currency)}
+            </Text>{' '}
+            on trades that broke no rule
+          </Text>
+        </Row>
       )}
       {Number(openRealizedPnl) !== 0 && (
         <Text color="muted" variant="caption">

@@ -16,13 +16,17 @@ export function StatisticTiles({ performance }: StatisticTilesProps) {
       <MetricTile label="Win rate" value={formatShare(winRate)} />
       <MetricTile label="Profit factor" value={formatProfitFactor(performance)} />
       <MetricTile label="Max drawdown" value={formatAmount(maxDrawdown, currency, false)} />
+      <MetricTile caption="per trade" label="Expectancy" value={formatOptionalAmount(expectancy)} />
       <MetricTile
+        caption="per trade"
         label="Average R"
         value={averageR === null ? NO_VALUE : `${formatNumber(averageR, { decimals: 2, isSigned: true })}R`}
       />
-      <MetricTile label="Average win" value={formatOptionalAmount(averageWin)} />
-      <MetricTile label="Average loss" value={formatOptionalAmount(averageLoss)} />
-      <MetricTile label="Expectancy per trade" value={formatOptionalAmount(expectancy)} />
+      <MetricTile
+        caption={`loss ${formatOptionalAmount(averageLoss)}`}
+        label="Average win"
+        value={formatOptionalAmount(averageWin)}
+      />
     </Row>
   );
 }
