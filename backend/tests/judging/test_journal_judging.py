@@ -99,6 +99,15 @@ def test_partial_exit_of_an_open_trade_counts_towards_the_days_loss(client):
     assert get_results(client, create_trade(client, "09:50"))["dailyLossLimit"]["measured"] == 100
 
 
+def test_editing_a_stop_rejudges_the_trade(client):
+    create_plan(client, {"key": "stopRequired"})
+    trade_id = create_trade(client)
+
+    client.patch(f"/trades/{trade_id}", json={"stop": "95"})
+
+    assert get_states(client, trade_id) == {"stopRequired": "followed"}
+
+
 def test_time_zone_change_moves_the_day_boundary(client):
     create_plan(client, ONE_TRADE_A_DAY)
     create_trade(client, "2026-03-03 09:00")
@@ -200,6 +209,8 @@ def test_judging_each_change_equals_judging_the_whole_journal(create_client, pro
         )
         pnl, minutes = generator.choice([None, -90, -50, -20, 60, 120]), generator.choice([0, 50, 60, 23_000])
         trade_ids.append(create_trade(client, opened, pnl, minutes, stop="95"))
+        if generator.random() < 0.3:
+            send_request(client, "PATCH", f"/trades/{generator.choice(trade_ids)}", {"target": "120"})
         if generator.random() < 0.15:
             client.delete(f"/trades/{trade_ids.pop(generator.randrange(len(trade_ids)))}")
     incremental_trades = client.get("/trades").json()["items"]

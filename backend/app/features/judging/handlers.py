@@ -2,13 +2,18 @@ from app.core.runtime import Context
 from app.features.accounts.events import SETTINGS_CHANGED, TIER_CHANGED, SettingsChange
 from app.features.accounts.models import User
 from app.features.judging import service
+from app.features.judging.events import TRADES_JUDGED, JudgingOutcome
 from app.features.plans.events import FIRST_PLAN_SAVED
 from app.features.trades.events import TRADES_CHANGED, TradesChange
 
 
 @TRADES_CHANGED.subscribe
 def judge_after_trades_change(context: Context, change: TradesChange) -> None:
-    service.judge_changed_trades(context, change.user, change.start_at)
+    if change.is_annotation_only:
+        broken_rules = service.judge_annotated_trades(context, change.user, change.trade_ids)
+    else:
+        broken_rules = service.judge_trades(context, change.user, change.start_at)
+    TRADES_JUDGED.emit(context, JudgingOutcome(change.user, broken_rules))
 
 
 @FIRST_PLAN_SAVED.subscribe

@@ -1,5 +1,6 @@
 """Loads trades as the rule engine's facts, with the state of the account at each entry."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
@@ -136,11 +137,14 @@ def _find_checkpoint(context: Context, user: User, since: datetime) -> tuple[dat
     return (BEGINNING_OF_TIME, ZERO) if checkpoint is None else (checkpoint[0], checkpoint[1])
 
 
-def _select_active_rows(context: Context, user: User, start: datetime) -> list[_TradeRow]:
-    """Return the trades that were not closed before `start`, in the order of their entries."""
+def _select_active_rows(
+    context: Context, user: User, start: datetime, end: datetime | None
+) -> list[_TradeRow]:
+    """Return the trades that were open at some time from `start` to `end`, in the order of their entries."""
+    end_criteria = [] if end is None else [Trade.opened_at <= end]
     rows = [
-        *_select_rows(context, user, Trade.closed_at >= start),
-        *_select_rows(context, user, Trade.closed_at.is_(None)),
+        *_select_rows(context, user, Trade.closed_at >= start, *end_criteria),
+        *_select_rows(context, user, Trade.closed_at.is_(None), *end_criteria),
     ]
     # Entries of one instant get the same order in every replay. One that closed at once came first.
     return sorted(
@@ -148,10 +152,10 @@ def _select_active_rows(context: Context, user: User, start: datetime) -> list[_
     )
 
 
-def load_trades(context: Context, user: User, since: datetime = BEGINNING_OF_TIME) -> list[JournalTrade]:
-    """Return the trades entered at or after `since`. The cost does not depend on earlier weeks."""
+def _replay_trades(context: Context, user: User, since: datetime, end: datetime | None) -> list[JournalTrade]:
+    """Return the trades entered from `since` to `end`. Their histories are valid up to `end`."""
     start, drawdown = _find_checkpoint(context, user, since)
-    rows = _select_active_rows(context, user, start)
+    rows = _select_active_rows(context, user, start, end)
     facts = [_build_facts(row) for row in rows]
     histories = replay_history(facts, user.zone, start, drawdown)
     return [
@@ -165,14 +169,29 @@ def load_trades(context: Context, user: User, since: datetime = BEGINNING_OF_TIM
             histories[index],
         )
         for index, row in enumerate(rows)
-        if facts[index].opened_at >= since
+        if row.opened_at >= since
     ]
+
+
+def load_trades(context: Context, user: User, since: datetime = BEGINNING_OF_TIME) -> list[JournalTrade]:
+    """Return the trades entered at or after `since`. The cost does not depend on earlier weeks."""
+    return _replay_trades(context, user, since, None)
+
+
+def load_trades_by_id(context: Context, user: User, trade_ids: Collection[UUID]) -> list[JournalTrade]:
+    """Return a few trades. Only the weeks in which they were open are replayed."""
+    rows = _select_rows(context, user, Trade.id.in_(trade_ids))
+    if not rows:
+        return []
+    times = [row.opened_at for row in rows]
+    times += [realized_at for row in rows for realized_at, _pnl in _list_realizations(row)]
+    return [trade for trade in _replay_trades(context, user, min(times), max(times)) if trade.id in trade_ids]
 
 
 def load_history(context: Context, user: User, trade: TradeFacts) -> HistoryFacts:
     """Return the state of the account that `trade`, which is not in the journal, would be entered in."""
     start, drawdown = _find_checkpoint(context, user, trade.opened_at)
-    facts = [_build_facts(row) for row in _select_active_rows(context, user, start)]
+    facts = [_build_facts(row) for row in _select_active_rows(context, user, start, None)]
     return replay_history([*facts, trade], user.zone, start, drawdown)[len(facts)]
 
 

@@ -17,7 +17,7 @@ from app.engines.indicators.definitions import IndicatorKey
 from app.engines.indicators.evaluator import ConditionResult, DataGap, evaluate_condition, sample_line
 from app.engines.indicators.history import BarHistory
 from app.engines.market.calendars import get_schedule
-from app.engines.market.sessions import find_session, has_exchange_hours
+from app.engines.market.sessions import Session, get_session_indexes, has_exchange_hours
 from app.engines.market.types import Asset, AssetClass, TimeArray, Timeframe, convert_to_datetime
 from app.engines.positions.types import InstrumentKind
 from app.engines.rules.definition import MarketNeed
@@ -58,6 +58,28 @@ def _find_next_earnings_date(earnings_dates: Sequence[date], entry_date: date) -
     return earnings_dates[index]
 
 
+def _list_session_facts(asset: Asset, times: TimeArray) -> list[MarketFacts]:
+    if not has_exchange_hours(asset.calendar):
+        return [_NOT_APPLICABLE] * len(times)
+    schedule, zone = get_schedule(asset.calendar), _get_exchange_zone(asset)
+    indexes = get_session_indexes(asset.calendar, times)
+    outside_session = MarketFacts(exchange_zone=zone)
+    facts_by_index = {
+        index: MarketFacts(
+            session=Session(
+                convert_to_datetime(schedule.opens[index]), convert_to_datetime(schedule.closes[index])
+            ),
+            exchange_zone=zone,
+        )
+        for index in set(indexes.tolist())
+    }
+    has_opened = schedule.opens[indexes] <= times
+    return [
+        facts_by_index[index] if is_inside else outside_session
+        for index, is_inside in zip(indexes.tolist(), has_opened.tolist(), strict=True)
+    ]
+
+
 class MarketReader:
     """Market facts for each of `trades`. Every bar series is read once, however many rules use it."""
 
@@ -86,6 +108,9 @@ class MarketReader:
             return self._read_earnings()
         return [NO_MARKET_FACTS] * len(self._trades)
 
+    def _get_entry_times(self, indexes: Sequence[int]) -> TimeArray:
+        return np.array([int(self._trades[index].opened_at.timestamp()) for index in indexes], np.int64)
+
     def _iterate_assets(self) -> Iterator[tuple[Asset, list[int]]]:
         for indexes in self._indexes_by_symbol.values():
             if (asset := _find_trade_asset(self._trades[indexes[0]])) is not None:
@@ -97,9 +122,7 @@ class MarketReader:
             indexes = [index for index in asset_indexes if self._trades[index].has_time_of_day]
             if not indexes:
                 continue
-            times = np.array([self._trades[index].opened_at.timestamp() for index in indexes]).astype(
-                np.int64
-            )
+            times = self._get_entry_times(indexes)
             if (asset.symbol, timeframe) not in self._histories:
                 self._histories[asset.symbol, timeframe] = self._read_history(asset, timeframe, times)
             yield indexes, times, self._histories[asset.symbol, timeframe]
@@ -135,13 +158,9 @@ class MarketReader:
             for trade in self._trades
         ]
         for asset, indexes in self._iterate_assets():
-            zone = _get_exchange_zone(asset)
-            for index in indexes:
-                if has_exchange_hours(asset.calendar):
-                    session = find_session(asset.calendar, self._trades[index].opened_at)
-                    facts[index] = MarketFacts(session=session, exchange_zone=zone)
-                else:
-                    facts[index] = _NOT_APPLICABLE
+            asset_facts = _list_session_facts(asset, self._get_entry_times(indexes))
+            for index, session_facts in zip(indexes, asset_facts, strict=True):
+                facts[index] = session_facts
         return facts
 
     def _read_earnings(self) -> list[MarketFacts]:

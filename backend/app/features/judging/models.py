@@ -2,7 +2,7 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import JSON, ForeignKey, Index, SmallInteger, Text
+from sqlalchemy import JSON, ForeignKey, Index, SmallInteger, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -16,7 +16,12 @@ class TradeJudgement(Base):
     """The rule results of one trade. Once a user has saved a plan, each of their trades has a row."""
 
     __tablename__ = "trade_judgements"
-    __table_args__ = (Index(None, "user_id", "opened_at"),)
+    __table_args__ = (
+        Index(None, "user_id", "opened_at"),
+        # The journal's filters by broken rule.
+        Index(None, "user_id", postgresql_where=text("broken_count > 0")),
+        Index(None, "broken_keys", postgresql_using="gin", postgresql_where=text("broken_count > 0")),
+    )
 
     trade_id: Mapped[UUID] = mapped_column(ForeignKey("trades.id", ondelete="CASCADE"), primary_key=True)
     user_id: Mapped[UserId]

@@ -4,6 +4,7 @@ from collections import Counter
 from collections.abc import Sequence
 
 from app.core.runtime import Context
+from app.engines.garbage_collection import pause_garbage_collection
 from app.engines.positions.types import ZERO
 from app.engines.rules.facts import RuleInput, Stage
 from app.engines.rules.verdict import Reason, RuleState
@@ -31,6 +32,7 @@ def _select_visible_trades(user: User, trades: list[JournalTrade]) -> list[Journ
     return sorted(trades, key=lambda trade: (trade.facts.closed_at, trade.id))[-visible_count:]
 
 
+@pause_garbage_collection()
 def run_rule_test(context: Context, user: User, request: RuleTestRequest) -> RuleTest:
     closed_trades = [trade for trade in load_trades(context, user) if trade.facts.stage is Stage.CLOSED]
     trades = _select_visible_trades(user, closed_trades)

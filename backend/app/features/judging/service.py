@@ -1,7 +1,7 @@
 """Judges journal trades and stores the results."""
 
 from collections import defaultdict
-from collections.abc import Iterator, Mapping, Sequence
+from collections.abc import Collection, Iterator, Mapping, Sequence
 from dataclasses import replace
 from datetime import datetime, timedelta
 from decimal import Decimal
@@ -11,22 +11,29 @@ from sqlalchemy import ColumnElement, func, select
 
 from app.core.locks import acquire_lock
 from app.core.runtime import Context
+from app.engines.garbage_collection import pause_garbage_collection
 from app.engines.rules.facts import RuleInput, Stage
 from app.engines.rules.history import BEGINNING_OF_TIME
 from app.engines.rules.verdict import RuleState
 from app.features.accounts.models import User
 from app.features.judging.evaluation import TradeVerdicts, evaluate_rules
-from app.features.judging.events import TRADES_JUDGED, BrokenRule, JudgingOutcome
-from app.features.judging.journal import find_first_affected_entry, load_trades
+from app.features.judging.events import BrokenRule
+from app.features.judging.journal import (
+    JournalTrade,
+    find_first_affected_entry,
+    load_trades,
+    load_trades_by_id,
+)
 from app.features.judging.models import TradeJudgement
 from app.features.judging.results import describe_result, parse_verdicts
 from app.features.judging.store import (
     Judgement,
     PreviousJudgement,
-    load_previous_judgements,
-    replace_judgements,
+    delete_judgements,
+    insert_judgements,
 )
 from app.features.judging.versions import VersionSelector
+from app.features.plans.models import Plan
 from app.features.plans.rules import EnabledRules, get_enabled_rules
 from app.features.plans.service import list_plans_with_deleted
 
@@ -89,21 +96,27 @@ def _find_new_breaches(
                     yield BrokenRule(judgement.trade.id, facts.symbol, result)
 
 
-def judge_trades(context: Context, user: User, changed_at: datetime = BEGINNING_OF_TIME) -> list[BrokenRule]:
-    """Judge every trade that a change at `changed_at` can affect, and return the recent new breaches."""
+def _lock_and_list_plans(context: Context, user: User) -> list[Plan]:
     # The lock that every write to the trades holds.
     acquire_lock(context, "journal", user.id)
-    plans = list_plans_with_deleted(context, user)
-    if not plans:
-        return []
-    since = find_first_affected_entry(context, user, changed_at)
-    previous_judgements = load_previous_judgements(context, user, since)
+    return list_plans_with_deleted(context, user)
+
+
+def _replace_judgements(
+    context: Context,
+    user: User,
+    plans: Sequence[Plan],
+    trades: Sequence[JournalTrade],
+    criterion: ColumnElement[bool],
+) -> list[BrokenRule]:
+    """Judge `trades`, whose stored judgements are those that meet `criterion`."""
+    previous_judgements = delete_judgements(context, user, criterion)
     selector = VersionSelector(plans)
 
     judgements: list[Judgement] = []
     groups: defaultdict[tuple[UUID, bool], list[Judgement]] = defaultdict(list)
     rules_by_version: dict[UUID, EnabledRules] = {}
-    for trade in load_trades(context, user, since):
+    for trade in trades:
         previous = previous_judgements.get(trade.id)
         version = selector.select_version(trade, previous)
         version_id = None if version is None else version.id
@@ -118,12 +131,26 @@ def judge_trades(context: Context, user: User, changed_at: datetime = BEGINNING_
 
     for (group_version_id, is_by_setup), group in groups.items():
         _evaluate_group(context, user, rules_by_version[group_version_id], is_by_setup, group)
-    replace_judgements(context, user, since, judgements)
+    insert_judgements(context, user, judgements)
     return list(_find_new_breaches(context, user, judgements, rules_by_version))
 
 
-def judge_changed_trades(context: Context, user: User, changed_at: datetime) -> None:
-    TRADES_JUDGED.emit(context, JudgingOutcome(user, judge_trades(context, user, changed_at)))
+def judge_trades(context: Context, user: User, changed_at: datetime = BEGINNING_OF_TIME) -> list[BrokenRule]:
+    """Judge every trade that a change at `changed_at` can affect, and return the recent new breaches."""
+    if not (plans := _lock_and_list_plans(context, user)):
+        return []
+    with pause_garbage_collection():
+        since = find_first_affected_entry(context, user, changed_at)
+        trades = load_trades(context, user, since)
+        return _replace_judgements(context, user, plans, trades, TradeJudgement.opened_at >= since)
+
+
+def judge_annotated_trades(context: Context, user: User, trade_ids: Collection[UUID]) -> list[BrokenRule]:
+    """Judge trades whose stop, target or setup changed, which affects no other trade."""
+    if not (plans := _lock_and_list_plans(context, user)):
+        return []
+    trades = load_trades_by_id(context, user, trade_ids)
+    return _replace_judgements(context, user, plans, trades, TradeJudgement.trade_id.in_(trade_ids))
 
 
 def _judge_from_first_match(context: Context, user: User, criterion: ColumnElement[bool]) -> None:

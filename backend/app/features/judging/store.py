@@ -7,7 +7,7 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, delete
 
 from app.core.runtime import Context
 from app.engines.rules.verdict import RuleState, Verdict, convert_to_float
@@ -38,15 +38,18 @@ class Judgement:
     verdicts: TradeVerdicts
 
 
-def load_previous_judgements(context: Context, user: User, since: datetime) -> dict[UUID, PreviousJudgement]:
+def delete_judgements(
+    context: Context, user: User, criterion: ColumnElement[bool]
+) -> dict[UUID, PreviousJudgement]:
+    """Delete the user's rows that meet `criterion`, and return them by trade id."""
     columns = [getattr(TradeJudgement, name) for name in PreviousJudgement._fields]
-    query = select(TradeJudgement.trade_id, *columns).where(
-        TradeJudgement.user_id == user.id, TradeJudgement.opened_at >= since
+    statement = (
+        delete(TradeJudgement)
+        .where(TradeJudgement.user_id == user.id, criterion)
+        .returning(TradeJudgement.trade_id, *columns)
     )
-    return {
-        trade_id: PreviousJudgement(*values)
-        for trade_id, *values in context.session.connection().execute(query)
-    }
+    rows = context.session.connection().execute(statement).all()
+    return {trade_id: PreviousJudgement(*values) for trade_id, *values in rows}
 
 
 def _serialize_verdicts(verdicts: Mapping[str, Verdict]) -> StoredVerdicts:
@@ -81,11 +84,5 @@ def _build_row(user: User, judgement: Judgement) -> dict[str, object]:
     }
 
 
-def replace_judgements(
-    context: Context, user: User, since: datetime, judgements: Iterable[Judgement]
-) -> None:
-    """Replace the rows of all trades entered at or after `since`."""
-    context.session.connection().execute(
-        delete(TradeJudgement).where(TradeJudgement.user_id == user.id, TradeJudgement.opened_at >= since)
-    )
+def insert_judgements(context: Context, user: User, judgements: Iterable[Judgement]) -> None:
     copy_rows(context, TradeJudgement, (_build_row(user, judgement) for judgement in judgements))
