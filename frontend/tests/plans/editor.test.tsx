@@ -3,8 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { GENERAL_ERROR_MESSAGES } from '@/services/api/errorMessages/general';
 import { api } from '@/services/api/generated';
 
-import { createFakeApi, renderApp } from '../support/renderApp';
 import { CATALOG, PLAN } from './fixtures';
+import { createFakeApi, renderApp } from '../support/renderApp';
 
 async function openEditor() {
   const fakeApi = createFakeApi();

@@ -1,5 +1,5 @@
 /** The form of an entry condition, built from the catalog's indicators. */
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { z } from 'zod';
 
 import type {

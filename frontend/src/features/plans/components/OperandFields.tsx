@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { Row } from '@/components/ui/Row';
 import { SelectField } from '@/components/ui/SelectField';
 import { TextField } from '@/components/ui/TextField';
-import { Row } from '@/components/ui/Row';
 import type { IndicatorScale, RuleCatalog } from '@/services/api/generated';
 
 import { buildDefaultOperand, findIndicator, type OperandSource, type OperandValues } from '../conditionForm';

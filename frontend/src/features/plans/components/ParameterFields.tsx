@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { DateTimeField } from '@/features/shared/DateTimeField';
