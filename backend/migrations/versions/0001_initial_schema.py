@@ -734,6 +734,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("trade_id", name=op.f("pk_trade_judgements")),
     )
     op.create_index(
+        op.f("ix_trade_judgements_broken_keys"),
+        "trade_judgements",
+        ["broken_keys"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("broken_count > 0"),
+    )
+    op.create_index(
+        op.f("ix_trade_judgements_user_id"),
+        "trade_judgements",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("broken_count > 0"),
+    )
+    op.create_index(
         op.f("ix_trade_judgements_user_id_opened_at"),
         "trade_judgements",
         ["user_id", "opened_at"],
@@ -743,6 +758,17 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_index(op.f("ix_trade_judgements_user_id_opened_at"), table_name="trade_judgements")
+    op.drop_index(
+        op.f("ix_trade_judgements_user_id"),
+        table_name="trade_judgements",
+        postgresql_where=sa.text("broken_count > 0"),
+    )
+    op.drop_index(
+        op.f("ix_trade_judgements_broken_keys"),
+        table_name="trade_judgements",
+        postgresql_using="gin",
+        postgresql_where=sa.text("broken_count > 0"),
+    )
     op.drop_table("trade_judgements")
     op.drop_index("ix_trades_with_note", table_name="trades", postgresql_where=sa.text("note IS NOT NULL"))
     op.drop_index(op.f("ix_trades_user_id_tag_listed_at"), table_name="trades")

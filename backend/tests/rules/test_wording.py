@@ -3,8 +3,9 @@ from decimal import Decimal
 import pytest
 
 from app.engines.rules.catalog import RULE_DEFINITIONS
+from app.engines.rules.definition import Measure
 from app.engines.rules.verdict import Reason, check_at_least, check_at_most
-from app.engines.rules.wording import REASON_TEXTS, describe_rule, describe_verdict
+from app.engines.rules.wording import REASON_TEXTS, describe_rule, describe_verdict, format_measure
 
 
 @pytest.mark.parametrize(
@@ -48,3 +49,16 @@ def test_narrow_breach_does_not_read_as_the_limit():
 
 def test_every_reason_has_a_text():
     assert set(REASON_TEXTS) == set(Reason)
+
+
+@pytest.mark.parametrize(
+    ("value", "measure", "currency", "expected"),
+    [
+        ("-3871.46", Measure.MONEY, "USD", "−$3,871.46"),
+        ("-20", Measure.MONEY, "CHF", "−20 CHF"),
+        ("-0.001", Measure.MONEY, "USD", "$0"),
+        ("-0.001", Measure.NUMBER, "USD", "0"),
+    ],
+)
+def test_minus_sign_leads_a_negative_value(value, measure, currency, expected):
+    assert format_measure(Decimal(value), measure, currency) == expected

@@ -39,7 +39,7 @@ REASON_TEXTS = {
 
 
 def _format_number(value: Number, decimal_places: int) -> str:
-    return f"{value:,.{decimal_places}f}".rstrip("0").rstrip(".").replace("-", "−")
+    return f"{value:z,.{decimal_places}f}".rstrip("0").rstrip(".").replace("-", "−")
 
 
 def _format_line_value(value: float) -> str:
@@ -49,8 +49,11 @@ def _format_line_value(value: float) -> str:
 
 
 def _format_money(amount: Number, currency: str, decimal_places: int) -> str:
-    digits = f"{amount:,.{decimal_places}f}".removesuffix(".00")
-    return f"{_CURRENCY_SIGNS[currency]}{digits}" if currency in _CURRENCY_SIGNS else f"{digits} {currency}"
+    digits = f"{amount:,.{decimal_places}f}".removeprefix("-").removesuffix(".00")
+    sign = "−" if amount < 0 and digits != "0" else ""
+    if currency in _CURRENCY_SIGNS:
+        return f"{sign}{_CURRENCY_SIGNS[currency]}{digits}"
+    return f"{sign}{digits} {currency}"
 
 
 def _format_days(day_count: int) -> str:
