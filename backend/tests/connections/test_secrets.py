@@ -46,9 +46,9 @@ def test_no_secret_reaches_logs_replies_or_the_database(runtime, venue, client, 
 
     responses = [submit_key(client), submit_key(client, queryId="x"), submit_key(client)]
     run_jobs()
-    responses.append(client.get("/connections"))
+    responses += [client.get("/connections"), client.get("/account/export")]
 
-    assert [response.status_code for response in responses] == [422, 422, 201, 200]
+    assert [response.status_code for response in responses] == [422, 422, 201, 200, 200]
     text = caplog.text + dump_database(runtime) + "".join(response.text for response in responses)
     secrets = [venue.key.get(name, "") for name in ("apiKey", "apiSecret", "passphrase")]
     assert [line for secret in secrets for line in secret.splitlines() if line in text] == []
