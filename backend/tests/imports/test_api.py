@@ -117,6 +117,28 @@ def test_earlier_file_completes_an_orphan_close(client, run_jobs):
     assert [float(trade["pnl"]) for trade in list_trades(client)] == [20]
 
 
+def test_exits_of_one_entry_in_separate_files_both_count(client, run_jobs):
+    header = "Instrument,Market pos.,Qty,Entry price,Exit price,Entry time,Exit time\n"
+    for day in (16, 17):
+        import_file(client, run_jobs, f"{header}ES 06-26,Long,1,5600,5601,3/16/2026 9:35,3/{day}/2026 15:00")
+
+    assert len(list_trades(client)) == 2
+
+
+def test_id_that_another_table_reuses_hides_no_fill(client, run_jobs):
+    for day in (16, 17):
+        import_file(client, run_jobs, f"Trade ID,{HEADER}1,2026-03-{day} 10:00,KO,Buy,1,60")
+
+    assert [trade["qty"] for trade in list_trades(client)] == ["2"]
+
+
+def test_closed_row_replaces_its_open_row(client, run_jobs):
+    for exit_cells in (",", "61,2026-03-17"):
+        import_file(client, run_jobs, f"Date,Symbol,Side,Qty,Entry,Exit,Exit date\n2026-03-16,KO,Buy,1,60,{exit_cells}")
+
+    assert [trade["pnl"] for trade in list_trades(client)] == ["1"]
+
+
 def test_reimport_in_another_zone_adds_nothing(client, run_jobs):
     import_file(client, run_jobs, read_case("05"))
 

@@ -42,6 +42,16 @@ def test_note_that_a_spreadsheet_would_run_stays_text(client, pro_client, run_jo
     assert [(trade["note"], trade["tag"]) for trade in list_trades(pro_client)] == [(note, "fomo")]
 
 
+def test_long_note_with_line_breaks_imports_back_whole(client, pro_client, run_jobs):
+    note = 'Waited, then "chased".\n' * 40 + "End"
+    import_file(client, run_jobs, read_case("01"))
+    client.patch(f"/trades/{list_trades(client)[0]['id']}", json={"note": note}).raise_for_status()
+
+    import_file(pro_client, run_jobs, client.get("/exports/trades").content)
+
+    assert list_trades(pro_client)[0]["note"] == note
+
+
 def test_free_user_exports_more_than_the_listed_trades(client, run_jobs):
     rows = [f"S{index}X,long,1,10,11,2026-03-02 10:00,2026-03-02 11:00" for index in range(40)]
     import_file(client, run_jobs, "\n".join(["Symbol,Side,Qty,Entry,Exit,Opened,Closed", *rows]))

@@ -46,9 +46,9 @@ def list_invalid_rows(parsed: ParsedFile, orphan_closes: list[Fill]) -> list[Inv
     orphan_rows = [
         InvalidRow(
             fill.line or 0,
-            "it closes a position that was opened before this file",
+            "no opening fill for this close",
             f"{fill.instrument.symbol} · {'buy' if fill.signed_qty > 0 else 'sell'}"
-            f" {abs(fill.signed_qty).normalize():f} · import the earlier period to complete it",
+            f" {abs(fill.signed_qty).normalize():f} · an earlier file completes it",
         )
         for fill in orphan_closes
     ]

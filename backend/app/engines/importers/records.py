@@ -64,6 +64,8 @@ class RoundTripColumns:
     stops: Column | None = None
     targets: Column | None = None
     is_pnl_stated: bool = True
+    # Whether a row without an id may be open in one file and closed in a later one.
+    may_be_open: bool = False
 
 
 def _find_repeated_rows(ids: list[str], contents: list[str]) -> list[bool]:
@@ -208,8 +210,9 @@ def add_round_trips(table: Table, columns: RoundTripColumns) -> list[RoundTrip]:
     ]
     table.reject_rows(np.array(is_reversed, dtype=bool), "the trade closes before it opens")
     accounts, quantities = _read_accounts(table, columns.accounts), abs(columns.quantities)
-    # An open row and the closed row that later replaces it share the opening time.
-    labels = choose_values(has_no_opening, closing.labels, opening.labels)
+    # An open row shares only its opening with the closed row that later replaces it. Where no row is open,
+    # the closing time tells apart the exits of one entry.
+    labels = choose_values(~has_no_opening & columns.may_be_open, opening.labels, opening.labels + closing.labels)
     contents = _describe_rows(
         table, columns.instruments, accounts, labels, columns.signs * quantities, columns.entries
     )
@@ -259,4 +262,4 @@ def take_share_splits(
         instant, label = times.instants[index], times.labels[index]
         split = build_split(symbols[index], accounts[index], instant, label, ONE, added_quantities[index])
         table.result.activity.splits.append(split)
-    table.is_active &= ~mask
+    table.consume_rows(mask)

@@ -3,6 +3,7 @@
 from app.engines.importers.formats import (
     binance,
     bybit,
+    bybit_log,
     coinbase,
     ctrader,
     degiro,
@@ -45,6 +46,7 @@ _MODULES = (
     tradingview,
     binance,
     bybit,
+    bybit_log,
     kraken,
     coinbase,
     kucoin,

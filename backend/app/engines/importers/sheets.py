@@ -43,7 +43,7 @@ def read_sheets(content: bytes) -> list[Sheet]:
     _check_size(len(content))
     if content.startswith(b"%PDF"):
         raise WrongExportError(
-            "A PDF cannot be imported. Ask your broker's site for the trade history as CSV or xlsx."
+            "A PDF cannot be imported. Ask your broker’s site for the trade history as CSV or xlsx."
         )
     sheets = _read_archive(content) if content.startswith(b"PK\x03\x04") else _read_text(content)
     for sheet in sheets:

@@ -1,6 +1,8 @@
 """A header with its data rows, read one column at a time."""
 
 import re
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime, tzinfo
 from decimal import Decimal
@@ -34,6 +36,8 @@ from app.engines.importers.types import (
 from app.engines.positions.types import ONE, ZERO
 
 _BLANK_TEXTS = frozenset({"", "-", "--", "—", "–", "n/a", "N/A", "null", "NULL", "Not available"})
+# Bounds the time that a pattern takes on one cell.
+_MAX_CELL_LENGTH = 256
 _FOOTER = re.compile(r"(?:transactions |grand |sub)?totals?\b:?$|date downloaded", re.IGNORECASE)
 _DATE = re.compile(r"\d+[-/.]\d+[-/.]\d+")
 _HEADER_ZONE = re.compile(r"\b(?:UTC|GMT)\s*(?:[-+]\d[\d:]*)?", re.IGNORECASE)
@@ -111,7 +115,10 @@ class Table:
         if index is None or index >= len(self._cells):
             return self.fill_column("")
         if index not in self._columns:
-            self._columns[index] = build_column(list(map(str.strip, self._cells[index])))
+            cells = list(map(str.strip, self._cells[index]))
+            if max(map(len, cells)) > _MAX_CELL_LENGTH:
+                cells = [cell[:_MAX_CELL_LENGTH] for cell in cells]
+            self._columns[index] = build_column(cells)
         return self._columns[index]
 
     def read_text(self, *names: str) -> Column:
@@ -124,6 +131,11 @@ class Table:
             return dates
         rows = zip(dates.tolist(), self.read_column(time_index).tolist(), strict=True)
         return build_column([time if _DATE.match(time) else f"{date} {time}".strip() for date, time in rows])
+
+    def read_long_text(self, name: str) -> Column:
+        """Return free text, which is not cut to the length of other cells."""
+        index = self.find_column(name)
+        return build_column(["" if index is None else "".join(row[index : index + 1]) for row in self.rows])
 
     def read_codes(self, *names: str) -> Column:
         """Return symbols or currency codes, in upper case."""
@@ -212,6 +224,18 @@ class Table:
     def list_active_indexes(self, mask: Mask | bool = True) -> list[int]:
         indexes: list[int] = np.flatnonzero(self.is_active & mask).tolist()
         return indexes
+
+    @contextmanager
+    def restrict_rows(self, mask: Mask) -> Iterator[None]:
+        """Deactivate the rows outside `mask` for the duration of the block."""
+        suspended = self.is_active & ~mask
+        self.is_active &= mask
+        yield
+        self.is_active |= suspended
+
+    def consume_rows(self, mask: Mask) -> None:
+        """Deactivate rows that were used for something other than a fill or a round trip."""
+        self.is_active &= ~mask
 
     def skip_rows(self, mask: Mask, reason: SkipReason) -> None:
         self.result.skipped_rows += [SkippedRow(line, reason) for line in self.lines[mask & self.is_active]]

@@ -2,24 +2,26 @@
 
 from app.engines.importers.source import Header
 
-_DEGIRO_ADVICE = "This is DEGIRO's account statement, a cash ledger. Export Inbox → Transactions instead."
+_BINANCE_ADVICE = (
+    "This is Binance’s transaction statement, a ledger without prices."
+    " Export Orders → Spot or Futures → Trade History instead."
+)
+_DEGIRO_ADVICE = "This is DEGIRO’s account statement, a cash ledger. Export Inbox → Transactions instead."
 # By the comma-separated column names that identify the export.
 _ADVICE_BY_SIGNATURE = {
-    "Operation,Coin,Change": (
-        "This is Binance's transaction statement, a ledger without prices."
-        " Export Orders → Spot or Futures → Trade History instead."
-    ),
+    "Operation,Coin,Change": _BINANCE_ADVICE,
     "txid,refid,asset,amount": (
-        "This is Kraken's ledger, which has no prices. Export Documents → Trades instead."
+        "This is Kraken’s ledger, which has no prices. Export Documents → Trades instead."
     ),
     "Details,Realized Equity Change,Position ID": (
-        "This is eToro's account activity, a cash ledger without prices."
+        "This is eToro’s account activity, a cash ledger without prices."
         " Export the whole Account Statement as xlsx, which includes Closed Positions."
     ),
-    "Position ID,Contract,Net Pos": "This report lists positions. Export Tradovate's Fills report instead.",
+    "Position ID,Contract,Net Pos": "This report lists positions. Export Tradovate’s Fills report instead.",
     "Order id,Trade Type,Balance Change": (
         "OKX files do not state contract sizes. Connect OKX with a read-only key instead."
     ),
+    "Operación,Moneda,Cambio": _BINANCE_ADVICE,
     "ISIN,FX,Saldo": _DEGIRO_ADVICE,
     "ISIN,FX,Balance": _DEGIRO_ADVICE,
     "ISIN,FX,Solde": _DEGIRO_ADVICE,
@@ -32,7 +34,7 @@ _ADVICE_BY_SIGNATURE = {
 }
 _LEDGER_ADVICE = (
     "This looks like a cash ledger: it has balances but no quantities or prices."
-    " Export your broker's trade history or executions instead."
+    " Export your broker’s trade history or executions instead."
 )
 
 

@@ -1,19 +1,18 @@
-"""Bybit closed positions, spot trades and transaction log."""
+"""Bybit closed positions and spot trades."""
 
 from dataclasses import replace
 from datetime import UTC
 
-from app.engines.importers.actions import parse_signs, read_signed_quantities, skip_other_activity
+from app.engines.importers.actions import parse_signs
 from app.engines.importers.amounts import compute_gross_pnls
-from app.engines.importers.columns import Column, choose_values, map_columns, match_column
-from app.engines.importers.errors import WrongExportError
+from app.engines.importers.columns import Column, choose_values, map_columns
 from app.engines.importers.instruments import build_instruments
 from app.engines.importers.pairs import split_pair
-from app.engines.importers.records import FillColumns, RoundTripColumns, add_fills, add_round_trips
+from app.engines.importers.records import RoundTripColumns, add_round_trips
 from app.engines.importers.source import FileFormat, Source
 from app.engines.importers.spot import SpotColumns, add_spot_fills, parse_amounts, parse_pairs
 from app.engines.importers.table import Table
-from app.engines.positions.types import ONE, ZERO, Funding, Instrument, InstrumentKind, PositionEffect
+from app.engines.positions.types import ONE, ZERO, Instrument, InstrumentKind
 
 
 def _settle_contract(instrument: Instrument) -> Instrument:
@@ -26,7 +25,7 @@ def _settle_contract(instrument: Instrument) -> Instrument:
     return replace(instrument, currency=pair[1])
 
 
-def _build_contracts(table: Table, symbols: Column) -> Column:
+def build_contracts(table: Table, symbols: Column) -> Column:
     instruments = build_instruments(
         table, symbols, table.fill_column(InstrumentKind.PERPETUAL), table.fill_column("USDC")
     )
@@ -36,7 +35,7 @@ def _build_contracts(table: Table, symbols: Column) -> Column:
 def _parse_closed_positions(source: Source) -> None:
     table = source.open_table()
     columns = RoundTripColumns(
-        _build_contracts(table, table.read_codes("Market")),
+        build_contracts(table, table.read_codes("Market")),
         parse_signs(table, table.read_text("Direction")),
         table.read_numbers("quantity", "Quantity"),
         table.read_numbers("entry price", "avgEntryPrice"),
@@ -50,7 +49,7 @@ def _parse_closed_positions(source: Source) -> None:
 
 def _parse_closed_pnl(source: Source) -> None:
     table = source.open_table()
-    instruments = _build_contracts(table, table.read_codes("Contracts"))
+    instruments = build_contracts(table, table.read_codes("Contracts"))
     quantities, pnls = abs(table.read_numbers("quantity", "Qty")), table.read_numbers("P&L", "Closed P&L")
     entries, exits = (
         table.read_numbers("entry price", "Entry Price"),
@@ -89,40 +88,6 @@ def _parse_spot(source: Source) -> None:
     add_spot_fills(table, columns, is_newest_first=True)
 
 
-def _parse_transaction_log(source: Source) -> None:
-    table = source.open_table()
-    types, symbols = table.read_codes("Type"), table.read_codes("Contract")
-    is_funding = types == "SETTLEMENT"
-    is_trade = match_column(types, "^(TRADE|LIQUIDATION|ADL|DELIVERY)$")
-    skip_other_activity(table, ~is_trade & ~is_funding, types, table.fill_column(""))
-    instruments, times = _build_contracts(table, symbols), table.read_times("Time", zone=UTC)
-    # A spot fill has a second row in the base asset.
-    currencies = map_columns(lambda instrument: instrument.currency, instruments)
-    if (table.is_active & (table.read_codes("Currency") != currencies)).any():
-        raise WrongExportError(
-            "This Bybit transaction log mixes spot and derivatives."
-            " Export Spot → Trade History and Derivatives → Closed P&L instead."
-        )
-    costs = -table.read_numbers("funding", "Funding", default=ZERO)
-    mask = is_funding & table.is_active
-    rows = zip(symbols[mask], times.labels[mask], times.instants[mask], costs[mask], strict=True)
-    source.result.activity.fundings += [
-        Funding(f"funding|{symbol}|{label}|{cost.normalize()}", symbol, instant, cost)
-        for symbol, label, instant, cost in rows
-    ]
-    table.is_active &= ~is_funding
-    is_close = table.match_text("^CLOSE$", "Action")
-    columns = FillColumns(
-        instruments,
-        times,
-        read_signed_quantities(table, table.read_text("Direction"), "Quantity"),
-        table.read_numbers("price", "Filled Price"),
-        fees=-table.read_numbers("fee", "Fee Paid", default=ZERO),
-        effects=choose_values(is_close, PositionEffect.CLOSE_OR_FLIP, PositionEffect.UNKNOWN),
-    )
-    add_fills(table, columns, is_newest_first=True)
-
-
 FORMATS = [
     FileFormat(format_id, name, "bybit", [signature], parse)
     for format_id, name, signature, parse in (
@@ -134,11 +99,5 @@ FORMATS = [
         ),
         ("bybit_closed_pnl", "Bybit closed P&L", "Contracts,Closing Direction,Closed P&L", _parse_closed_pnl),
         ("bybit_spot", "Bybit spot trades", "Spot Pairs,Filled Price,Filled Quantity", _parse_spot),
-        (
-            "bybit_log",
-            "Bybit transaction log",
-            "Contract,Filled Price,Fee Paid,Wallet Balance",
-            _parse_transaction_log,
-        ),
     )
 ]

@@ -1,5 +1,6 @@
 """Coinbase transaction history and Coinbase Pro fills."""
 
+import re
 from dataclasses import replace
 from datetime import UTC
 
@@ -10,6 +11,7 @@ from app.engines.importers.spot import SpotColumns, add_spot_fills, parse_pairs
 from app.engines.importers.table import Table
 from app.engines.positions.types import ZERO
 
+_PREFIXED_SUBTOTAL = re.compile(r"\s*[a-z]{3} subtotal\s*", re.IGNORECASE)
 _CONVERSION = r"Converted \S+ \S+ to "
 
 
@@ -34,26 +36,34 @@ def _parse_transactions(source: Source) -> None:
     is_conversion = match_column(actions, "^Convert$")
     is_trade = match_column(actions, r"\b(Buy|Sell)$") | is_conversion
     skip_other_activity(table, ~is_trade, actions, table.fill_column(""))
-    currencies = table.read_codes("Price Currency", "Spot Price Currency")
+    # The oldest layout names the currency in its columns, as in "EUR Subtotal".
+    prefix = next(
+        (name.strip()[:3].upper() for name in table.header if _PREFIXED_SUBTOTAL.fullmatch(name)), ""
+    )
+    currencies = (
+        table.fill_column(prefix) if prefix else table.read_codes("Price Currency", "Spot Price Currency")
+    )
     quantities = read_signed_quantities(
         table, choose_values(is_conversion, "Sell", actions), "Quantity Transacted"
     )
     # The quoted price leaves out the spread, so the price paid comes from the subtotal.
-    values = abs(table.read_numbers("subtotal", "Subtotal"))
+    values = abs(table.read_numbers("subtotal", f"{prefix} Subtotal"))
     columns = SpotColumns(
         parse_pairs(table, table.read_codes("Asset") + "/" + currencies),
         table.read_times("Timestamp", zone=UTC),
         quantities,
         abs(divide_columns(values, quantities, ZERO)),
         choose_values(
-            is_conversion, ZERO, abs(table.read_numbers("fee", "Fees and/or Spread", "Fees", default=ZERO))
+            is_conversion,
+            ZERO,
+            abs(table.read_numbers("fee", "Fees and/or Spread", f"{prefix} Fees", default=ZERO)),
         ),
         fee_assets=table.fill_column(""),
         ids=table.read_text("ID"),
     )
     add_spot_fills(table, columns, is_newest_first=True)
-    table.is_active &= is_conversion
-    _add_conversion_purchases(table, columns, currencies, values)
+    with table.restrict_rows(is_conversion):
+        _add_conversion_purchases(table, columns, currencies, values)
 
 
 def _parse_fills(source: Source) -> None:
@@ -76,7 +86,7 @@ FORMATS = [
         "coinbase_transactions",
         "Coinbase transactions",
         "coinbase",
-        ["Timestamp,Transaction Type,Asset,Quantity Transacted,Subtotal"],
+        ["Timestamp,Transaction Type,Asset,Quantity Transacted"],
         _parse_transactions,
     ),
     FileFormat(

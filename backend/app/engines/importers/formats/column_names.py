@@ -9,22 +9,26 @@ from app.engines.importers.types import ColumnRole
 _NAMES_BY_ROLE = {
     ColumnRole.SYMBOL: (
         "Symbol, Ticker, Ticker Symbol, Stock Symbol, Instrument, Pair, Trading Pair, Currency Pair,"
-        " Contract, Market, Asset, Security, Stock, Item, Coin, Product, Symbole, Símbolo, Code, ISIN"
+        " Contract, Market, Asset, Security, Stock, Item, Coin, Product, Symbole, Símbolo, Code, ISIN,"
+        " Contract Name, Instrument Name, Security Name"
     ),
     ColumnRole.SIDE: (
         "Side, Buy/Sell, B/S, Direction, Long/Short, Action, Trade Side, Transaction Type, Trade Type,"
-        " Type, Position, Transaction, Operation, Activity, Seite, Sens, Lado, Tipo"
+        " Type, Position, Transaction, Operation, Activity, Seite, Sens, Lado, Tipo,"
+        " Dir"
     ),
     ColumnRole.QUANTITY: (
         "Filled Qty, Filled Quantity, Executed Qty, Exec Qty, Fill Qty, Quantity, Qty, Shares,"
         " No. of Shares, Number of Shares, Size, Position Size, Units, Contracts, Lots, Lot Size, Volume,"
-        " Filled, Menge, Anzahl, Stück, Quantité, Cantidad, Quantidade, Amount"
+        " Filled, Menge, Anzahl, Stück, Quantité, Cantidad, Quantidade, Amount,"
+        " Sz"
     ),
     ColumnRole.PRICE: (
         "Entry Price, Entry, Avg Entry Price, Avg Entry, Open Price, Opening Price, Open Rate, Fill Price,"
         " Filled Price, Avg Fill Price, Exec Price, Execution Price, Executed Price, Avg Price,"
         " Average Price, Trade Price, Price, Price per Share, Share Price, Unit Price, Buy Price, Preis,"
-        " Kurs, Prix, Precio, Preço"
+        " Kurs, Prix, Precio, Preço,"
+        " Price/Share, Px"
     ),
     ColumnRole.DATE: (
         "Opened At, Entry Date, Open Date, Date Opened, Opening Date, Entry Date/Time, Date/Time,"

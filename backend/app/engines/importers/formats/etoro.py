@@ -7,7 +7,7 @@ from app.engines.importers.columns import Column, extract_column, map_columns
 from app.engines.importers.instruments import MAX_SYMBOL_LENGTH, build_instruments
 from app.engines.importers.pairs import find_forex_quote
 from app.engines.importers.records import RoundTripColumns, add_round_trips
-from app.engines.importers.source import FileFormat, Source
+from app.engines.importers.source import FileFormat, Source, find_section_end
 from app.engines.importers.table import Table
 from app.engines.importers.types import DateOrder
 from app.engines.positions.types import ZERO, InstrumentKind
@@ -47,7 +47,7 @@ def _build_instruments(source: Source, table: Table) -> Column:
 
 
 def _parse_closed_positions(source: Source) -> None:
-    table = source.open_table()
+    table = source.open_table(end_index=find_section_end(source.header))
     sides = extract_column(table.read_text("Long / Short", "Action"), r"(\S*)")
     # Profit includes the spread, and leaves out overnight fees and dividends.
     carry = table.sum_numbers("fee", "Rollover Fees and Dividends", "Overnight Fees and Dividends")
@@ -72,7 +72,7 @@ FORMATS = [
         "etoro",
         "eToro statement",
         "etoro",
-        ["Position ID,Action,Open Rate,Close Rate"],
+        ["Action,Open Rate,Close Rate,Leverage"],
         _parse_closed_positions,
         DateOrder.DAY_FIRST,
     )

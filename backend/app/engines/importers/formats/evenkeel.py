@@ -92,14 +92,14 @@ def format_trades(trips: Iterable[RoundTrip], zone: ZoneInfo) -> str:
     return "\ufeff" + stream.getvalue()
 
 
-def _read_escaped_text(table: Table, name: str) -> Column:
-    return map_columns(lambda text: text.removeprefix("'"), table.read_text(name))
+def _unescape_texts(texts: Column) -> Column:
+    return map_columns(lambda text: text.removeprefix("'"), texts)
 
 
 def _read_instruments(table: Table) -> Column:
     instruments = build_instruments(
         table,
-        _read_escaped_text(table, "Symbol"),
+        _unescape_texts(table.read_text("Symbol")),
         map_columns(_KIND_BY_CODE.get, table.read_codes("Kind")),
         table.read_codes("Currency"),
         table.read_numbers("multiplier", "Multiplier", default=ONE),
@@ -134,13 +134,13 @@ def _parse_trades(source: Source) -> None:
         fees=table.read_numbers("fee", "Fees", default=ZERO),
         pnls=table.parse_numbers("P&L", choose_values(is_open, "0", table.read_text("Net P&L"))),
         ids=table.read_text("Evenkeel ID"),
-        accounts=_read_escaped_text(table, "Account"),
+        accounts=_unescape_texts(table.read_text("Account")),
         stops=table.read_numbers("stop", "Stop", default=ZERO),
         targets=table.read_numbers("target", "Target", default=ZERO),
         is_pnl_stated=False,
     )
     trips = add_round_trips(table, columns)
-    notes, tags = _read_escaped_text(table, "Note"), table.read_codes("Tag")
+    notes, tags = _unescape_texts(table.read_long_text("Note")), table.read_codes("Tag")
     reports_stops = table.read_codes("Reports stops") != "NO"
     for trip, index in zip(trips, table.list_active_indexes(), strict=True):
         trip.tag, trip.note = _TAG_BY_CODE.get(tags[index]), notes[index][:_MAX_NOTE_LENGTH] or None

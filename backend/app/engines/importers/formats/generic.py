@@ -3,17 +3,19 @@
 from decimal import Decimal
 
 from app.engines.importers.actions import match_trade_actions, parse_effects, parse_signs, skip_other_activity
-from app.engines.importers.amounts import compute_gross_pnls, resolve_net_pnls
+from app.engines.importers.amounts import compute_gross_pnls, convert_fees, resolve_net_pnls
 from app.engines.importers.columns import Column, choose_values, map_columns, match_column
 from app.engines.importers.errors import MissingColumnsError
 from app.engines.importers.formats.column_names import match_column_roles
 from app.engines.importers.instruments import build_instruments, build_lot_instruments, find_lot_sizes
 from app.engines.importers.records import FillColumns, RoundTripColumns, add_fills, add_round_trips
 from app.engines.importers.source import FileFormat, Header, Source
-from app.engines.importers.table import Table
+from app.engines.importers.table import Table, Times
 from app.engines.importers.types import ColumnMapping, ColumnRole, SkipReason
 from app.engines.positions.types import ONE, ZERO
 
+_OTHER_FEE_NAMES = ("SEC", "TAF", "NSCC", "ECN Fee", "Reg Fee", "Exchange Fee", "Clearing Fee", "Stamp Duty")
+_FEE_ASSET_NAMES = ("Fee Currency", "Fee Asset", "Fee Coin", "Commission Currency")
 _REQUIRED_ROLES = (ColumnRole.SYMBOL, ColumnRole.QUANTITY, ColumnRole.PRICE, ColumnRole.DATE)
 
 
@@ -40,6 +42,13 @@ class _MappedTable:
     def join_timestamps(self, date_role: ColumnRole, time_role: ColumnRole) -> Column:
         return self.table.join_text(self.columns.get(date_role), self.columns.get(time_role))
 
+    def read_ids(self, times: Times) -> Column:
+        """Return the ids with their times, since an unknown source may reuse an id in another file."""
+        if ColumnRole.ID not in self.columns:
+            return self.table.fill_column("")
+        ids = self.read_text(ColumnRole.ID)
+        return choose_values(ids == "", "", ids + "|" + times.labels)
+
     def read_signed_quantities(self) -> Column:
         quantities = self.read_numbers("quantity", ColumnRole.QUANTITY)
         if ColumnRole.SIDE in self.columns:
@@ -49,10 +58,14 @@ class _MappedTable:
     def read_fees(self) -> Column:
         """Return the costs. A file writes them with one sign, and a rebate with the other."""
         total = -self.read_numbers("swap", ColumnRole.SWAP, ZERO)
-        for role in (ColumnRole.COMMISSION, ColumnRole.FEES):
-            if role in self.columns:
-                amounts = self.read_numbers("fee", role, ZERO)
-                total = total + (-amounts if sum(amounts[self.table.is_active]) < 0 else amounts)
+        other_indexes = set(map(self.table.find_column, _OTHER_FEE_NAMES)) - set(self.columns.values())
+        for index in {
+            self.columns.get(ColumnRole.COMMISSION),
+            self.columns.get(ColumnRole.FEES),
+            *other_indexes,
+        } - {None}:
+            amounts = self.table.parse_numbers("fee", self.table.read_column(index), ZERO)
+            total = total + (-amounts if sum(amounts[self.table.is_active]) < 0 else amounts)
         return total
 
     def has_name(self, role: ColumnRole, word: str) -> bool:
@@ -96,8 +109,11 @@ def _parse_table(source: Source) -> None:
     missing_roles = [role for role in _REQUIRED_ROLES if role not in columns]
     # Without a side, only negative quantities can show the sells.
     has_signs = match_column(mapped.read_text(ColumnRole.QUANTITY)[:5000], r"^[-−(]").any()
-    if ColumnRole.SIDE not in columns and not has_signs and source.options.columns is None:
-        missing_roles.append(ColumnRole.SIDE)
+    sides = mapped.read_text(ColumnRole.SIDE)
+    if table.rows and source.options.columns is None and not match_trade_actions(sides).any():
+        # A column such as "Type" may hold something other than sides.
+        columns.pop(ColumnRole.SIDE, None)
+        missing_roles += [] if has_signs else [ColumnRole.SIDE]
     if missing_roles:
         raise MissingColumnsError(list(missing_roles), mapping)
 
@@ -105,8 +121,8 @@ def _parse_table(source: Source) -> None:
         is_unfilled = table.match_text("cancel|reject|expired|pending|working", "Status")
         table.skip_rows(is_unfilled, SkipReason.NOT_FILLED)
     if ColumnRole.SIDE in columns:
-        sides = mapped.read_text(ColumnRole.SIDE)
-        skip_other_activity(table, ~match_trade_actions(sides), sides, mapped.read_text(ColumnRole.PRICE))
+        actions = choose_values(sides == "", table.read_text("Type", "Action", "Description"), sides)
+        skip_other_activity(table, ~match_trade_actions(sides), actions, mapped.read_text(ColumnRole.PRICE))
     if ColumnRole.EXIT_PRICE in columns:
         _parse_round_trips(mapped)
     else:
@@ -116,14 +132,23 @@ def _parse_table(source: Source) -> None:
 def _parse_fills(mapped: _MappedTable) -> None:
     table = mapped.table
     zone = table.find_header_zone(mapped.columns.get(ColumnRole.TIME, mapped.columns[ColumnRole.DATE]))
+    instruments, fees, unpriced_fees = mapped.build_instruments(), mapped.read_fees(), None
+    if table.has_column(*_FEE_ASSET_NAMES):
+        currencies = map_columns(lambda instrument: instrument.currency, instruments)
+        converted = convert_fees(
+            fees, table.read_codes(*_FEE_ASSET_NAMES), currencies, table.fill_column(ZERO)
+        )
+        fees, unpriced_fees = converted.fees, converted.unpriced_fees
+    times = table.parse_times(mapped.join_timestamps(ColumnRole.DATE, ColumnRole.TIME), zone)
     columns = FillColumns(
-        mapped.build_instruments(),
-        table.parse_times(mapped.join_timestamps(ColumnRole.DATE, ColumnRole.TIME), zone),
+        instruments,
+        times,
         mapped.read_signed_quantities(),
         mapped.read_numbers("price", ColumnRole.PRICE),
-        fees=mapped.read_fees(),
+        fees=fees,
+        unpriced_fees=unpriced_fees,
         effects=parse_effects(mapped.read_text(ColumnRole.SIDE)),
-        ids=mapped.read_text(ColumnRole.ID),
+        ids=mapped.read_ids(times),
         accounts=mapped.read_text(ColumnRole.ACCOUNT),
     )
     add_fills(table, columns)
@@ -158,16 +183,19 @@ def _parse_round_trips(mapped: _MappedTable) -> None:
     table.reject_rows(has_no_pnl & is_lot_size_unknown & ~is_open, "the P&L is empty")
     has_stops = ColumnRole.STOP in mapped.columns
     zone = table.find_header_zone(mapped.columns[ColumnRole.DATE])
+    opening_times, closing_times = table.parse_period(starts, choose_values(is_open, "", ends), zone)
     columns = RoundTripColumns(
         instruments,
         choose_values(quantities > ZERO, ONE, -ONE),
         quantities,
         entries,
         exits,
-        *table.parse_period(starts, choose_values(is_open, "", ends), zone),
+        opening_times,
+        closing_times,
         fees=fees,
         pnls=choose_values(has_no_pnl, gross_pnls - fees, net_pnls),
-        ids=mapped.read_text(ColumnRole.ID),
+        ids=mapped.read_ids(opening_times),
+        may_be_open=True,
         accounts=mapped.read_text(ColumnRole.ACCOUNT),
         stops=mapped.read_numbers("stop", ColumnRole.STOP, ZERO) if has_stops else None,
         targets=mapped.read_numbers("target", ColumnRole.TARGET, ZERO),

@@ -44,7 +44,7 @@ def _take_splits(table: Table, mask: Mask, symbols: Column, times: Times, quanti
                 symbol, "", times.instants[index], label, ONE, quantities[index] - old_quantity
             )
             table.result.activity.splits.append(split)
-    table.is_active &= ~mask
+    table.consume_rows(mask)
 
 
 def _parse_history(source: Source) -> None:

@@ -71,7 +71,7 @@ export function ImportPreview({ detail }: ImportPreviewProps) {
       />
       {detail.hasNewActivity && (
         <Text align="center" color="muted" variant="caption">
-          Saved under {detail.connectionName} in Connections, where you can undo it.
+          Goes into your connection “{detail.connectionName}”.
         </Text>
       )}
     </Screen>

@@ -68,12 +68,12 @@ export function ImportScreen() {
         />
         <ListRow
           leading={<IconCircle name="eye" />}
-          subtitle="Every row is accounted for before anything is saved"
+          subtitle="See every row before anything is saved"
           title="Check the trades"
         />
         <ListRow
           leading={<IconCircle name="checkCircle" />}
-          subtitle="Overlapping files add nothing twice, and you can undo"
+          subtitle="Nothing is added twice, and you can undo"
           title="Add them to your journal"
         />
       </ListCard>
@@ -81,7 +81,7 @@ export function ImportScreen() {
       <ListCard>
         <ListRow
           onPress={() => setIsGuideOpen(true)}
-          subtitle={`${Object.keys(EXPORT_GUIDES).length} brokers and platforms are read as they come`}
+          subtitle={`${Object.keys(EXPORT_GUIDES).length} brokers and platforms are recognised`}
           title="Which file to export"
         />
         <ListRow
