@@ -134,7 +134,11 @@ def test_id_that_another_table_reuses_hides_no_fill(client, run_jobs):
 
 def test_closed_row_replaces_its_open_row(client, run_jobs):
     for exit_cells in (",", "61,2026-03-17"):
-        import_file(client, run_jobs, f"Date,Symbol,Side,Qty,Entry,Exit,Exit date\n2026-03-16,KO,Buy,1,60,{exit_cells}")
+        import_file(
+            client,
+            run_jobs,
+            f"Date,Symbol,Side,Qty,Entry,Exit,Exit date\n2026-03-16,KO,Buy,1,60,{exit_cells}",
+        )
 
     assert [trade["pnl"] for trade in list_trades(client)] == ["1"]
 

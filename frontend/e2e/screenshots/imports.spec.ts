@@ -70,7 +70,10 @@ test('totals beside the broker’s', async ({ page }) => {
 });
 
 test('a long list, and columns corrected afterwards', async ({ page }) => {
-  const rows = Array.from({ length: 60 }, (_, index) => `AAPL,long,${index + 1},100,101,2026-03-02,2026-03-03`);
+  const rows = Array.from(
+    { length: 60 },
+    (_, index) => `AAPL,long,${index + 1},100,101,2026-03-02,2026-03-03`,
+  );
   await chooseImportFile(page, 'log.csv', ['Symbol,Side,Qty,Entry,Exit,Opened,Closed', ...rows].join('\n'));
   await page.getByText('7 of 7 used').click();
   await page.getByRole('button', { name: 'Preview trades' }).click();

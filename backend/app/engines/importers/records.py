@@ -212,7 +212,9 @@ def add_round_trips(table: Table, columns: RoundTripColumns) -> list[RoundTrip]:
     accounts, quantities = _read_accounts(table, columns.accounts), abs(columns.quantities)
     # An open row shares only its opening with the closed row that later replaces it. Where no row is open,
     # the closing time tells apart the exits of one entry.
-    labels = choose_values(~has_no_opening & columns.may_be_open, opening.labels, opening.labels + closing.labels)
+    labels = choose_values(
+        ~has_no_opening & columns.may_be_open, opening.labels, opening.labels + closing.labels
+    )
     contents = _describe_rows(
         table, columns.instruments, accounts, labels, columns.signs * quantities, columns.entries
     )

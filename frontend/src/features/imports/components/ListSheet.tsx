@@ -22,12 +22,22 @@ type ListSheetProps<Item> = {
 export function ListSheet<Item>({ introduction, items, renderRow, ...sheet }: ListSheetProps<Item>) {
   const isShort = items.length <= MAX_SHORT_LIST_LENGTH;
   const renderItem = ({ index, item }: { index: number; item: Item }) => (
-    <ListCardItem isFirst={index === 0} isLast={index === items.length - 1} >{renderRow(item)}</ListCardItem>
+    <ListCardItem isFirst={index === 0} isLast={index === items.length - 1}>
+      {renderRow(item)}
+    </ListCardItem>
   );
   return (
     <Sheet isScrollable={isShort} isVisible {...sheet}>
       {introduction ? <Text color="muted">{introduction}</Text> : null}
-      {isShort ? <ListCard>{items.map((item, index) => <Fragment key={index}>{renderRow(item)}</Fragment>)}</ListCard> : <FlashList data={items} renderItem={renderItem} />}
+      {isShort ? (
+        <ListCard>
+          {items.map((item, index) => (
+            <Fragment key={index}>{renderRow(item)}</Fragment>
+          ))}
+        </ListCard>
+      ) : (
+        <FlashList data={items} renderItem={renderItem} />
+      )}
     </Sheet>
   );
 }
