@@ -19,13 +19,14 @@ from app.features.plans.rules import get_enabled_rules
 from app.features.plans.service import list_plans
 from dev.stand_ins.price_model import generate_bars
 
-_STOP_FRACTIONS = {AssetClass.FOREX: 0.0015, AssetClass.CRYPTO: 0.008, AssetClass.ETF: 0.003}
-_STOCK_STOP_FRACTION = 0.006
-_MAX_HOLDING_BAR_COUNT = 60
+_STOP_FRACTIONS = {AssetClass.FOREX: 0.001, AssetClass.CRYPTO: 0.005, AssetClass.ETF: 0.002}
+_STOCK_STOP_FRACTION = 0.004
+_MAX_HOLDING_BAR_COUNT = 22
+_MIN_WIN_R_MULTIPLE = 1.2
 _CANDIDATE_COUNT = 60
 # The share of trades that are meant to win, and the range of their risk as a share of the account.
 _HABITS = {
-    TradeTag.AS_PLANNED: (0.58, (0.005, 0.009)),
+    TradeTag.AS_PLANNED: (0.54, (0.005, 0.009)),
     TradeTag.SPONTANEOUS: (0.45, (0.004, 0.009)),
     TradeTag.FOMO: (0.25, (0.007, 0.013)),
     TradeTag.REVENGE: (0.2, (0.009, 0.016)),
@@ -46,12 +47,18 @@ class SimulatedTrade:
     # The time and price of each exit. They share the quantity equally.
     exits: list[tuple[datetime, Decimal]]
 
+    @property
+    def r_multiple(self) -> Decimal:
+        """The result of the last exit."""
+        return (self.exits[-1][1] - self.entry) / (self.entry - self.stop)
+
 
 class SimulatedTrader:
     def __init__(self, context: Context, user: User, assets: list[Asset], start: datetime) -> None:
         self.random = random.Random(user.email)
         self._account_size = float(user.account_size or 0)
         self._assets = assets
+        self._win_deficits = dict.fromkeys(TradeTag, 0.0)
         self._bars = {
             asset: generate_bars(asset, Timeframe.FIVE_MINUTES, start, context.now) for asset in assets
         }
@@ -69,22 +76,29 @@ class SimulatedTrader:
 
     def simulate_trade(self, tag: TradeTag, start: datetime, end: datetime) -> SimulatedTrade | None:
         """Return a trade that opens between `start` and `end`, or None if every market is closed."""
-        should_win = self.random.random() < _HABITS[tag][0]
-        trade = None
+        # Winning only while behind the habit's share keeps every month near that share.
+        self._win_deficits[tag] += _HABITS[tag][0]
+        should_win = self._win_deficits[tag] > self.random.uniform(-0.5, 1.5)
+        best_trade, best_rank = None, (False, False, False)
         for _ in range(_CANDIDATE_COUNT):
             asset = self.random.choice(self._assets)
             times = self._bars[asset].time
             first_index, end_index = np.searchsorted(times[:-1], [start.timestamp(), end.timestamp()])
             if first_index >= end_index:
                 continue
-            candidate = self._build_trade(asset, self.random.randrange(first_index, end_index), tag)
-            if tag is TradeTag.AS_PLANNED and candidate.setup_plan_id is None:
-                trade = trade or candidate
-                continue
-            trade = candidate
-            if ((trade.exits[-1][1] > trade.entry) == (trade.side is Side.LONG)) == should_win:
+            trade = self._build_trade(asset, self.random.randrange(first_index, end_index), tag)
+            rank = (
+                (trade.r_multiple > 0) == should_win,
+                trade.setup_plan_id is not None or tag is not TradeTag.AS_PLANNED,
+                abs(trade.r_multiple) >= (_MIN_WIN_R_MULTIPLE if should_win else 0),
+            )
+            if best_trade is None or rank > best_rank:
+                best_trade, best_rank = trade, rank
+            if all(rank):
                 break
-        return trade
+        if best_trade is not None and best_trade.r_multiple > 0:
+            self._win_deficits[tag] -= 1
+        return best_trade
 
     def _find_setup(self, asset: Asset, time: int) -> tuple[Side, UUID] | None:
         for plan, rules in self._plans:

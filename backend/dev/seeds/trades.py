@@ -1,7 +1,6 @@
 """Months of imported trades for the Pro user, and 40 manual trades for the Free user."""
 
 from collections import defaultdict
-from collections.abc import Iterator
 from dataclasses import replace
 from datetime import datetime, timedelta
 from decimal import Decimal
@@ -11,7 +10,6 @@ from sqlalchemy import select
 from app.core.runtime import Context
 from app.engines.calendar_periods import get_day_start, get_local_date
 from app.engines.market.types import AssetClass
-from app.engines.positions.money import compute_pnl
 from app.engines.positions.types import Activity, Fill, Instrument, InstrumentKind, Side, TradeTag
 from app.features.accounts.models import User
 from app.features.connections.service import find_or_create_connection
@@ -42,8 +40,9 @@ _SYMBOLS = (
     "ETHUSDT",
     "EURUSD",
 )
-_PRO_DAY_COUNT = 150
-_FREE_DAY_COUNT = 60
+_PRO_DAY_COUNT = 135
+_FREE_DAY_COUNT = 45
+_IMPULSIVE_TRADE_INTERVAL = timedelta(days=7)
 _FREE_TRADE_COUNT = 40
 _NOTES = {
     TradeTag.AS_PLANNED: [
@@ -76,26 +75,29 @@ def _simulate_history(context: Context, user: User, day_count: int) -> list[Simu
         elif day != today and trader.random.random() < (0.85 if day.weekday() >= 5 else 0.08):
             continue
         start = max([start, *(trade.exits[-1][0] + timedelta(minutes=1) for trade in trades[-1:])])
-        trades += _simulate_day(trader, start, min(end, context.now))
+        _simulate_day(trader, trades, start, min(end, context.now))
     return trades
 
 
-def _simulate_day(trader: SimulatedTrader, start: datetime, end: datetime) -> Iterator[SimulatedTrade]:
+def _simulate_day(
+    trader: SimulatedTrader, trades: list[SimulatedTrade], start: datetime, end: datetime
+) -> None:
+    """Append one day to `trades`."""
     has_just_lost = False
-    for _ in range(trader.random.choice([2, 2, 3, 4])):
-        if has_just_lost and trader.random.random() < 0.12:
+    for _ in range(trader.random.choice([2, 3, 3, 4])):
+        recent_tags = {trade.tag for trade in trades if start - trade.opened_at < _IMPULSIVE_TRADE_INTERVAL}
+        is_impulsive = not recent_tags & {TradeTag.FOMO, TradeTag.REVENGE} and trader.random.random() < 0.3
+        if is_impulsive and has_just_lost:
             trade = trader.simulate_trade(TradeTag.REVENGE, start, min(end, start + timedelta(minutes=10)))
         else:
-            [tag] = trader.random.choices(
-                [TradeTag.AS_PLANNED, TradeTag.SPONTANEOUS, TradeTag.FOMO], [80, 11, 9]
-            )
+            calm_tag = TradeTag.SPONTANEOUS if trader.random.random() < 0.1 else TradeTag.AS_PLANNED
             earliest = start + timedelta(minutes=20 if has_just_lost else 0)
-            trade = trader.simulate_trade(tag, earliest, min(end, earliest + timedelta(minutes=75)))
+            latest = min(end, earliest + timedelta(minutes=60))
+            trade = trader.simulate_trade(TradeTag.FOMO if is_impulsive else calm_tag, earliest, latest)
         if trade is None:
             return
-        yield trade
-        start, exit_price = trade.exits[-1]
-        has_just_lost = compute_pnl(trade.side, Decimal(1), trade.entry, exit_price) < 0
+        trades.append(trade)
+        start, has_just_lost = trade.exits[-1][0], trade.r_multiple < 0
 
 
 def _size_trade(trade: SimulatedTrade) -> tuple[Instrument, Decimal, Decimal]:
@@ -105,7 +107,7 @@ def _size_trade(trade: SimulatedTrade) -> tuple[Instrument, Decimal, Decimal]:
     half_qty = trade.risk / abs(trade.entry - trade.stop) / instrument.multiplier / 2
     if instrument.kind is InstrumentKind.CRYPTO_SPOT:
         qty = 2 * round(half_qty, 3)
-        return replace(instrument, kind=InstrumentKind.PERPETUAL), qty, round(qty * trade.entry / 5000, 2)
+        return replace(instrument, kind=InstrumentKind.PERPETUAL), qty, round(qty * trade.entry / 10_000, 2)
     return instrument, 2 * round(half_qty, 2 if is_forex else 0), Decimal(2 if is_forex else 1)
 
 

@@ -19,7 +19,9 @@ def test_acceptance_10_free_user_with_40_trades_sees_the_newest_30(client, free_
 def test_free_limit_holds_for_filters_and_single_trades(client, free_trades):
     oldest_id = free_trades[0]["id"]
 
-    assert client.get("/trades", params={"ids": oldest_id}).json()["items"] == []
+    page = client.get("/trades", params={"ids": oldest_id}).json()
+
+    assert (page["items"], page["hiddenTradeCount"]) == ([], 1)
     assert client.get(f"/trades/{oldest_id}").status_code == 402
 
 

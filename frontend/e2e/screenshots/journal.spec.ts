@@ -16,7 +16,7 @@ test('journal, filters and trades', async ({ page, signIn }) => {
   await captureScreenshot(page, 'journal-filters');
 
   for (const [name, filter] of Object.entries({
-    broken: 'tag=revenge',
+    broken: 'hasBrokenRule=true',
     planned: 'status=planned',
     open: 'status=open',
   })) {
@@ -37,7 +37,12 @@ test('journal, filters and trades', async ({ page, signIn }) => {
 
 test('free limit', async ({ page, signIn }) => {
   await signIn('free@example.com');
-  await page.goto('/trades?title=Revenge&tag=revenge');
+  await page.goto('/trades?title=Long trades&side=long');
+  await page
+    .getByText(/ · \d+ trades?$/)
+    .first()
+    .hover();
+  await page.mouse.wheel(0, 9000);
   await expect(page.getByText(/Pro adds/)).toBeVisible();
   await captureScreenshot(page, 'journal-locked');
 });

@@ -84,7 +84,8 @@ def list_journal_page(context: Context, user: User, filters: TradeFilter) -> Jou
     visible = [Trade.user_id == user.id, _IS_LISTED]
     if cutoff:
         visible.append(or_(IS_NOT_CLOSED, cutoff < _SORT_KEY))
-    conditions = [*visible, *build_filter_conditions(context, user, filters)]
+    filter_conditions = build_filter_conditions(context, user, filters)
+    conditions = [*visible, *filter_conditions]
     query = select(Trade).where(*conditions).order_by(*_NEWEST_FIRST).limit(filters.limit + 1)
     if filters.cursor:
         query = query.where(_parse_cursor(filters.cursor) > _SORT_KEY)
@@ -95,7 +96,7 @@ def list_journal_page(context: Context, user: User, filters: TradeFilter) -> Jou
     hidden_trade_count = 0
     if cutoff and not has_more:
         hidden = select(Trade.id).where(Trade.user_id == user.id, ~IS_NOT_CLOSED, cutoff >= _SORT_KEY)
-        hidden_trade_count = _count_rows(context, hidden)
+        hidden_trade_count = _count_rows(context, hidden.where(*filter_conditions))
     return JournalPage(
         items=[JournalTrade(**_build_fields(user, trade, results.get(trade.id, []))) for trade in trades],
         next_cursor=f"{trades[-1].listed_at.isoformat()}_{trades[-1].id}" if has_more else None,

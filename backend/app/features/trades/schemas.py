@@ -195,7 +195,7 @@ class JournalDay(ApiModel):
 class JournalPage(Page[JournalTrade]):
     days: list[JournalDay] = Field(description="The page's days, over all trades that match the filter.")
     untagged_count: int = Field(description="Ignores the filter, and stops at 100.")
-    hidden_trade_count: int = Field(description="Closed trades beyond the tier's limit, on the last page.")
+    hidden_trade_count: int = Field(description="Matching trades beyond the tier's limit, on the last page.")
 
 
 class InstrumentDefaults(ApiModel):

@@ -2041,7 +2041,7 @@ export type JournalPage = {
   days: JournalDay[];
   /** Ignores the filter, and stops at 100. */
   untaggedCount: number;
-  /** Closed trades beyond the tier's limit, on the last page. */
+  /** Matching trades beyond the tier's limit, on the last page. */
   hiddenTradeCount: number;
 };
 export type TradeFill = {
