@@ -3,7 +3,7 @@ import type { PickedFile } from '@/services/filePicker';
 
 const UPLOAD_TIMEOUT_MS = 60_000;
 
-export type ReportRequest = { image?: PickedFile; question: string; symbol?: string };
+type ReportRequest = { image?: PickedFile; question: string; symbol?: string };
 
 export const reportsApi = api.injectEndpoints({
   endpoints: (build) => ({

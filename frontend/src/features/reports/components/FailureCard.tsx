@@ -26,7 +26,7 @@ const FAILURE_TEXTS: Record<ReportFailure, { icon: IconName; message: string; ti
     message: 'Something went wrong on our side.',
     title: 'The report failed',
   },
-  noMarketData: { icon: 'candles', message: 'There are no prices for this asset yet.', title: 'No prices' },
+  noMarketData: { icon: 'candles', message: 'Evenkeel has no price history for it yet.', title: 'No prices' },
   notAChart: {
     icon: 'photo',
     message: 'Send a screenshot or a photo with candles, bars or a price line.',

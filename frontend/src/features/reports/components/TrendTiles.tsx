@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -8,9 +8,13 @@ import { TIMEFRAME_LABELS } from '@/features/market/labels';
 import { getTrendStyle } from '@/features/reports/wording';
 import type { ReportTrend } from '@/services/api/generated';
 
+// On a narrower screen, or with larger text, the icons would push the third tile to a second row.
+const MIN_ICON_SCREEN_WIDTH = 360;
+
 type TrendTilesProps = { trends: ReportTrend[] };
 
 export function TrendTiles({ trends }: TrendTilesProps) {
+  const { fontScale, width } = useWindowDimensions();
   if (trends.length === 0) return null;
   return (
     <Row isWrapping style={styles.row}>
@@ -22,7 +26,7 @@ export function TrendTiles({ trends }: TrendTilesProps) {
               {TIMEFRAME_LABELS[tf]}
             </Text>
             <Row gap="xs">
-              <Icon color={tone} name={icon} size={14} />
+              {width / fontScale >= MIN_ICON_SCREEN_WIDTH && <Icon color={tone} name={icon} size={14} />}
               <Text color={tone} variant="control">
                 {label}
               </Text>
