@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { API_URL } from '../support/addresses';
 import { captureScreenshot, expect, test } from '../support/fixtures';
 
-const MARKET_ROUTES = new RegExp(`^${API_URL}/(assets|bars|news|quotes|watchlist)`);
+const MARKET_ROUTES = new RegExp(`^${API_URL}/(assets|bars|home/news|news|quotes|watchlist)`);
 const SCREENS = {
   asset: '/asset/NVDA',
   home: '/',

@@ -74,5 +74,5 @@ function QuoteCaption({ quote }: { quote: Quote }) {
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'flex-end', gap: 1, minWidth: 66 },
-  sparkline: { marginRight: -4, width: 56 },
+  sparkline: { width: 56 },
 });
