@@ -16,6 +16,8 @@ from app.features.market.models import Bar, SeriesState
 from app.features.market.schemas import Quote
 
 _LIVE_TICK_MAX_AGE = timedelta(minutes=1)
+# More than any price has, and few enough to drop the binary noise of a subtraction.
+_CHANGE_DECIMAL_COUNT = 10
 _TICK_ADAPTER = TypeAdapter(Tick)
 
 
@@ -91,7 +93,7 @@ def _build_quote(
     return Quote(
         symbol=asset.symbol,
         price=price,
-        change=None if previous_close is None else price - previous_close,
+        change=None if previous_close is None else round(price - previous_close, _CHANGE_DECIMAL_COUNT),
         change_pct=None if previous_close is None else (price / previous_close - 1) * 100,
         as_of=as_of,
         is_live=is_live,

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -20,6 +20,9 @@ import { addTagTypes, api, useGetHomeQuery, useListHomeNewsQuery } from '@/servi
 import { useAppDispatch } from '@/store/hooks';
 import { formatInstant } from '@/utils/dates';
 
+// Below this width the full greeting does not fit beside the header's buttons.
+const MIN_GREETING_SCREEN_WIDTH = 360;
+
 function getGreeting(hour: number): string {
   if (hour >= 4 && hour < 12) return 'Good morning';
   return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
@@ -29,6 +32,7 @@ export function HomeScreen() {
   const { timezone } = useAccount();
   const dispatch = useAppDispatch();
   const now = useCurrentTime();
+  const isNarrow = useWindowDimensions().width < MIN_GREETING_SCREEN_WIDTH;
   const polling = useMarketPolling();
   const news = useCachedQuery(useListHomeNewsQuery(undefined, polling));
   const result = useGetHomeQuery(undefined, polling);
@@ -53,9 +57,11 @@ export function HomeScreen() {
       isTab
       onRefresh={refreshSections}
       subtitle={
-        isNewYorkOpen === undefined ? date : `${date} · New York is ${isNewYorkOpen ? 'open' : 'closed'}`
+        isNewYorkOpen === undefined
+          ? date
+          : `${date} · ${isNarrow ? 'NY' : 'New York is'} ${isNewYorkOpen ? 'open' : 'closed'}`
       }
-      title={getGreeting(Number(formatInstant(now, 'H', timezone)))}
+      title={isNarrow ? 'Hello' : getGreeting(Number(formatInstant(now, 'H', timezone)))}
     >
       <Touchable aria-label="Search assets" onPress={() => router.push('/search')}>
         <Card style={styles.search}>
