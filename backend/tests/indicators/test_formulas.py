@@ -1,3 +1,6 @@
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
 import numpy as np
 import pandas as pd
 import pytest
@@ -5,6 +8,9 @@ import pytest
 from app.engines.indicators.catalog import list_indicators
 from app.engines.indicators.condition import IndicatorOperand
 from app.engines.indicators.definitions import INDICATORS, IndicatorScale
+from app.engines.indicators.formulas import compute_vwap
+from app.engines.indicators.history import BarHistory
+from app.engines.market.types import Timeframe
 from tests.indicators.builders import build_bars, compute_named_lines, generate_bars
 
 BARS = generate_bars(seed=1, bar_count=600)
@@ -91,6 +97,15 @@ def test_line_equals_its_textbook_formula_after_warm_up(indicator, line):
     assert actual[400:] == pytest.approx(
         TEXTBOOK_VALUES[indicator, line].to_numpy()[400:], rel=1e-6, abs=1e-6
     )
+
+
+def test_forex_vwap_resets_at_17_00_in_new_york():
+    first_time = int(datetime(2026, 3, 4, 15, tzinfo=ZoneInfo("America/New_York")).timestamp())
+    bars = build_bars([10, 20, 60, 80], first_time=first_time)
+
+    (vwap,) = compute_vwap(BarHistory(bars, "FOREX", Timeframe.ONE_HOUR))
+
+    assert vwap.tolist() == [10, 15, 60, 70]
 
 
 def test_supertrend_trails_a_rise_by_a_multiple_of_atr():

@@ -1,5 +1,13 @@
 from tests.indicators.builders import build_condition, build_line
-from tests.scanner.scans import RISING, build_rules, run_scan, save_conditions
+from tests.scanner.scans import (
+    ABOVE_AVERAGE,
+    FALLING,
+    RISING,
+    build_rules,
+    list_matches,
+    run_scan,
+    save_conditions,
+)
 
 
 def list_plans(client):
@@ -57,6 +65,17 @@ def test_setup_without_an_entry_condition_is_refused(client):
     response = client.put("/scan/setup", json={"template": "breakout", "rules": [{"key": "stopRequired"}]})
 
     assert (response.status_code, list_plans(client)) == (422, [])
+
+
+def test_single_plan_flagged_for_the_scanner_is_scanned_in_its_direction_only(client, store_hourly):
+    plan = {"name": "Mine", "template": "breakout", "direction": "long", "isScannerPlan": True}
+    client.post("/plans", json=plan | {"rules": build_rules([ABOVE_AVERAGE])}).raise_for_status()
+    store_hourly("AAPL", RISING)
+    store_hourly("MSFT", FALLING)
+
+    result = run_scan(client)
+
+    assert (result["title"], list_matches(result)) == ("Mine", [("AAPL", "long")])
 
 
 def test_status_says_when_the_rules_changed_after_the_last_scan(free_scanner, store_hourly):
