@@ -68,7 +68,7 @@ test('plan list while loading and after a failure', async ({ page, signIn }) => 
     await route.fulfill({ json: { code: 'internalError', fields: {}, message: '' }, status: 500 });
   });
   await page.goto('/plan');
-  await expect(page.getByText('The rules every trade')).toBeVisible();
+  await expect(page.getByText('Your rules for every trade')).toBeVisible();
   await captureScreenshot(page, 'plans-loading');
   release();
   await expect(page.getByText('This didn’t load')).toBeVisible();

@@ -7,6 +7,7 @@ from decimal import Decimal
 from typing import Any, NamedTuple
 from uuid import UUID
 
+from pydantic_core import from_json
 from sqlalchemy import ColumnElement, Text, case, cast, select
 
 from app.core.runtime import Context
@@ -18,7 +19,7 @@ from app.engines.rules.facts import HistoryFacts, Realization, Stage, TradeFacts
 from app.engines.rules.history import BEGINNING_OF_TIME, replay_history
 from app.features.accounts.models import User
 from app.features.judging.models import TradeJudgement
-from app.features.trades.models import LEGS_ADAPTER, Trade, TradeStatus
+from app.features.trades.models import Trade, TradeStatus
 
 _STAGES = {TradeStatus.PLANNED: Stage.PLANNED, TradeStatus.OPEN: Stage.OPEN, TradeStatus.CLOSED: Stage.CLOSED}
 
@@ -84,10 +85,13 @@ def _convert_to_base(amount: Decimal | None, base_rate: Decimal | None) -> Decim
 def _list_realizations(row: _TradeRow) -> tuple[Realization, ...]:
     if row.partial_exit_legs is None:
         return () if row.closed_at is None else (Realization(row.closed_at, row.base_pnl),)
+    # Validating whole `Leg`s is several times slower than reading these two fields.
     return tuple(
-        Realization(leg.executed_at, _convert_to_base(leg.pnl, row.base_rate))
-        for leg in LEGS_ADAPTER.validate_json(row.partial_exit_legs)
-        if not leg.is_entry
+        Realization(
+            datetime.fromisoformat(leg["executed_at"]), _convert_to_base(Decimal(leg["pnl"]), row.base_rate)
+        )
+        for leg in from_json(row.partial_exit_legs)
+        if not leg["is_entry"]
     )
 
 

@@ -91,7 +91,7 @@ type GroupResultProps = { align?: 'right'; currency: string; group: RuleTestGrou
 
 function GroupResult({ align, currency, group, label }: GroupResultProps) {
   const winRate =
-    group.winRate === null ? '' : ` · ${formatPercent(group.winRate * 100, { decimals: 0 })} won`;
+    group.winRate === null ? '' : ` · ${formatPercent(group.winRate * 100, { decimals: 0 })}\u00a0won`;
   return (
     <View accessible style={styles.group}>
       <Text align={align} color={getSignTone(group.pnl)} isNumeric variant="strong">

@@ -88,8 +88,8 @@ export function Stepper(props: StepperProps) {
 const styles = StyleSheet.create({
   button: { paddingTop: 2 },
   field: { flex: 1 },
-  input: { fontFamily: Fonts.heavy, fontSize: 17 },
+  input: { fontFamily: Fonts.heavy, fontSize: 17, minWidth: 52 },
   row: { alignItems: 'flex-start', flexDirection: 'row', gap: Spacing.sm },
   stepper: { gap: 6 },
-  suffix: { flexShrink: 1, minWidth: '48%' },
+  suffix: { flexShrink: 1, minWidth: '42%' },
 });

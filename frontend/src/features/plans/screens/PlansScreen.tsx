@@ -32,7 +32,7 @@ export function PlansScreen() {
       }
       isTab
       onRefresh={plans.refetch}
-      subtitle="The rules every trade is checked against"
+      subtitle="Your rules for every trade"
       title="Plan"
     >
       <QueryView
