@@ -22,12 +22,12 @@ from dev.stand_ins.price_model import generate_bars
 _STOP_FRACTIONS = {AssetClass.FOREX: 0.001, AssetClass.CRYPTO: 0.005, AssetClass.ETF: 0.002}
 _STOCK_STOP_FRACTION = 0.004
 _MAX_HOLDING_BAR_COUNT = 22
-_MIN_WIN_R_MULTIPLE = 1.2
-_CANDIDATE_COUNT = 60
+_MIN_WIN_R_MULTIPLE = 0.6
+_CANDIDATE_COUNT = 30
 # The share of trades that are meant to win, and the range of their risk as a share of the account.
 _HABITS = {
-    TradeTag.AS_PLANNED: (0.54, (0.005, 0.009)),
-    TradeTag.SPONTANEOUS: (0.45, (0.004, 0.009)),
+    TradeTag.AS_PLANNED: (0.53, (0.003, 0.006)),
+    TradeTag.SPONTANEOUS: (0.4, (0.003, 0.007)),
     TradeTag.FOMO: (0.25, (0.007, 0.013)),
     TradeTag.REVENGE: (0.2, (0.009, 0.016)),
 }

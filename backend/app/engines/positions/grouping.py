@@ -1,10 +1,9 @@
 """Derives trades from account activity. The result does not depend on the order of the fills."""
 
-from collections import defaultdict
+from collections import defaultdict, deque
 from collections.abc import Mapping
 from datetime import datetime
 from decimal import localcontext
-from heapq import merge
 from operator import attrgetter, itemgetter
 from types import MappingProxyType
 from typing import NamedTuple
@@ -74,27 +73,30 @@ class _Ledger:
 
     def apply_events(self, fills: list[Fill], adjustments: list[tuple[datetime, Split | Funding]]) -> None:
         """Apply `fills` in order. An adjustment precedes the fills of its own instant."""
-        timed_fills = [(fill.executed_at, fill) for fill in fills]
-        restart_at = previous_time = None
-        for time, event in merge(sorted(adjustments, key=itemgetter(0)), timed_fills, key=itemgetter(0)):
-            if isinstance(event, Fill):
-                self._close_dust(event)
-                if restart_at is None or (not self._positions and time != previous_time):
-                    restart_at = time
-                previous_time = time
-                self._apply_fill(event, restart_at)
-            else:
-                self._apply_adjustment(event)
+        adjustments.sort(key=itemgetter(0))
+        pending_adjustments = deque(adjustments)
+        restart_at, previous_time = fills[0].executed_at, None
+        for fill in fills:
+            time = fill.executed_at
+            while pending_adjustments and pending_adjustments[0][0] <= time:
+                self._apply_adjustment(pending_adjustments.popleft()[1])
+            if self._book.is_spot:
+                self._close_dust(fill)
+            if not self._positions and time != previous_time:
+                restart_at = time
+            previous_time = time
+            self._apply_fill(fill, restart_at)
+        for _time, adjustment in pending_adjustments:
+            self._apply_adjustment(adjustment)
         for slot in list(self._positions):
             self._finish_position(slot)
 
     def _close_dust(self, fill: Fill) -> None:
         """Finish a position that is down to dust, unless `fill` sells that dust."""
-        if self._book.is_spot:
-            slot = (fill.hedge_side, fill.instrument.currency)
-            position = self._positions.get(slot)
-            if position and position.is_closed and position.is_long == (fill.signed_qty > 0):
-                self._finish_position(slot)
+        slot = (fill.hedge_side, fill.instrument.currency)
+        position = self._positions.get(slot)
+        if position and position.is_closed and position.is_long == (fill.signed_qty > 0):
+            self._finish_position(slot)
 
     def _apply_fill(self, fill: Fill, restart_at: datetime) -> None:
         signed_qty = fill.signed_qty - fill.base_fee_qty

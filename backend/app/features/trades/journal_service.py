@@ -15,6 +15,7 @@ from sqlalchemy import (
     select,
     tuple_,
 )
+from sqlalchemy.orm import defer
 
 from app.core.errors import InvalidRequestError, NotFoundError, ProRequiredError
 from app.core.runtime import Context
@@ -89,7 +90,7 @@ def list_journal_page(context: Context, user: User, filters: TradeFilter) -> Jou
     query = select(Trade).where(*conditions).order_by(*_NEWEST_FIRST).limit(filters.limit + 1)
     if filters.cursor:
         query = query.where(_parse_cursor(filters.cursor) > _SORT_KEY)
-    rows = context.session.scalars(query).all()
+    rows = context.session.scalars(query.options(defer(Trade.legs))).all()
     trades, has_more = rows[: filters.limit], len(rows) > filters.limit
     results = load_rule_results(context, [trade.id for trade in trades])
     untagged = select(Trade.id).where(*visible, IS_UNTAGGED).limit(_MAX_UNTAGGED_COUNT)
