@@ -50,6 +50,7 @@ def build_archive(content):
         TABLE.replace("\n", "\n,,,,,\n\n"),
         TABLE.lower(),
         f"My trades\nAccount,12345\n\n{TABLE}Total,,,,202.5,\n",
+        f"{TABLE}Total,2,2,20,202.5,x\n",
         build_archive(TABLE),
         "<table>" + "".join(f"<tr><td>{row.replace(',', '<td>')}" for row in TABLE.splitlines()),
     ],
@@ -96,6 +97,13 @@ def test_text_is_not_a_number(text):
     assert parse_number(text) is None
 
 
+def test_utf8_with_little_prose_is_not_read_as_another_encoding():
+    rows = '\n12/24/2025,"YOU SOLD (VT) (Cash)",VT,"EXAMPLE",Cash,142.035,−28,,,,3976.98,12/15/2025' * 3
+    header = "Run Date,Action,Symbol,Description,Type,Price ($),Quantity,Commission ($),Fees ($),Interest,Amount,Day"
+
+    assert [fill.signed_qty for fill in parse_text(header + rows).activity.fills] == [-28] * 3
+
+
 def test_thousands_mark_is_settled_by_other_cells():
     [fill] = parse_text("Time;Symbol;Side;Quantity;Price\n2026-03-16;SAP;Buy;1.000;10,5").activity.fills
 
@@ -125,6 +133,7 @@ def test_mark_that_nothing_settles_is_asked():
         "2026-03-16 19:30:00+0100",
         "03/16/2026 11:30:00 PDT",
         "46097.6041666667",
+        "46097 14:30",
         "1773685800",
         "1773685800000",
     ],

@@ -14,7 +14,7 @@ test('choosing a file', async ({ page, setOffline }) => {
     'ledgers.csv',
     'txid,refid,time,type,asset,amount\nA,B,2026-01-01,trade,BTC,1',
   );
-  await expect(page.getByText(/Kraken's ledger/)).toBeVisible();
+  await expect(page.getByText(/Kraken’s ledger/)).toBeVisible();
   await captureScreenshot(page, 'import-wrong-export');
   await setOffline(true);
   await chooseImportFile(page, 'trades.csv', UNKNOWN_TABLE);
@@ -79,6 +79,18 @@ test('a long list, and columns corrected afterwards', async ({ page }) => {
   await page.getByRole('button', { name: 'Preview trades' }).click();
   await page.getByText('See all 60').click();
   await captureScreenshot(page, 'import-many-trades');
+});
+
+test('undoing an import', async ({ page }) => {
+  await chooseImportFile(page, 'flex-march.csv', readImportCase('02_ibkr_flex_flip_and_open.csv'));
+  await page.getByRole('button', { name: 'Import 4 trades' }).click();
+  await expect(page.getByText('4 trades added')).toBeVisible();
+  await page.goto('/connections');
+  await page.getByText('Interactive Brokers').first().click();
+  await expect(page.getByText('flex-march.csv')).toBeVisible();
+  await captureScreenshot(page, 'import-list');
+  await page.getByRole('button', { exact: true, name: 'Undo' }).click();
+  await captureScreenshot(page, 'import-undo');
 });
 
 test('positions left open', async ({ page }) => {

@@ -82,6 +82,6 @@ def skip_other_activity(table: Table, mask: Mask, actions: Column, prices: Colum
     reasons = map_columns(lambda text: _find_value(_SKIP_PATTERNS, text), actions)
     for _, reason in _SKIP_PATTERNS:
         table.skip_rows(mask & (reasons == reason), reason)
-    may_be_trade = match_column(prices, "[1-9]") | (actions == "")
+    may_be_trade = match_column(prices, "[1-9]") | (actions == "") | match_column(actions, r"^(buy|sell)\b")
     table.reject_cells(mask & may_be_trade, "action", actions, "is not a known trade")
     table.skip_rows(mask, SkipReason.OTHER)

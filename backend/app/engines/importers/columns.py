@@ -20,7 +20,8 @@ def build_column(values: Collection[object]) -> Column:
 
 def map_columns(function: Callable[..., object], *columns: Column) -> Column:
     """Apply `function` to each row of `columns`, calling it once per distinct row."""
-    return build_column(list(map(cache(function), *(column.tolist() for column in columns))))
+    results = map(cache(function), *(column.tolist() for column in columns))
+    return np.fromiter(results, dtype=object, count=len(columns[0]))
 
 
 def match_column(texts: Column, pattern: str) -> Mask:

@@ -1,14 +1,16 @@
 """Turns the active rows of a table into fills, round trips and splits, each with its duplicate key."""
 
+from collections import defaultdict
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
-from itertools import repeat
+from itertools import pairwise, repeat
+from operator import attrgetter
 from typing import Any
 
 import numpy as np
 
-from app.engines.importers.columns import Column, Mask, choose_values, map_columns
+from app.engines.importers.columns import Column, Mask, build_column, choose_values, map_columns
 from app.engines.importers.table import Table, Times
 from app.engines.importers.types import SkipReason
 from app.engines.positions.types import (
@@ -100,7 +102,7 @@ def _build_keys(table: Table, ids: Column | None, contents: list[str]) -> Column
             occurrence_counts[content] = occurrence = occurrence_counts.get(content, 0) + 1
             id_texts[index] = f"{content}#{occurrence}"
         taken_ids.add(id_text)
-    keys[active_indexes] = id_texts
+    keys[active_indexes] = build_column(id_texts)
     return keys
 
 
@@ -186,10 +188,13 @@ def add_fills(table: Table, columns: FillColumns, is_newest_first: bool | None =
 
 def number_simultaneous_fills(fills: list[Fill]) -> None:
     """Set `sequence` to the rank of each fill among those of its symbol and instant, in list order."""
-    counts: dict[tuple[str, datetime], int] = {}
+    fills_by_symbol: dict[str, list[Fill]] = defaultdict(list)
     for fill in fills:
-        group = (fill.instrument.symbol, fill.executed_at)
-        fill.sequence = counts[group] = counts.get(group, -1) + 1
+        fills_by_symbol[fill.instrument.symbol].append(fill)
+    for symbol_fills in fills_by_symbol.values():
+        for previous, fill in pairwise(sorted(symbol_fills, key=attrgetter("executed_at"))):
+            if fill.executed_at == previous.executed_at:
+                fill.sequence = previous.sequence + 1
 
 
 def _match_missing(instants: Column) -> Mask:

@@ -2,6 +2,7 @@
 
 import csv
 import io
+import math
 import re
 import zipfile
 import zlib
@@ -24,6 +25,7 @@ _MAX_SHEET_ROW_COUNT = MAX_ROW_COUNT + 100
 _MAX_COLUMN_COUNT = 256
 # Rows are padded to one width, so a single distant cell can stand for millions of empty ones.
 _MAX_CELL_COUNT = 10_000_000
+_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 _DELIMITERS = ",;\t|"
 _CELL_REFERENCE = re.compile(rb"""\br\s*=\s*["']([A-Za-z]*)(\d{1,12})""")
 _XML_TABLE_TAGS = ("Trades", "TradeConfirms", "CorporateActions", "OptionEAE")
@@ -111,7 +113,9 @@ def _format_cell(value: object) -> str:
 
 
 def _read_text(content: bytes) -> list[Sheet]:
-    decoding = from_bytes(content, cp_isolation=["utf_8", "utf_16", "cp1252"]).best()
+    # A table is too unlike prose for the library's scores, so the strictest encoding that fits is taken.
+    decodings = from_bytes(content, cp_isolation=_ENCODINGS, threshold=math.inf)
+    decoding = min(decodings, key=lambda match: _ENCODINGS.index(match.encoding), default=None)
     text = "" if decoding is None else str(decoding).replace("\ufeff", "")
     if decoding is None or "\0" in text:
         raise UnreadableFileError(_UNREADABLE_MESSAGE)

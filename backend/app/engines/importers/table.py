@@ -38,7 +38,7 @@ from app.engines.positions.types import ONE, ZERO
 _BLANK_TEXTS = frozenset({"", "-", "--", "—", "–", "n/a", "N/A", "null", "NULL", "Not available"})
 # Bounds the time that a pattern takes on one cell.
 _MAX_CELL_LENGTH = 256
-_FOOTER = re.compile(r"(?:transactions |grand |sub)?totals?\b:?$|date downloaded", re.IGNORECASE)
+_TOTAL = re.compile(r"(?:transactions |grand |sub)?totals?:?", re.IGNORECASE)
 _DATE = re.compile(r"\d+[-/.]\d+[-/.]\d+")
 _HEADER_ZONE = re.compile(r"\b(?:UTC|GMT)\s*(?:[-+]\d[\d:]*)?", re.IGNORECASE)
 _PLACEHOLDER_INSTANT = datetime(1970, 1, 1, tzinfo=UTC)
@@ -60,8 +60,9 @@ def _is_data_row(row: list[str], header: list[str]) -> bool:
     cells = list(filter(str.strip, row))
     if not cells or row == header or (len(cells) == 1 and not cells[0][0].isdigit()):
         return False
-    # A total leaves most columns empty, unlike a trade in a stock named TOTAL.
-    return not (_FOOTER.match(cells[0].strip()) and len(cells) <= len(header) * 0.6)
+    # Unlike a trade in a stock named TOTAL, a total has no date.
+    is_total = _TOTAL.fullmatch(cells[0].strip()) and not any(_DATE.match(cell) for cell in cells)
+    return not (is_total or cells[0].startswith("Date downloaded"))
 
 
 class Table:
@@ -157,6 +158,8 @@ class Table:
     def parse_numbers(self, label: str, texts: Column, default: Decimal | None = None) -> Column:
         """Parse `texts`. An empty cell takes `default`, and rejects its row if there is none."""
         distinct_texts = dict.fromkeys(texts[self.is_active].tolist())
+        if default is not None and distinct_texts.keys() <= _BLANK_TEXTS:
+            return self.fill_column(default)
         mark = self._choose_decimal_mark(distinct_texts)
         values = {text: parse_number(text, mark) for text in distinct_texts}
         if default is not None:

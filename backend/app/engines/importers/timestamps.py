@@ -17,6 +17,7 @@ _YEAR_RANGE = range(1970, 2101)
 _CLOCK = re.compile(r"(\d\d?):(\d\d(?::\d\d(?:[.,]\d{1,9})?)?)", re.ASCII)
 _COMPACT_TIMESTAMP = re.compile(r"(\d{8}|\d{4}-\d\d-\d\d|\d\d/\d\d/\d{2,4})[;, T]*(\d\d)(\d\d)(\d\d)(\D.*)?")
 _SERIAL_DATE = re.compile(r"[2-7]\d{4}(?:[.,]\d+)?")
+_SERIAL_EPOCH = datetime(1899, 12, 30, tzinfo=UTC)
 _UNIX_TIME = re.compile(r"(1\d{9})\.?(\d{0,6})")
 _MERIDIEM = re.compile(r"^\s*([ap])\.? ?m\b\.?", re.IGNORECASE)
 _ZONE = re.compile(r"\s*(?:UTC|GMT|Z)?\s*(?:([-+])(\d\d?)(?::?(\d\d))?)?\s*", re.IGNORECASE)
@@ -74,6 +75,8 @@ def parse_date(text: str, order: DateOrder) -> date | None:
         return _build_date(year, month_names.index(words[0][:3]) + 1, day)
     if len(numbers) == 1 and len(numbers[0]) == 8:
         return _build_date(numbers[0][:4], numbers[0][4:6], numbers[0][6:])
+    if len(numbers) == 1 and _SERIAL_DATE.fullmatch(numbers[0]):
+        return (_SERIAL_EPOCH + timedelta(days=int(numbers[0]))).date()
     if len(numbers) != 3:
         return None
     first, second, third = numbers
@@ -109,10 +112,9 @@ def _expand_timestamp(text: str) -> str:
         return f"{datetime.fromtimestamp(int(match[1]), UTC):%Y-%m-%d %H:%M:%S}.{match[2] or 0}Z"
     if match := _COMPACT_TIMESTAMP.fullmatch(text):
         return f"{match[1]} {match[2]}:{match[3]}:{match[4]}{match[5] or ''}"
-    if _SERIAL_DATE.fullmatch(text):
+    if _SERIAL_DATE.fullmatch(text) and not text.isdigit():
         seconds = round(float(text.replace(",", ".")) * 86_400)
-        moment = datetime(1899, 12, 30, tzinfo=UTC) + timedelta(seconds=seconds)
-        return f"{moment:%Y-%m-%d}" if text.isdigit() else f"{moment:%Y-%m-%d %H:%M:%S}"
+        return f"{_SERIAL_EPOCH + timedelta(seconds=seconds):%Y-%m-%d %H:%M:%S}"
     return text
 
 
