@@ -123,7 +123,8 @@ def _build_facts(row: _TradeRow) -> TradeFacts:
 
 
 def _select_rows(context: Context, user: User, *criteria: ColumnElement[bool]) -> list[_TradeRow]:
-    query = select(*_COLUMNS).where(Trade.user_id == user.id, *criteria)
+    # The order keeps PostgreSQL on the index of `closed_at` while statistics are stale after an import.
+    query = select(*_COLUMNS).where(Trade.user_id == user.id, *criteria).order_by(Trade.closed_at)
     return [_TradeRow._make(row) for row in context.session.connection().execute(query).all()]
 
 
@@ -211,7 +212,7 @@ def find_first_affected_entry(context: Context, user: User, changed_at: datetime
     return min(
         [
             changed_at,
-            *context.session.scalars(query),
+            *context.session.scalars(query.order_by(Trade.closed_at)),
             *(
                 row.opened_at
                 for row in partly_closed_rows
