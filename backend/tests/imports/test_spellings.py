@@ -99,7 +99,7 @@ def test_text_is_not_a_number(text):
 
 def test_utf8_with_little_prose_is_not_read_as_another_encoding():
     rows = '\n12/24/2025,"YOU SOLD (VT) (Cash)",VT,"EXAMPLE",Cash,142.035,−28,,,,3976.98,12/15/2025' * 3
-    header = "Run Date,Action,Symbol,Description,Type,Price ($),Quantity,Commission ($),Fees ($),Interest,Amount,Day"
+    header = "Run Date,Action,Symbol,Description,Type,Price ($),Quantity,Commission,Fees,Tax,Amount,Day"
 
     assert [fill.signed_qty for fill in parse_text(header + rows).activity.fills] == [-28] * 3
 
