@@ -103,6 +103,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_apple_grants_user_id"), "apple_grants", ["user_id"], unique=False)
     op.create_table(
+        "claimed_payments",
+        sa.Column(
+            "store",
+            sa.Enum("appStore", "googlePlay", name="store", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("payment_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_claimed_payments_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("store", "payment_id", name=op.f("pk_claimed_payments")),
+    )
+    op.create_index(op.f("ix_claimed_payments_user_id"), "claimed_payments", ["user_id"], unique=False)
+    op.create_table(
         "connections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -281,6 +296,56 @@ def upgrade() -> None:
     op.create_index(
         "uq_plans_default", "plans", ["user_id"], unique=True, postgresql_where=sa.text("is_default")
     )
+    op.create_table(
+        "purchases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "store",
+            sa.Enum("appStore", "googlePlay", name="store", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum("subscription", "pack", name="productkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("purchase_id", sa.Text(), nullable=False),
+        sa.Column("product_id", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "unverified",
+                "pending",
+                "completed",
+                "active",
+                "grace",
+                "onHold",
+                "paused",
+                "expired",
+                "revoked",
+                "replaced",
+                name="purchasestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.Column("is_test", sa.Boolean(), nullable=False),
+        sa.Column("needs_acknowledgement", sa.Boolean(), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_purchases_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchases")),
+        sa.UniqueConstraint("store", "purchase_id", name=op.f("uq_purchases_store_purchase_id")),
+    )
+    op.create_index(op.f("ix_purchases_next_check_at"), "purchases", ["next_check_at"], unique=False)
+    op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
     op.create_table(
         "referrals",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -822,6 +887,9 @@ def downgrade() -> None:
     op.drop_table("reports")
     op.drop_index(op.f("ix_referrals_inviter_id"), table_name="referrals")
     op.drop_table("referrals")
+    op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
+    op.drop_index(op.f("ix_purchases_next_check_at"), table_name="purchases")
+    op.drop_table("purchases")
     op.drop_index("uq_plans_default", table_name="plans", postgresql_where=sa.text("is_default"))
     op.drop_index(op.f("ix_plans_user_id"), table_name="plans")
     op.drop_table("plans")
@@ -833,6 +901,8 @@ def downgrade() -> None:
     op.drop_table("credit_entries")
     op.drop_index(op.f("ix_connections_next_sync_at"), table_name="connections")
     op.drop_table("connections")
+    op.drop_index(op.f("ix_claimed_payments_user_id"), table_name="claimed_payments")
+    op.drop_table("claimed_payments")
     op.drop_index(op.f("ix_apple_grants_user_id"), table_name="apple_grants")
     op.drop_table("apple_grants")
     op.drop_table("verified_mailboxes")

@@ -1,7 +1,7 @@
 """The ledger of report credits.
 
 A pending report holds a credit as a negative entry. A finished report keeps that entry; a failed or free
-one releases it.
+one releases it. A refund is a negative entry beside its grant.
 """
 
 from datetime import datetime, timedelta
@@ -25,11 +25,11 @@ _TIMEZONE_CHANGE_MARGIN = timedelta(days=2)
 def get_credit_balance(context: Context, user: User) -> CreditBalance:
     """Return the spendable credits, after granting the weekly credit if it is due."""
     next_weekly_grant_at = _grant_weekly_credit(context, user)
-    amounts = _sum_entries_by_kind(context, user.id)
+    amounts = _deduct_debt(_sum_entries_by_kind(context, user.id))
     return CreditBalance(
-        total=max(0, sum(amounts.values())),
+        total=sum(amounts.values()),
         next_weekly_grant_at=next_weekly_grant_at,
-        **{kind.value: max(0, amount) for kind, amount in amounts.items()},
+        **{kind.value: amount for kind, amount in amounts.items()},
     )
 
 
@@ -58,6 +58,18 @@ def add_credits(
     return entry_id is not None
 
 
+def set_refund(context: Context, user_id: UUID, reference: str, refunded_fraction: float) -> None:
+    """Take back `refunded_fraction` of the grant with `reference`, in place of any earlier refund of it."""
+    acquire_lock(context, "credits", user_id)
+    refund_reference = f"refund:{reference}"
+    _delete_entry(context, user_id, refund_reference)
+    if refunded_fraction > 0:
+        grant = context.session.scalars(
+            select(CreditEntry).where(CreditEntry.user_id == user_id, CreditEntry.reference == reference)
+        ).one()
+        add_credits(context, user_id, grant.kind, -round(grant.amount * refunded_fraction), refund_reference)
+
+
 def hold_credit(context: Context, user: User, report_id: UUID) -> None:
     """Take one credit for `report_id`, or raise `NoCreditsError`."""
     acquire_lock(context, "credits", user.id)
@@ -71,11 +83,7 @@ def hold_credit(context: Context, user: User, report_id: UUID) -> None:
 
 def release_credit(context: Context, user_id: UUID, report_id: UUID) -> None:
     """Return the credit that `report_id` holds, if any."""
-    context.session.execute(
-        delete(CreditEntry).where(
-            CreditEntry.user_id == user_id, CreditEntry.reference == f"report:{report_id}"
-        )
-    )
+    _delete_entry(context, user_id, f"report:{report_id}")
 
 
 def list_unseen_grants(context: Context, user_id: UUID) -> list[CreditGrant]:
@@ -100,6 +108,24 @@ def mark_grants_seen(context: Context, user_id: UUID, grant_ids: list[UUID]) -> 
         .where(CreditEntry.user_id == user_id, CreditEntry.id.in_(grant_ids))
         .values(is_seen=True)
     )
+
+
+def _delete_entry(context: Context, user_id: UUID, reference: str) -> None:
+    context.session.execute(
+        delete(CreditEntry).where(CreditEntry.user_id == user_id, CreditEntry.reference == reference)
+    )
+
+
+def _deduct_debt(amounts: dict[CreditKind, int]) -> dict[CreditKind, int]:
+    """Cover credits that were spent and then refunded from the other kinds, except the weekly credit."""
+    debt = -sum(amount for amount in amounts.values() if amount < 0)
+    spendable_amounts = {}
+    for kind, amount in amounts.items():
+        available = max(0, amount)
+        deduction = 0 if kind is CreditKind.WEEKLY else min(debt, available)
+        spendable_amounts[kind] = available - deduction
+        debt -= deduction
+    return spendable_amounts
 
 
 def _is_unexpired(context: Context) -> ColumnElement[bool]:

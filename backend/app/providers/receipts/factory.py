@@ -1,5 +1,21 @@
-from app.providers.receipts.protocol import ReceiptVerifier
+import os
+from dataclasses import dataclass
+
+from app.providers.receipts.app_store import AppStoreClient, AppStoreSettings
+from app.providers.receipts.google_play import GooglePlayClient, GooglePlaySettings
+from app.providers.receipts.protocol import ReceiptVerifier, Store, StoreClient
+
+
+@dataclass(frozen=True)
+class StoreReceiptVerifier:
+    clients: dict[Store, StoreClient]
 
 
 def create_receipt_verifier() -> ReceiptVerifier:
-    raise NotImplementedError
+    """Enable each store whose app id is set, and raise if another of its settings is missing."""
+    clients: dict[Store, StoreClient] = {}
+    if "APP_STORE_BUNDLE_ID" in os.environ:
+        clients[Store.APP_STORE] = AppStoreClient(AppStoreSettings())
+    if "GOOGLE_PLAY_PACKAGE_NAME" in os.environ:
+        clients[Store.GOOGLE_PLAY] = GooglePlayClient(GooglePlaySettings())
+    return StoreReceiptVerifier(clients)

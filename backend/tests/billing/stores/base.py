@@ -1,0 +1,120 @@
+"""The state and the HTTP server that both simulated stores share."""
+
+import json
+from dataclasses import dataclass, field
+from datetime import datetime, timedelta
+from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
+from itertools import count
+from urllib.parse import parse_qsl, urlsplit
+from uuid import UUID
+
+from cryptography.hazmat.primitives import serialization
+
+APP_ID = "app.evenkeel"
+PRO = "pro_monthly"
+PACK = "reports_10"
+PERIOD = timedelta(days=30)
+GRACE_PERIOD = timedelta(days=16)
+
+_ID_SEQUENCE = count(2_000_000_000)
+
+
+def create_id():
+    return str(next(_ID_SEQUENCE))
+
+
+def encode_private_key(key):
+    pem = key.private_bytes(
+        serialization.Encoding.PEM, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
+    )
+    return pem.decode()
+
+
+@dataclass
+class StorePurchase:
+    id: str
+    product_id: str
+    account_id: UUID | None
+    expires_at: datetime
+    payment_ids: list[str]
+    # One of active, pending, grace, onHold, expired and revoked.
+    state: str = "active"
+    will_renew: bool = True
+    is_test: bool = False
+    is_acknowledged: bool = False
+    replaced_id: str | None = None
+    refunded_fractions: dict[str, float] = field(default_factory=dict)
+
+    def renew(self):
+        self.state = "active"
+        self.expires_at += PERIOD
+        self.payment_ids.append(create_id())
+
+    def fail_renewal(self):
+        self.state = "grace"
+
+    def refund(self, fraction=1):
+        """Refund the latest payment and revoke the purchase."""
+        self.state = "revoked"
+        self.refunded_fractions[self.payment_ids[-1]] = fraction
+
+
+class SimulatedStore:
+    """A subclass implements `create_client`, `build_receipt`, `build_notification` and `handle_request`."""
+
+    def __init__(self, clock):
+        self.clock = clock
+        self.purchases = {}
+        self.is_failing = False
+
+    def sell(self, user, product_id, **fields):
+        purchase_id = create_id()
+        expires_at = self.clock.now + PERIOD
+        account_id = user.id if user else None
+        purchase = StorePurchase(purchase_id, product_id, account_id, expires_at, [purchase_id], **fields)
+        self.purchases[purchase_id] = purchase
+        return purchase
+
+    def build_submission(self, purchase):
+        return {"store": self.name, "productId": purchase.product_id, "receipt": self.build_receipt(purchase)}
+
+
+class StoreServer(ThreadingHTTPServer):
+    def __init__(self):
+        super().__init__(("127.0.0.1", 0), StoreRequestHandler)
+        self.url = f"http://127.0.0.1:{self.server_port}"
+        self.stores_by_name = {}
+
+
+class StoreRequestHandler(BaseHTTPRequestHandler):
+    """Routes by the first path segment, which is a store's name."""
+
+    def do_GET(self):
+        url = urlsplit(self.path)
+        _, name, path = url.path.split("/", 2)
+        store = self.server.stores_by_name[name]
+        body = self.rfile.read(int(self.headers.get("Content-Length", 0))).decode()
+        token = self.headers.get("Authorization", "").removeprefix("Bearer ")
+        if store.is_failing:
+            status_code, response = 503, {}
+        else:
+            request = StoreRequest(self.command, path, dict(parse_qsl(url.query)), body, token)
+            status_code, response = store.handle_request(request)
+        self.send_response(status_code)
+        self.end_headers()
+        self.wfile.write(json.dumps(response).encode())
+
+    def do_POST(self):
+        self.do_GET()
+
+    def log_message(self, *_arguments):
+        pass
+
+
+@dataclass(frozen=True)
+class StoreRequest:
+    method: str
+    path: str
+    query: dict[str, str]
+    body: str
+    bearer_token: str
