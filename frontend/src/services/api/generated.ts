@@ -5,17 +5,19 @@ export const addTagTypes = [
   'plans',
   'trades',
   'auth',
+  'billingCatalog',
+  'alerts',
   'connections',
+  'reviews',
+  'scan',
+  'watchlist',
   'health',
   'reports',
   'market',
-  'watchlist',
   'imports',
   'importPreviews',
   'exports',
   'ruleCatalog',
-  'scan',
-  'reviews',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -90,6 +92,28 @@ const injectedRtkApi = api
       changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
         query: (queryArg) => ({ url: `/auth/password`, method: 'POST', body: queryArg.passwordChange }),
         invalidatesTags: ['auth'],
+      }),
+      getBillingCatalog: build.query<GetBillingCatalogApiResponse, GetBillingCatalogApiArg>({
+        query: () => ({ url: `/billing/catalog` }),
+        providesTags: ['billingCatalog'],
+      }),
+      getEntitlement: build.query<GetEntitlementApiResponse, GetEntitlementApiArg>({
+        query: () => ({ url: `/billing/entitlement` }),
+        providesTags: ['account'],
+      }),
+      submitReceipt: build.mutation<SubmitReceiptApiResponse, SubmitReceiptApiArg>({
+        query: (queryArg) => ({ url: `/billing/purchases`, method: 'POST', body: queryArg.receipt }),
+        invalidatesTags: [
+          'account',
+          'alerts',
+          'connections',
+          'performance',
+          'plans',
+          'reviews',
+          'scan',
+          'trades',
+          'watchlist',
+        ],
       }),
       listConnections: build.query<ListConnectionsApiResponse, ListConnectionsApiArg>({
         query: () => ({ url: `/connections` }),
@@ -530,6 +554,14 @@ export type ChangePasswordApiResponse = /** status 200 Successful Response */ Se
 export type ChangePasswordApiArg = {
   passwordChange: PasswordChange;
 };
+export type GetBillingCatalogApiResponse = /** status 200 Successful Response */ Catalog;
+export type GetBillingCatalogApiArg = void;
+export type GetEntitlementApiResponse = /** status 200 Successful Response */ Entitlement;
+export type GetEntitlementApiArg = void;
+export type SubmitReceiptApiResponse = /** status 200 Successful Response */ PurchaseResult;
+export type SubmitReceiptApiArg = {
+  receipt: Receipt;
+};
 export type ListConnectionsApiResponse = /** status 200 Successful Response */ PageConnectionSummary;
 export type ListConnectionsApiArg = void;
 export type ConnectVenueApiResponse = /** status 201 Successful Response */ ConnectionSummary;
@@ -837,6 +869,7 @@ export type ErrorResponse = {
     | 'appleSignInRefused'
     | 'appleSignInUnavailable'
     | 'assetNotFound'
+    | 'billingUnavailable'
     | 'bodyTooLarge'
     | 'connectionLimit'
     | 'connectionPaused'
@@ -850,6 +883,7 @@ export type ErrorResponse = {
     | 'invalidCode'
     | 'invalidCredentials'
     | 'invalidInviteCode'
+    | 'invalidReceipt'
     | 'invalidRequest'
     | 'keyCannotRead'
     | 'keyExpired'
@@ -863,6 +897,7 @@ export type ErrorResponse = {
     | 'noMarketData'
     | 'notFound'
     | 'proRequired'
+    | 'purchaseOfAnotherAccount'
     | 'rateLimited'
     | 'reportStateConflict'
     | 'scanLimitReached'
@@ -930,6 +965,51 @@ export type PasswordReset = {
 export type PasswordChange = {
   currentPassword: string;
   newPassword: string;
+};
+export type ProductKind = 'subscription' | 'pack';
+export type Product = {
+  id: string;
+  kind: ProductKind;
+  /** The credits that each payment adds. */
+  reportCount: number;
+};
+export type Catalog = {
+  products: Product[];
+  proLimits: TierLimits;
+};
+export type Store = 'appStore' | 'googlePlay';
+export type PurchaseStatus =
+  | 'unverified'
+  | 'pending'
+  | 'completed'
+  | 'active'
+  | 'grace'
+  | 'onHold'
+  | 'paused'
+  | 'expired'
+  | 'revoked'
+  | 'replaced';
+export type Subscription = {
+  store: Store;
+  status: PurchaseStatus;
+  expiresAt: string | null;
+  willRenew: boolean;
+};
+export type Entitlement = {
+  tier: Tier;
+  /** The running subscription, or else the latest. */
+  subscription: Subscription | null;
+};
+export type PurchaseOutcome = 'verified' | 'revoked' | 'pending' | 'deferred';
+export type PurchaseResult = {
+  outcome: PurchaseOutcome;
+  tier: Tier;
+};
+export type Receipt = {
+  store: Store;
+  productId: string;
+  /** The App Store's signed transaction, or a Play token. */
+  receipt: string;
 };
 export type Venue =
   | 'binance'
@@ -2207,6 +2287,11 @@ export const {
   useRequestPasswordResetMutation,
   useResetPasswordMutation,
   useChangePasswordMutation,
+  useGetBillingCatalogQuery,
+  useLazyGetBillingCatalogQuery,
+  useGetEntitlementQuery,
+  useLazyGetEntitlementQuery,
+  useSubmitReceiptMutation,
   useListConnectionsQuery,
   useLazyListConnectionsQuery,
   useConnectVenueMutation,
