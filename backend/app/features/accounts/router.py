@@ -16,7 +16,7 @@ def get_account(context: RequestContext, user: CurrentUser) -> Account:
     return service.describe_account(context, user)
 
 
-@router.patch("", tags=["performance", "plans", "trades"])
+@router.patch("", tags=["alerts", "performance", "plans", "trades"])
 def update_account(context: RequestContext, user: CurrentUser, update: AccountUpdate) -> Account:
     service.update_settings(context, user, update)
     return service.describe_account(context, user)
