@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { Spacing } from '@/constants/theme';
+import { InboxButton } from '@/features/alerts/components/InboxButton';
 import { FirstRunChecklist } from '@/features/home/components/FirstRunChecklist';
 import { Shortcuts } from '@/features/home/components/Shortcuts';
 import { NewsSection } from '@/features/market/components/NewsSection';
@@ -50,7 +51,7 @@ export function HomeScreen() {
     <Screen
       actions={
         <>
-          <IconButton icon="bell" label="Inbox" onPress={() => router.push('/inbox')} />
+          <InboxButton />
           <IconButton color="accent" icon="person" label="Account" onPress={() => router.push('/account')} />
         </>
       }

@@ -1,0 +1,3 @@
+import { AlertsScreen } from '@/features/alerts/screens/AlertsScreen';
+
+export default AlertsScreen;

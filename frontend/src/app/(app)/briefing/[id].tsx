@@ -1,0 +1,3 @@
+import { BriefingScreen } from '@/features/alerts/screens/BriefingScreen';
+
+export default BriefingScreen;
