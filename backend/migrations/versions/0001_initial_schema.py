@@ -90,6 +90,71 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("digest", name=op.f("pk_verified_mailboxes")),
     )
     op.create_table(
+        "alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "price",
+                "earnings",
+                "rule",
+                "briefing",
+                "weeklyReview",
+                name="alerttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("symbol", sa.Text(), nullable=True),
+        sa.Column("threshold", sa.Double(), nullable=True),
+        sa.Column(
+            "direction",
+            sa.Enum("above", "below", name="pricedirection", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("local_time", sa.Text(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("last_fired_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("armed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "watched_direction",
+            sa.Enum("above", "below", name="pricedirection", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("crossing_price", sa.Double(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_alerts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alerts")),
+        sa.UniqueConstraint(
+            "user_id",
+            "type",
+            "symbol",
+            "direction",
+            "threshold",
+            name=op.f("uq_alerts_user_id_type_symbol_direction_threshold"),
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+    op.create_index(
+        op.f("ix_alerts_symbol_watched_direction_threshold"),
+        "alerts",
+        ["symbol", "watched_direction", "threshold"],
+        unique=False,
+        postgresql_where=sa.text("watched_direction IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_alerts_type_due_at"),
+        "alerts",
+        ["type", "due_at"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.create_table(
         "apple_grants",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
@@ -233,6 +298,64 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_email_codes_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "purpose", name=op.f("pk_email_codes")),
+    )
+    op.create_table(
+        "inbox_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "price",
+                "earnings",
+                "rule",
+                "briefing",
+                "weeklyReview",
+                name="alerttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("deduplication_key", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("symbol", sa.Text(), nullable=True),
+        sa.Column("trade_id", sa.Uuid(), nullable=True),
+        sa.Column("review_id", sa.Uuid(), nullable=True),
+        sa.Column("briefing", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_inbox_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inbox_entries")),
+        sa.UniqueConstraint(
+            "user_id", "deduplication_key", name=op.f("uq_inbox_entries_user_id_deduplication_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_inbox_entries_user_id"),
+        "inbox_entries",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_inbox_entries_user_id_sequence_number"),
+        "inbox_entries",
+        ["user_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_table(
+        "inbox_preferences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_email_enabled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_inbox_preferences_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_inbox_preferences")),
     )
     op.create_table(
         "last_scans",
@@ -897,6 +1020,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_outgoing_emails_next_attempt_at"), table_name="outgoing_emails")
     op.drop_table("outgoing_emails")
     op.drop_table("last_scans")
+    op.drop_table("inbox_preferences")
+    op.drop_index(op.f("ix_inbox_entries_user_id_sequence_number"), table_name="inbox_entries")
+    op.drop_index(
+        op.f("ix_inbox_entries_user_id"),
+        table_name="inbox_entries",
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.drop_table("inbox_entries")
     op.drop_table("email_codes")
     op.drop_table("credit_entries")
     op.drop_index(op.f("ix_connections_next_sync_at"), table_name="connections")
@@ -905,6 +1036,15 @@ def downgrade() -> None:
     op.drop_table("claimed_payments")
     op.drop_index(op.f("ix_apple_grants_user_id"), table_name="apple_grants")
     op.drop_table("apple_grants")
+    op.drop_index(
+        op.f("ix_alerts_type_due_at"), table_name="alerts", postgresql_where=sa.text("due_at IS NOT NULL")
+    )
+    op.drop_index(
+        op.f("ix_alerts_symbol_watched_direction_threshold"),
+        table_name="alerts",
+        postgresql_where=sa.text("watched_direction IS NOT NULL"),
+    )
+    op.drop_table("alerts")
     op.drop_table("verified_mailboxes")
     op.drop_table("users")
     op.drop_index(op.f("ix_headlines_published_at_id"), table_name="headlines")

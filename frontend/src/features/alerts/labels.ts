@@ -1,9 +1,10 @@
+import { Big } from 'big.js';
+
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
 import type { AlertSummary, AlertType } from '@/services/api/generated';
 import { formatDate, formatDateTime } from '@/utils/dates';
 import { formatPrice } from '@/utils/numbers';
-import Big from 'big.js';
 
 export const ALERT_TYPES: Record<AlertType, { icon: IconName; label: string; tone: Tone }> = {
   briefing: { icon: 'sunrise', label: 'Morning briefing', tone: 'accent' },

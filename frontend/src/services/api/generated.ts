@@ -1,12 +1,12 @@
 import { baseApi as api } from './baseApi';
 export const addTagTypes = [
   'account',
+  'alerts',
   'performance',
   'plans',
   'trades',
   'auth',
   'billingCatalog',
-  'alerts',
   'connections',
   'reviews',
   'scan',
@@ -17,6 +17,7 @@ export const addTagTypes = [
   'imports',
   'importPreviews',
   'exports',
+  'inbox',
   'ruleCatalog',
 ] as const;
 const injectedRtkApi = api
@@ -35,7 +36,7 @@ const injectedRtkApi = api
       }),
       updateAccount: build.mutation<UpdateAccountApiResponse, UpdateAccountApiArg>({
         query: (queryArg) => ({ url: `/account`, method: 'PATCH', body: queryArg.accountUpdate }),
-        invalidatesTags: ['account', 'performance', 'plans', 'trades'],
+        invalidatesTags: ['account', 'alerts', 'performance', 'plans', 'trades'],
       }),
       acceptDisclaimer: build.mutation<AcceptDisclaimerApiResponse, AcceptDisclaimerApiArg>({
         query: () => ({ url: `/account/disclaimer`, method: 'POST' }),
@@ -52,6 +53,29 @@ const injectedRtkApi = api
       getAccountExport: build.query<GetAccountExportApiResponse, GetAccountExportApiArg>({
         query: () => ({ url: `/account/export` }),
         providesTags: ['account'],
+      }),
+      getAlerts: build.query<GetAlertsApiResponse, GetAlertsApiArg>({
+        query: () => ({ url: `/alerts` }),
+        providesTags: ['alerts'],
+      }),
+      createAlert: build.mutation<CreateAlertApiResponse, CreateAlertApiArg>({
+        query: (queryArg) => ({ url: `/alerts`, method: 'POST', body: queryArg.alertCreate }),
+        invalidatesTags: ['alerts'],
+      }),
+      updateAlert: build.mutation<UpdateAlertApiResponse, UpdateAlertApiArg>({
+        query: (queryArg) => ({
+          url: `/alerts/${encodeURIComponent(String(queryArg.alertId))}`,
+          method: 'PATCH',
+          body: queryArg.alertUpdate,
+        }),
+        invalidatesTags: ['alerts'],
+      }),
+      deleteAlert: build.mutation<DeleteAlertApiResponse, DeleteAlertApiArg>({
+        query: (queryArg) => ({
+          url: `/alerts/${encodeURIComponent(String(queryArg.alertId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['alerts'],
       }),
       signInWithApple: build.mutation<SignInWithAppleApiResponse, SignInWithAppleApiArg>({
         query: (queryArg) => ({ url: `/auth/apple`, method: 'POST', body: queryArg.appleSignIn }),
@@ -213,6 +237,32 @@ const injectedRtkApi = api
       exportTrades: build.query<ExportTradesApiResponse, ExportTradesApiArg>({
         query: () => ({ url: `/exports/trades` }),
         providesTags: ['exports'],
+      }),
+      listInboxItems: build.query<ListInboxItemsApiResponse, ListInboxItemsApiArg>({
+        query: (queryArg) => ({
+          url: `/inbox`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['inbox'],
+      }),
+      getInboxStatus: build.query<GetInboxStatusApiResponse, GetInboxStatusApiArg>({
+        query: () => ({ url: `/inbox/status` }),
+        providesTags: ['inbox'],
+      }),
+      markInboxRead: build.mutation<MarkInboxReadApiResponse, MarkInboxReadApiArg>({
+        query: (queryArg) => ({ url: `/inbox/read`, method: 'POST', body: queryArg.inboxSelection }),
+        invalidatesTags: ['inbox'],
+      }),
+      getBriefing: build.query<GetBriefingApiResponse, GetBriefingApiArg>({
+        query: (queryArg) => ({ url: `/inbox/${encodeURIComponent(String(queryArg.itemId))}/briefing` }),
+        providesTags: ['inbox'],
+      }),
+      updateInboxSettings: build.mutation<UpdateInboxSettingsApiResponse, UpdateInboxSettingsApiArg>({
+        query: (queryArg) => ({ url: `/inbox/settings`, method: 'PUT', body: queryArg.inboxSettings }),
+        invalidatesTags: ['alerts'],
       }),
       runRuleTest: build.query<RunRuleTestApiResponse, RunRuleTestApiArg>({
         query: (queryArg) => ({ url: `/rules/test`, method: 'POST', body: queryArg.ruleTestRequest }),
@@ -524,6 +574,21 @@ export type GetSettingOptionsApiResponse = /** status 200 Successful Response */
 export type GetSettingOptionsApiArg = void;
 export type GetAccountExportApiResponse = /** status 200 Successful Response */ unknown;
 export type GetAccountExportApiArg = void;
+export type GetAlertsApiResponse = /** status 200 Successful Response */ AlertOverview;
+export type GetAlertsApiArg = void;
+export type CreateAlertApiResponse = /** status 201 Successful Response */ AlertOverview;
+export type CreateAlertApiArg = {
+  alertCreate: AlertCreate;
+};
+export type UpdateAlertApiResponse = unknown;
+export type UpdateAlertApiArg = {
+  alertId: string;
+  alertUpdate: AlertUpdate;
+};
+export type DeleteAlertApiResponse = unknown;
+export type DeleteAlertApiArg = {
+  alertId: string;
+};
 export type SignInWithAppleApiResponse = /** status 200 Successful Response */ SessionToken;
 export type SignInWithAppleApiArg = {
   appleSignIn: AppleSignIn;
@@ -621,6 +686,25 @@ export type CommitImportApiArg = {
 };
 export type ExportTradesApiResponse = unknown;
 export type ExportTradesApiArg = void;
+export type ListInboxItemsApiResponse = /** status 200 Successful Response */ PageInboxItem;
+export type ListInboxItemsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetInboxStatusApiResponse = /** status 200 Successful Response */ InboxStatus;
+export type GetInboxStatusApiArg = void;
+export type MarkInboxReadApiResponse = unknown;
+export type MarkInboxReadApiArg = {
+  inboxSelection: InboxSelection;
+};
+export type GetBriefingApiResponse = /** status 200 Successful Response */ Briefing;
+export type GetBriefingApiArg = {
+  itemId: string;
+};
+export type UpdateInboxSettingsApiResponse = unknown;
+export type UpdateInboxSettingsApiArg = {
+  inboxSettings: InboxSettings;
+};
 export type RunRuleTestApiResponse = /** status 200 Successful Response */ RuleTest;
 export type RunRuleTestApiArg = {
   ruleTestRequest: RuleTestRequest;
@@ -905,6 +989,7 @@ export type ErrorResponse = {
     | 'selfInvite'
     | 'serviceUnavailable'
     | 'tooFewTrades'
+    | 'tooManyAlerts'
     | 'tooManyPlans'
     | 'tradeNotEditable'
     | 'unauthorized'
@@ -930,6 +1015,50 @@ export type SeenGrants = {
 export type SettingOptions = {
   timezones: string[];
   currencies: string[];
+};
+export type AlertType = 'price' | 'earnings' | 'rule' | 'briefing' | 'weeklyReview';
+export type AssetClass = 'stock' | 'crypto' | 'etf' | 'index' | 'commodity' | 'forex';
+export type AssetSummary = {
+  symbol: string;
+  displaySymbol: string;
+  name: string;
+  assetClass: AssetClass;
+  currency: string;
+  pricePrecision: number;
+};
+export type PriceDirection = 'above' | 'below';
+export type AlertSummary = {
+  id: string;
+  type: AlertType;
+  asset: AssetSummary | null;
+  threshold: number | null;
+  direction: PriceDirection | null;
+  localTime: string | null;
+  active: boolean;
+  /** The price was already beyond `threshold` when armed. */
+  isAwaitingReturn: boolean;
+  lastFiredAt: string | null;
+  nextEarningsDate: string | null;
+};
+export type Reminder = {
+  time: string;
+  title: string;
+  body: string;
+};
+export type AlertOverview = {
+  items: AlertSummary[];
+  isEmailEnabled: boolean;
+  reminders: Reminder[];
+};
+export type AlertCreate = {
+  type: 'price' | 'earnings';
+  symbol: string;
+  threshold?: number | null;
+  direction?: PriceDirection | null;
+};
+export type AlertUpdate = {
+  active?: boolean | null;
+  localTime?: string | null;
 };
 export type SessionToken = {
   token: string;
@@ -1319,6 +1448,84 @@ export type ImportAnswers2 = {
   columns?: MappedColumn[] | null;
   closingFillKeys?: string[];
 };
+export type InboxItem = {
+  id: string;
+  type: AlertType;
+  title: string;
+  body: string;
+  symbol: string | null;
+  tradeId: string | null;
+  reviewId: string | null;
+  createdAt: string;
+  readAt: string | null;
+};
+export type PageInboxItem = {
+  items: InboxItem[];
+  nextCursor: string | null;
+};
+export type InboxStatus = {
+  unreadCount: number;
+};
+export type InboxSelection = {
+  /** Null selects every item. */
+  itemId?: string | null;
+};
+export type ReviewFigures = {
+  firstDay: string;
+  lastDay: string;
+  currency: string;
+  tradeCount: number;
+  netPnl: string;
+  score: number | null;
+};
+export type Measure = 'money' | 'number' | 'minutes' | 'days' | 'clockTime' | 'weekday';
+export type LimitUsage = {
+  key: string;
+  title: string;
+  measure: Measure;
+  used: number;
+  limit: number;
+  /** `used` divided by `limit`; it can exceed 1. */
+  fraction: number;
+  /** Such as "$120 of $750". */
+  detail: string;
+  /** None for a limit that does not reset. */
+  periodStart: string | null;
+};
+export type Quote = {
+  symbol: string;
+  price: number;
+  change: number | null;
+  changePct: number | null;
+  asOf: string;
+  isLive: boolean;
+  isStale: boolean;
+  isMarketOpen: boolean;
+  isSimulated: boolean;
+};
+export type BriefingQuote = {
+  asset: AssetSummary;
+  quote: Quote;
+};
+export type BriefingEarnings = {
+  asset: AssetSummary;
+  day: string;
+};
+export type Briefing = {
+  day: string;
+  createdAt: string;
+  summary: string;
+  /** Null without a closed trade. */
+  yesterday: ReviewFigures | null;
+  limits: LimitUsage[];
+  /** Watched assets, largest move first. */
+  quotes: BriefingQuote[];
+  earnings: BriefingEarnings[];
+  headlines: NewsItem[];
+};
+export type InboxSettings = {
+  isEmailEnabled: boolean;
+};
 export type RuleTestGroup = {
   count: number;
   pnl: string;
@@ -1436,20 +1643,6 @@ export type RuleTestRequest = {
   /** Limits an entry condition to trades of one side. */
   direction?: Side | null;
 };
-export type Measure = 'money' | 'number' | 'minutes' | 'days' | 'clockTime' | 'weekday';
-export type LimitUsage = {
-  key: string;
-  title: string;
-  measure: Measure;
-  used: number;
-  limit: number;
-  /** `used` divided by `limit`; it can exceed 1. */
-  fraction: number;
-  /** Such as "$120 of $750". */
-  detail: string;
-  /** None for a limit that does not reset. */
-  periodStart: string | null;
-};
 export type PlanUsage = {
   planId: string | null;
   limits: LimitUsage[];
@@ -1470,15 +1663,6 @@ export type PagePriceLevel = {
   items: PriceLevel[];
   nextCursor: string | null;
 };
-export type AssetClass = 'stock' | 'crypto' | 'etf' | 'index' | 'commodity' | 'forex';
-export type AssetSummary = {
-  symbol: string;
-  displaySymbol: string;
-  name: string;
-  assetClass: AssetClass;
-  currency: string;
-  pricePrecision: number;
-};
 export type PageAssetSummary = {
   items: AssetSummary[];
   nextCursor: string | null;
@@ -1492,17 +1676,6 @@ export type AssetDetail = {
   pricePrecision: number;
   timeframes: Timeframe[];
   nextEarningsDate: string | null;
-};
-export type Quote = {
-  symbol: string;
-  price: number;
-  change: number | null;
-  changePct: number | null;
-  asOf: string;
-  isLive: boolean;
-  isStale: boolean;
-  isMarketOpen: boolean;
-  isSimulated: boolean;
 };
 export type PageQuote = {
   items: Quote[];
@@ -2279,6 +2452,11 @@ export const {
   useLazyGetSettingOptionsQuery,
   useGetAccountExportQuery,
   useLazyGetAccountExportQuery,
+  useGetAlertsQuery,
+  useLazyGetAlertsQuery,
+  useCreateAlertMutation,
+  useUpdateAlertMutation,
+  useDeleteAlertMutation,
   useSignInWithAppleMutation,
   useSignUpMutation,
   useSignInMutation,
@@ -2318,6 +2496,14 @@ export const {
   useCommitImportMutation,
   useExportTradesQuery,
   useLazyExportTradesQuery,
+  useListInboxItemsQuery,
+  useLazyListInboxItemsQuery,
+  useGetInboxStatusQuery,
+  useLazyGetInboxStatusQuery,
+  useMarkInboxReadMutation,
+  useGetBriefingQuery,
+  useLazyGetBriefingQuery,
+  useUpdateInboxSettingsMutation,
   useRunRuleTestQuery,
   useLazyRunRuleTestQuery,
   useGetPlanUsageQuery,
