@@ -8,32 +8,33 @@ from celery import Celery
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic.alias_generators import to_camel
-from redis import Redis
-from redis.backoff import NoBackoff
-from redis.retry import Retry
+from sqlalchemy.orm import configure_mappers
 
 from app.core.body_limit import BodyLimitMiddleware
 from app.core.celery_queue import CeleryJobQueue, create_celery_client
+from app.core.circuit_breaker import CircuitBreaker
 from app.core.clock import SystemClock
 from app.core.database import create_database_engine
 from app.core.error_responses import ErrorResponse, add_error_handlers
 from app.core.job_handlers import JOB_HANDLERS, JobHandler
 from app.core.providers import Providers
+from app.core.redis_client import RETRY_INTERVAL_SECONDS, create_redis_client
 from app.core.runtime import Runtime
 from app.core.settings import Settings
+from app.data.assets import list_assets
 from app.discovery import import_feature_modules, register_features
+from app.engines.market.calendars import get_schedule
 
 
 def create_runtime(settings: Settings, providers: Providers) -> Runtime:
     register_features()
+    circuit_breaker = CircuitBreaker(RETRY_INTERVAL_SECONDS)
     return Runtime(
         settings=settings,
         clock=SystemClock(),
         engine=create_database_engine(settings),
-        redis=Redis.from_url(
-            settings.redis_url, socket_connect_timeout=2, socket_timeout=5, retry=Retry(NoBackoff(), 1)
-        ),
-        job_queue=CeleryJobQueue(settings),
+        redis=create_redis_client(settings.redis_url, circuit_breaker),
+        job_queue=CeleryJobQueue(settings, circuit_breaker),
         providers=providers,
     )
 
@@ -64,7 +65,7 @@ def create_api(runtime: Runtime) -> FastAPI:
         allow_methods=["*"],
         allow_headers=["*"],
     )
-    _freeze_startup_objects()
+    _warm_up_process()
     return api
 
 
@@ -83,12 +84,16 @@ def create_worker(runtime: Runtime) -> Celery:
                 "schedule": job.interval,
                 "options": {"queue": job.queue.value, "expires": job.interval.total_seconds()},
             }
-    _freeze_startup_objects()
+    _warm_up_process()
     return celery
 
 
-def _freeze_startup_objects() -> None:
-    """Exempt imported modules from garbage collection, which otherwise doubles the time of bulk work."""
+def _warm_up_process() -> None:
+    """Do the one-time work that would otherwise delay the first request or job."""
+    configure_mappers()
+    for calendar in {asset.calendar for asset in list_assets()}:
+        get_schedule(calendar)
+    # Collecting the objects of imported modules again and again doubles the time of bulk work.
     gc.collect()
     gc.freeze()
 

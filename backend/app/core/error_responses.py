@@ -10,6 +10,7 @@ from pydantic import Field
 from sqlalchemy.exc import DataError, OperationalError
 from starlette.exceptions import HTTPException
 
+from app.core.circuit_breaker import CircuitOpenError
 from app.core.errors import (
     ApiError,
     BodyTooLargeError,
@@ -63,6 +64,7 @@ def add_error_handlers(app: FastAPI) -> None:
         return build_error_response(InvalidRequestError(message))
 
     @app.exception_handler(OperationalError)
+    @app.exception_handler(CircuitOpenError)
     @app.exception_handler(redis.ConnectionError)
     @app.exception_handler(redis.TimeoutError)
     async def handle_store_outage(request: Request, error: Exception) -> JSONResponse:

@@ -1,8 +1,15 @@
 """Settings that every process needs. Each provider declares its own beside its adapter."""
 
+from functools import cache
+
 from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
+
+
+@cache
+def _parse_database_url(url: str) -> URL:
+    return make_url(url).set(drivername="postgresql+psycopg")
 
 
 class StoreSettings(BaseSettings):
@@ -15,7 +22,7 @@ class StoreSettings(BaseSettings):
 
     @property
     def sqlalchemy_url(self) -> URL:
-        return make_url(self.database_url).set(drivername="postgresql+psycopg")
+        return _parse_database_url(self.database_url)
 
     @property
     def redis_prefix(self) -> str:

@@ -8,6 +8,7 @@ import anyio
 from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
 
 from app.core.errors import UnauthorizedError
 from app.core.runtime import Runtime
@@ -89,3 +90,6 @@ async def open_live_socket(socket: WebSocket) -> None:
     except* (UnauthorizedError, ValidationError, TimeoutError) as errors:
         with suppress(WebSocketDisconnect):
             await socket.close(status.WS_1008_POLICY_VIOLATION, type(errors.exceptions[0]).__name__)
+    except* OperationalError:
+        with suppress(WebSocketDisconnect):
+            await socket.close(status.WS_1013_TRY_AGAIN_LATER)

@@ -6,6 +6,7 @@ from itertools import groupby
 from typing import NamedTuple, cast
 
 from pydantic import TypeAdapter
+from redis import RedisError
 from sqlalchemy import select, true
 
 from app.core.runtime import Context
@@ -44,7 +45,11 @@ def _read_ticks(context: Context, symbols: list[str], is_simulated: bool) -> dic
     if not symbols:
         return {}
     key = _build_ticks_key(context, is_simulated)
-    entries = cast(list[bytes | None], context.runtime.redis.hmget(key, symbols))
+    try:
+        entries = cast(list[bytes | None], context.runtime.redis.hmget(key, symbols))
+    except RedisError:
+        # The quotes fall back to the stored bars, and are not marked as live.
+        return {}
     return {tick.symbol: tick for tick in map(_TICK_ADAPTER.validate_json, filter(None, entries))}
 
 

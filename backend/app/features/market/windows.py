@@ -4,14 +4,14 @@ An entry starts with the `SeriesState.version` that it was built from. A reader 
 database and rebuilds a missing or outdated entry from the bar rows, so nothing needs invalidating.
 """
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
-from typing import cast
 
 import numpy as np
 from sqlalchemy import func, select
 
+from app.core.redis_client import read_cache_entries, write_cache_entries
 from app.core.runtime import Context, Runtime
 from app.engines.market.types import EMPTY_SERIES, BarSeries, Timeframe
 from app.features.market.bar_rows import select_bars
@@ -48,17 +48,6 @@ def _unpack_window(entry: bytes | None, version: int) -> BarSeries | None:
     return BarSeries.from_matrix(np.frombuffer(entry, np.float64, offset=_VERSION_BYTE_COUNT).reshape(6, -1))
 
 
-def _read_entries(runtime: Runtime, keys: Sequence[str]) -> list[bytes | None]:
-    return cast(list[bytes | None], runtime.redis.mget(keys)) if keys else []
-
-
-def _write_entries(runtime: Runtime, entries: Mapping[str, bytes]) -> None:
-    with runtime.redis.pipeline(transaction=False) as pipeline:
-        for key, entry in entries.items():
-            pipeline.set(key, entry, ex=_ENTRY_LIFETIME)
-        pipeline.execute()
-
-
 def get_data_version(context: Context, timeframe: Timeframe) -> str:
     """Return a token that changes whenever the result of `read_windows` for `timeframe` may change."""
     version_sum, last_close_time = context.session.execute(
@@ -86,7 +75,9 @@ def read_windows(
     keys = {symbol: _build_key(context.runtime, symbol, timeframe) for symbol in versions}
     windows = {
         symbol: window
-        for symbol, entry in zip(keys, _read_entries(context.runtime, list(keys.values())), strict=True)
+        for symbol, entry in zip(
+            keys, read_cache_entries(context.runtime.redis, list(keys.values())), strict=True
+        )
         if (window := _unpack_window(entry, versions[symbol])) is not None
     }
     missing_symbols = [state.symbol for state in states if state.symbol not in windows]
@@ -96,7 +87,7 @@ def read_windows(
         entries = {
             keys[symbol]: _pack_window(versions[symbol], rebuilt[symbol]) for symbol in keys & rebuilt.keys()
         }
-        _write_entries(context.runtime, entries)
+        write_cache_entries(context.runtime.redis, entries, _ENTRY_LIFETIME)
         windows |= rebuilt
     return windows
 
@@ -105,7 +96,7 @@ def extend_windows(runtime: Runtime, appends: Sequence[WindowAppend]) -> None:
     """Bring cached windows to their new versions, so that the next reader does not have to read rows."""
     keys = [_build_key(runtime, append.symbol, append.timeframe) for append in appends]
     entries = {}
-    for key, entry, append in zip(keys, _read_entries(runtime, keys), appends, strict=True):
+    for key, entry, append in zip(keys, read_cache_entries(runtime.redis, keys), appends, strict=True):
         window = (
             EMPTY_SERIES
             if append.previous_version is None
@@ -117,4 +108,4 @@ def extend_windows(runtime: Runtime, appends: Sequence[WindowAppend]) -> None:
             matrix = np.hstack([earlier_bars.to_matrix(), append.series.to_matrix()])
             extended = BarSeries.from_matrix(matrix[:, -WINDOW_BAR_COUNT:])
             entries[key] = _pack_window(append.version, extended.trim_at_last_gap())
-    _write_entries(runtime, entries)
+    write_cache_entries(runtime.redis, entries, _ENTRY_LIFETIME)

@@ -7,10 +7,10 @@ import hashlib
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
-from typing import cast
 
 import numpy as np
 
+from app.core.redis_client import read_cache_entries, write_cache_entries
 from app.core.runtime import Context
 from app.data.assets import list_assets
 from app.engines.indicators.condition import Condition
@@ -70,7 +70,7 @@ def _load_timeframe(
         "scan", _hash_layout(), timeframe, get_data_version(context, timeframe)
     )
     keys = {name: f"{prefix}:{name}" for name in ("prices", *conditions)}
-    entries = dict(zip(keys, cast(list[bytes | None], redis.mget(keys.values())), strict=True))
+    entries = dict(zip(keys, read_cache_entries(redis, list(keys.values())), strict=True))
     tables = {
         name: np.frombuffer(entry, CONDITION_DTYPE if name in conditions else PRICE_DTYPE)
         for name, entry in entries.items()
@@ -81,10 +81,8 @@ def _load_timeframe(
         missing = {name: condition for name, condition in conditions.items() if name not in tables}
         computed = dict(zip(missing, tabulate_conditions(list(missing.values()), histories), strict=True))
         computed["prices"] = tabulate_prices(histories)
-        with redis.pipeline(transaction=False) as pipeline:
-            for name, table in computed.items():
-                pipeline.set(keys[name], table.tobytes(), ex=timeframe.duration)
-            pipeline.execute()
+        new_entries = {keys[name]: table.tobytes() for name, table in computed.items()}
+        write_cache_entries(redis, new_entries, timeframe.duration)
         tables |= computed
     prices = tables.pop("prices")
     return tables, prices
