@@ -77,8 +77,10 @@ def run_worker(settings: DevSettings, process_count: int = 2) -> Iterator[subpro
     with (
         _run_module(settings, "celery", "--quiet", "--app=dev.worker", "worker", *options) as process,
         create_celery_client(settings) as celery,
+        # A pooled connection could date from before a restart of Redis.
+        celery.connection_for_write() as connection,
     ):
-        wait_until(lambda: celery.control.ping(timeout=0.2), _START_TIMEOUT_SECONDS)
+        wait_until(lambda: celery.control.ping(timeout=0.2, connection=connection), _START_TIMEOUT_SECONDS)
         yield process
 
 
