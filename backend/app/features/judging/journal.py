@@ -12,7 +12,7 @@ from sqlalchemy import ColumnElement, Text, case, cast, select
 
 from app.core.runtime import Context
 from app.engines.calendar_periods import get_day_start, get_local_date, get_monday
-from app.engines.positions.money import divide
+from app.engines.positions.money import divide, is_on_loss_side
 from app.engines.positions.types import ZERO, InstrumentKind, Side
 from app.engines.rules.discipline import MAX_COOLDOWN
 from app.engines.rules.facts import HistoryFacts, Realization, Stage, TradeFacts
@@ -112,7 +112,10 @@ def _build_facts(row: _TradeRow) -> TradeFacts:
         position_value=_convert_to_base(row.peak_value, row.base_rate),
         reports_stops=row.reports_stops,
         has_stop=row.has_stop,
-        initial_stop=row.initial_stop,
+        # A fill or an added entry beyond the stop leaves no risk to measure.
+        initial_stop=row.initial_stop
+        if row.initial_stop is not None and is_on_loss_side(row.side, row.entry, row.initial_stop)
+        else None,
         target=row.target,
         risk=_convert_to_base(row.risk, row.base_rate),
         r_multiple=divide(row.pnl, row.initial_risk) if row.pnl is not None and row.initial_risk else None,

@@ -36,15 +36,20 @@ from app.features.judging.versions import VersionSelector
 from app.features.plans.models import Plan
 from app.features.plans.rules import EnabledRules, get_enabled_rules
 from app.features.plans.service import list_plans_with_deleted
+from app.features.trades.exchange_rates import RateTable
 
 # A rule broken longer ago than this is history, not news.
 _ANNOUNCEMENT_PERIOD = timedelta(days=1)
 
 
-def _select_account_size(user: User, previous: PreviousJudgement | None) -> Decimal | None:
-    if previous is None or previous.account_size is None or previous.currency != user.base_currency:
+def _select_account_size(
+    user: User, trade: JournalTrade, previous: PreviousJudgement | None, rates: RateTable
+) -> Decimal | None:
+    """Return the size to store with the judgement. None leaves it to the user's next account size."""
+    if previous is None or previous.account_size is None:
         return user.account_size
-    return previous.account_size
+    rate = rates.find_rate(previous.currency, trade.facts.closed_at or trade.facts.opened_at)
+    return None if rate is None else previous.account_size * rate
 
 
 def _keep_condition_verdicts(judgement: Judgement) -> None:
@@ -64,7 +69,10 @@ def _evaluate_group(
 ) -> None:
     checks_conditions = is_by_setup and user.limits.has_entry_condition_checks
     zone = user.zone
-    inputs = [RuleInput(item.trade.facts, item.trade.history, item.account_size, zone) for item in judgements]
+    inputs = [
+        RuleInput(item.trade.facts, item.trade.history, item.account_size or user.account_size, zone)
+        for item in judgements
+    ]
     all_verdicts = evaluate_rules(
         context, rules if checks_conditions else replace(rules, conditions={}), inputs
     )
@@ -111,7 +119,7 @@ def _replace_judgements(
 ) -> list[BrokenRule]:
     """Judge `trades`, whose stored judgements are those that meet `criterion`."""
     previous_judgements = delete_judgements(context, user, criterion)
-    selector = VersionSelector(plans)
+    selector, rates = VersionSelector(plans), RateTable(context, user)
 
     judgements: list[Judgement] = []
     groups: defaultdict[tuple[UUID, bool], list[Judgement]] = defaultdict(list)
@@ -121,7 +129,11 @@ def _replace_judgements(
         version = selector.select_version(trade, previous)
         version_id = None if version is None else version.id
         judgement = Judgement(
-            trade, previous, version_id, _select_account_size(user, previous), TradeVerdicts({}, {})
+            trade,
+            previous,
+            version_id,
+            _select_account_size(user, trade, previous, rates),
+            TradeVerdicts({}, {}),
         )
         judgements.append(judgement)
         if version is not None:
