@@ -3,6 +3,17 @@
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
+# A date without a time is stored at this time, which falls on that date from UTC-10 to UTC+13.
+DATE_ANCHOR_TIME = time(10, 30, tzinfo=UTC)
+# An exchange's date lasts from the Sydney open to the end of extended hours in New York.
+DATE_SPAN_BEFORE = timedelta(hours=12)
+DATE_SPAN_AFTER = timedelta(hours=15)
+
+
+def is_within_date(instant: datetime, date_anchor: datetime) -> bool:
+    """Return whether an exchange may give `instant` the date that `date_anchor` stands for."""
+    return date_anchor - DATE_SPAN_BEFORE <= instant <= date_anchor + DATE_SPAN_AFTER
+
 
 def get_local_date(instant: datetime, timezone: ZoneInfo) -> date:
     return instant.astimezone(timezone).date()

@@ -6,6 +6,7 @@ from decimal import Decimal
 
 import pytest
 
+from app.engines.calendar_periods import DATE_ANCHOR_TIME
 from app.engines.importers.reconciliation import compare_pnl, list_invalid_rows
 from app.engines.positions.grouping import group_activity
 from tests.imports.support import CASES_DIRECTORY, parse_text, read_case
@@ -24,7 +25,7 @@ def round_number(value):
 def parse_instant(text):
     if text is None:
         return None
-    instant = datetime.fromisoformat(text if "T" in text else f"{text}T12:00")
+    instant = datetime.fromisoformat(text if "T" in text else f"{text}T{DATE_ANCHOR_TIME}")
     return instant if instant.tzinfo else instant.replace(tzinfo=UTC)
 
 

@@ -207,7 +207,7 @@ def add_round_trips(table: Table, columns: RoundTripColumns) -> list[RoundTrip]:
     is_open, has_no_opening = _match_missing(closing.instants), _match_missing(opening.instants)
     table.reject_rows(is_open & has_no_opening, "the date is empty")
     table.reject_rows(columns.quantities == ZERO, "the quantity is zero")
-    # An end without a time of day is placed at noon, so only its day can be compared.
+    # An end without a time of day has a nominal one, so only its day can be compared.
     is_timed = opening.has_time_of_day.astype(bool) & closing.has_time_of_day.astype(bool)
     is_reversed = [
         bool(start and end) and (end < start if has_times else (start - end).days > 0)

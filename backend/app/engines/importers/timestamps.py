@@ -10,6 +10,7 @@ from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta, timezone, tzinfo
 from functools import cache
 
+from app.engines.calendar_periods import DATE_ANCHOR_TIME
 from app.engines.importers.errors import AmbiguousDateOrderError
 from app.engines.importers.types import DateOrder
 
@@ -28,8 +29,6 @@ _HOURS_BY_ZONE_NAME = {
 _MONTH_NAMES = "jan feb mar apr may jun jul aug sep oct nov dec"
 _WEEKDAY = re.compile(r"^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*", re.IGNORECASE)
 _DATE_PART = re.compile(r"(\d{1,8})(?:st|nd|rd|th)?|([a-z]{3,9})", re.ASCII)
-# A date without a time is placed at noon, so that it is the same day in most other zones.
-_NOON = "12"
 
 
 @dataclass(frozen=True)
@@ -159,12 +158,14 @@ def parse_timestamps(
 
     @cache
     def parse_hour(date_text: str, hour_text: str, suffix: str) -> tuple[datetime, str] | None:
-        day, hour = days[date_text], int(hour_text or _NOON)
+        day = days[date_text]
+        if not hour_text:
+            return None if day is None else (datetime.combine(day, DATE_ANCHOR_TIME), f"{day}T12")
+        hour = int(hour_text)
         if meridiem := _MERIDIEM.match(suffix):
             hour = hour % 12 + (12 if meridiem[1] in "pP" else 0)
         zone_text = _MERIDIEM.sub("", suffix).strip()
-        default_zone = stated_zone if stated_zone and hour_text else user_zone
-        zone = parse_zone(zone_text) if zone_text else default_zone
+        zone = parse_zone(zone_text) if zone_text else stated_zone or user_zone
         if day is None or hour > 23 or zone is None:
             return None
         used_zones.add(zone)

@@ -1,5 +1,7 @@
 """The CSV export of a user's journal."""
 
+from collections import Counter
+
 from sqlalchemy import select
 from sqlalchemy.orm import defer
 
@@ -9,6 +11,8 @@ from app.engines.importers.types import ParsedFile
 from app.engines.positions.types import RoundTrip
 from app.features.accounts.models import User
 from app.features.trades.models import Trade, TradeStatus
+
+_UUID_PATTERN = "^[0-9a-f-]{36}$"
 
 
 def export_journal(context: Context, user: User) -> str:
@@ -48,10 +52,33 @@ def _convert_trade(trade: Trade) -> RoundTrip:
 
 
 def remove_own_trades(context: Context, user: User, parsed: ParsedFile) -> int:
-    """Remove the rows of an export that the user's journal still has, and return their number."""
+    """Remove the rows of an export that the user's journal has, and return their number.
+
+    A trade that was imported again has a new id, so the remaining rows are matched by their opening.
+    """
     if parsed.format_id != evenkeel.FORMAT_ID:
         return 0
+    query = select(Trade.id, Trade.account, Trade.symbol, Trade.side, Trade.qty, Trade.opened_at).where(
+        Trade.user_id == user.id,
+        Trade.status != TradeStatus.PLANNED,
+        # The rows of an earlier export are matched by key, which lets a closed row replace an open one.
+        Trade.restart_at.is_not(None) | ~Trade.position_key.regexp_match(_UUID_PATTERN),
+    )
+    openings = {str(trade_id): tuple(opening) for trade_id, *opening in context.session.execute(query)}
     trade_ids = set(map(str, context.session.scalars(select(Trade.id).where(Trade.user_id == user.id))))
     trips = parsed.activity.round_trips
-    parsed.activity.round_trips = [trip for trip in trips if trip.key not in trade_ids]
+    exported_ids = {trip.key for trip in trips}
+    unclaimed = Counter(opening for trade_id, opening in openings.items() if trade_id not in exported_ids)
+    parsed.activity.round_trips = []
+    for trip in (trip for trip in trips if trip.key not in trade_ids):
+        opening = (
+            trip.account,
+            trip.instrument.symbol,
+            trip.side,
+            trip.qty,
+            trip.opened_at or trip.closed_at,
+        )
+        unclaimed[opening] -= 1
+        if unclaimed[opening] < 0:
+            parsed.activity.round_trips.append(trip)
     return len(trips) - len(parsed.activity.round_trips)

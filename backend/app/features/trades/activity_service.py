@@ -26,8 +26,12 @@ from app.features.trades.trade_writer import remove_imported_trade, write_deriva
 _CLAIM_RECORDS = text("""
     UPDATE activity_records
     SET batch_ids = array_append(array_remove(batch_ids, :batch_id), :batch_id),
-        aliases = array_remove(array_append(aliases, claim.alias), NULL)
-    FROM unnest(CAST(:ids AS bigint[]), CAST(:aliases AS text[])) AS claim (id, alias)
+        aliases = aliases || claim.new_aliases
+    FROM (
+        SELECT id, array_remove(array_agg(alias), NULL) AS new_aliases
+        FROM unnest(CAST(:ids AS bigint[]), CAST(:aliases AS text[])) AS pair (id, alias)
+        GROUP BY id
+    ) AS claim
     WHERE activity_records.id = claim.id
 """)
 
@@ -185,7 +189,11 @@ def _describe_outcome(activity: Activity, partition: Partition, derivation: Deri
         existing_trade_count=_count_existing_trades(activity, partition.duplicates),
         replaced_manual_count=sum(item.replaced_manual_trade is not None for item in assignments),
         new_record_count=len(partition.new_records),
-        orphan_closes=[fill for fill in activity.fills if id(fill) in derivation.orphan_identities],
+        orphan_closes=[
+            record.item
+            for record in partition.new_records
+            if id(record.item) in derivation.orphan_identities and isinstance(record.item, Fill)
+        ],
     )
 
 
@@ -201,14 +209,10 @@ def _count_existing_trades(activity: Activity, duplicates: list[Duplicate]) -> i
 
 def _claim_duplicates(context: Context, duplicates: list[Duplicate], batch_id: UUID) -> None:
     """Record that this batch holds the stored records too, so that undoing another batch keeps them."""
-    claims = {
-        item.record_id: item.new_alias
-        for item in duplicates
-        if item.new_alias or batch_id not in item.batch_ids
-    }
+    claims = [item for item in duplicates if item.new_alias or batch_id not in item.batch_ids]
     if claims:
-        parameters = {"batch_id": batch_id, "ids": list(claims), "aliases": list(claims.values())}
-        context.session.execute(_CLAIM_RECORDS, parameters)
+        ids, aliases = [item.record_id for item in claims], [item.new_alias for item in claims]
+        context.session.execute(_CLAIM_RECORDS, {"batch_id": batch_id, "ids": ids, "aliases": aliases})
 
 
 def _write_trades(

@@ -1,31 +1,44 @@
 """Separates incoming records from those that the connection already has."""
 
 from collections import defaultdict
-from collections.abc import Hashable
-from dataclasses import dataclass, field
-from datetime import datetime, timedelta
+from dataclasses import dataclass, field, replace
 from typing import Any
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import Row, Text, any_, cast, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from app.core.runtime import Context
-from app.engines.calendar_periods import get_local_date
-from app.engines.positions.types import Fill, Funding, InstrumentKind, RoundTrip, Split
+from app.engines.positions.matching import (
+    MAX_TIME_DIFFERENCE,
+    Item,
+    build_report,
+    is_account_named,
+    match_reports,
+    may_be_same_account,
+)
+from app.engines.positions.types import RoundTrip
 from app.features.accounts.models import User
-from app.features.trades.models import ActivityRecord, RecordKind
-from app.features.trades.records import IncomingRecord, Item, decode_item
-
-# Covers the whole local day of a record that has no time of day.
-_MATCH_MARGIN = timedelta(hours=25)
+from app.features.trades.filters import IS_NOT_CLOSED
+from app.features.trades.models import ActivityRecord, RecordKind, Trade
+from app.features.trades.records import IncomingRecord, decode_item, parse_book
 
 _StoredRow = Row[*tuple[Any, ...]]
+_COLUMNS = (
+    ActivityRecord.id,
+    ActivityRecord.kind,
+    ActivityRecord.book,
+    ActivityRecord.key,
+    ActivityRecord.source,
+    ActivityRecord.aliases,
+    ActivityRecord.batch_ids,
+)
 
 
 @dataclass(slots=True)
 class Duplicate:
+    """An order and its partial fills give one `Duplicate` for each partial fill."""
+
     incoming: IncomingRecord
     record_id: int
     batch_ids: list[UUID]
@@ -46,111 +59,120 @@ def partition_records(
     records: list[IncomingRecord],
     source: str,
 ) -> Partition:
-    """Match by key, then across sources by content. A stored record matches at most one of each source."""
+    """Match by key, then by content with the records whose keys cannot be compared."""
     unique_records: dict[tuple[RecordKind, str, str], IncomingRecord] = {}
     for record in records:
         unique_records.setdefault((record.kind, record.book, record.key), record)
     if connection_id is None or not records:
         return Partition(list(unique_records.values()))
 
-    partition = Partition()
-    columns = (ActivityRecord.id, ActivityRecord.kind, ActivityRecord.aliases, ActivityRecord.batch_ids)
+    duplicates = []
     keys = literal([record.key for record in unique_records.values()], ARRAY(Text))
-    by_key = select(*columns, ActivityRecord.book, ActivityRecord.key, ActivityRecord.source).where(
+    by_key = select(*_COLUMNS).where(
         ActivityRecord.connection_id == connection_id, ActivityRecord.key == any_(keys)
     )
     for row in context.session.execute(by_key):
         if incoming := unique_records.pop((row.kind, row.book, row.key), None):
-            partition.duplicates.append(_build_duplicate(incoming, row, source, row.source == source))
+            duplicates.append(_build_duplicate(incoming, row, source))
     if not unique_records:
-        return partition
+        return Partition([], duplicates)
 
-    times = [record.occurred_at for record in unique_records.values()]
+    remaining = list(unique_records.values())
+    start_at = min(record.occurred_at for record in remaining) - MAX_TIME_DIFFERENCE
+    end_at = max(record.occurred_at for record in remaining) + MAX_TIME_DIFFERENCE
     payload = cast(ActivityRecord.payload, Text).label("payload")
-    by_time = select(*columns, ActivityRecord.occurred_at, payload).where(
+    by_time = select(*_COLUMNS, ActivityRecord.occurred_at, payload).where(
         ActivityRecord.user_id == user.id,
-        ActivityRecord.occurred_at.between(min(times) - _MATCH_MARGIN, max(times) + _MATCH_MARGIN),
+        ActivityRecord.occurred_at.between(start_at, end_at),
         ActivityRecord.connection_id == connection_id,
-        ActivityRecord.source != source,
     )
-    candidates = _Candidates(user.zone, source)
-    matched_ids = {duplicate.record_id for duplicate in partition.duplicates}
-    for candidate in context.session.execute(by_time.order_by(ActivityRecord.id.desc())):
-        if candidate.id not in matched_ids:
-            candidates.add_row(candidate)
-    for incoming in unique_records.values():
-        if match := candidates.take_match(incoming):
-            partition.duplicates.append(_build_duplicate(incoming, match, source, is_same_source=False))
-        else:
-            partition.new_records.append(incoming)
-    return partition
+    matched_ids = {duplicate.record_id for duplicate in duplicates}
+    rows = context.session.execute(by_time.order_by(ActivityRecord.id))
+    duplicates += _match_contents(remaining, [row for row in rows if row.id not in matched_ids], source)
+    matched_identities = {id(duplicate.incoming) for duplicate in duplicates}
+    new_records = [record for record in remaining if id(record) not in matched_identities]
+    return Partition(_join_open_books(context, user, connection_id, new_records), duplicates)
 
 
-def _build_duplicate(
-    incoming: IncomingRecord, row: _StoredRow, source: str, is_same_source: bool
-) -> Duplicate:
+def _build_duplicate(incoming: IncomingRecord, row: _StoredRow, source: str) -> Duplicate:
     alias = f"{source}:{incoming.key}"
-    is_known = is_same_source or alias in row.aliases
+    is_known = (row.source, row.key, row.book) == (
+        source,
+        incoming.key,
+        incoming.book,
+    ) or alias in row.aliases
     return Duplicate(incoming, row.id, row.batch_ids, None if is_known else alias)
 
 
-class _Candidates:
-    """Stored records of other sources, indexed by content and second, or date if they have no time."""
+def _describe_key_scheme(item: Item) -> tuple[bool, bool]:
+    """Exports of one format have comparable keys only if both or neither state ids, and accounts."""
+    return "#" in item.key, is_account_named(item.account)
 
-    def __init__(self, zone: ZoneInfo, source: str) -> None:
-        self._zone = zone
-        self._alias_prefix = f"{source}:"
-        self._rows: dict[Hashable, list[tuple[str, _StoredRow]]] = defaultdict(list)
-        self._taken_ids: set[int] = set()
 
-    def add_row(self, row: _StoredRow) -> None:
+def _match_contents(records: list[IncomingRecord], rows: list[_StoredRow], source: str) -> list[Duplicate]:
+    """A stored record that `source` has reported before matches only the keys that it had there."""
+    if not rows:
+        return []
+    key_schemes = {_describe_key_scheme(record.item) for record in records}
+    alias_prefix = f"{source}:"
+    rows_by_alias: dict[tuple[RecordKind, str, str], list[tuple[str, _StoredRow]]] = defaultdict(list)
+    stored = {}
+    for row in rows:
         item = decode_item(row.kind, row.payload)
-        content, day = _describe_content(item), get_local_date(row.occurred_at, self._zone)
-        aliases = [alias for alias in row.aliases if alias.startswith(self._alias_prefix)]
-        indexes: list[Hashable]
-        if aliases:
-            indexes = [(content, aliases[0])]
-        elif _has_time_of_day(item):
-            indexes = [(content, _truncate_to_second(row.occurred_at)), (content, day, True)]
-        else:
-            indexes = [(content, day, False)]
-        for index in indexes:
-            self._rows[index].append((item.account, row))
+        if aliases := [alias for alias in row.aliases if alias.startswith(alias_prefix)]:
+            for alias in aliases:
+                rows_by_alias[row.kind, parse_book(row.book).symbol, alias].append((item.account, row))
+        elif row.source != source or _describe_key_scheme(item) not in key_schemes:
+            stored[build_report(item, row.occurred_at)] = row
 
-    def take_match(self, incoming: IncomingRecord) -> _StoredRow | None:
-        if not self._rows:
-            return None
-        item, time = incoming.item, incoming.occurred_at
-        content, day = _describe_content(item), get_local_date(time, self._zone)
-        timed_index = (content, _truncate_to_second(time)) if _has_time_of_day(item) else (content, day, True)
-        for index in ((content, self._alias_prefix + incoming.key), timed_index, (content, day, False)):
-            entries = self._rows.get(index, [])
-            for entry_index in reversed(range(len(entries))):
-                account, row = entries[entry_index]
-                is_same_account = account == item.account or "" in (account, item.account)
-                if is_same_account and row.id not in self._taken_ids:
-                    del entries[entry_index]
-                    self._taken_ids.add(row.id)
-                    return row
-        return None
+    duplicates = []
+    incoming = {}
+    for record in records:
+        entries = rows_by_alias.get(
+            (record.kind, parse_book(record.book).symbol, alias_prefix + record.key), []
+        )
+        known_rows = [row for account, row in entries if may_be_same_account(account, record.item.account)]
+        duplicates += [_build_duplicate(record, row, source) for row in known_rows]
+        if stored and not known_rows:
+            incoming[build_report(record.item, record.occurred_at)] = record
+    return duplicates + [
+        _build_duplicate(incoming[incoming_report], stored[stored_report], source)
+        for match in match_reports(list(incoming), list(stored))
+        for incoming_report in match.incoming
+        for stored_report in match.stored
+    ]
 
 
-def _describe_content(item: Item) -> Hashable:
-    match item:
-        case Fill(instrument=instrument):
-            is_spot = instrument.kind is InstrumentKind.CRYPTO_SPOT
-            return RecordKind.FILL, instrument.symbol, is_spot, item.signed_qty, item.price
-        case RoundTrip(instrument=instrument):
-            return RecordKind.ROUND_TRIP, instrument.symbol, item.side, item.qty, item.entry, item.exit
-        case Funding():
-            return RecordKind.FUNDING, item.symbol, item.cost
-        case Split():
-            return RecordKind.SPLIT, item.symbol
-
-
-def _has_time_of_day(item: Item) -> bool:
-    return item.has_time_of_day if isinstance(item, Fill | RoundTrip) else isinstance(item, Funding)
-
-
-def _truncate_to_second(time: datetime) -> int:
-    return int(time.timestamp())
+def _join_open_books(
+    context: Context, user: User, connection_id: UUID, records: list[IncomingRecord]
+) -> list[IncomingRecord]:
+    """Let a source that names the account continue the positions of one that does not, and the reverse."""
+    incoming_books = {record.book for record in records if not isinstance(record.item, RoundTrip)}
+    if not incoming_books:
+        return records
+    open_books = select(Trade.book).where(
+        Trade.user_id == user.id, IS_NOT_CLOSED, Trade.connection_id == connection_id
+    )
+    orphan_books = select(ActivityRecord.book).where(
+        ActivityRecord.user_id == user.id,
+        ActivityRecord.is_orphan_close,
+        ActivityRecord.connection_id == connection_id,
+    )
+    stored_books = set(context.session.scalars(open_books.union(orphan_books)))
+    books_by_instrument: dict[tuple[str, str], set[str]] = defaultdict(set)
+    for book in stored_books | incoming_books:
+        symbol, _account, suffix = parse_book(book)
+        books_by_instrument[symbol, suffix].add(book)
+    new_books = {}
+    for books in books_by_instrument.values():
+        # With a third account, nothing shows which one the unnamed account is.
+        if len(books) == 2 and len(books & stored_books) == 1 and not books <= incoming_books:
+            [stored_book], [incoming_book] = books & stored_books, books - stored_books
+            if may_be_same_account(parse_book(stored_book).account, parse_book(incoming_book).account):
+                new_books[incoming_book] = stored_book
+    return [
+        replace(record, book=book, item=replace(record.item, account=parse_book(book).account))
+        if (book := new_books.get(record.book))
+        else record
+        for record in records
+    ]

@@ -2,9 +2,10 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import case, func, select
 
 from app.core.runtime import Context
+from app.engines.calendar_periods import DATE_SPAN_AFTER
 from app.features.accounts.models import User
 from app.features.trades.models import LinkState, Trade, TradeStatus
 from app.features.trades.stops import copy_stops, reset_stop
@@ -18,18 +19,23 @@ def link_planned_trades(context: Context, user: User, start_at: datetime, end_at
         Trade.user_id == user.id,
         Trade.connection_id.is_(None),
         Trade.link_state == LinkState.PENDING,
-        Trade.opened_at.between(start_at - LINK_WINDOW, end_at),
+        Trade.opened_at.between(start_at - LINK_WINDOW, end_at + DATE_SPAN_AFTER),
     )
     linked_trades = []
     # Of two plans for one trade, the newer one is the revision.
     for planned in context.session.scalars(pending_query.order_by(Trade.opened_at.desc())).all():
+        # A trade without a time of day may have opened at any time of its date.
+        earliest_entry = case(
+            (Trade.has_time_of_day, planned.opened_at), else_=planned.opened_at - DATE_SPAN_AFTER
+        )
         match_query = select(Trade).where(
             Trade.user_id == user.id,
             Trade.status != TradeStatus.PLANNED,
             Trade.planned_trade_id.is_(None),
             Trade.side == planned.side,
             func.coalesce(Trade.asset_symbol, Trade.symbol) == (planned.asset_symbol or planned.symbol),
-            Trade.opened_at.between(planned.opened_at, planned.opened_at + LINK_WINDOW),
+            Trade.opened_at.between(planned.opened_at - DATE_SPAN_AFTER, planned.opened_at + LINK_WINDOW),
+            Trade.opened_at >= earliest_entry,
         )
         if trade := context.session.scalar(match_query.order_by(Trade.opened_at).limit(1)):
             planned.link_state = LinkState.LINKED

@@ -3,10 +3,11 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Any
+from typing import Any, NamedTuple
 
 from pydantic import TypeAdapter
 
+from app.engines.positions.matching import Item
 from app.engines.positions.types import (
     Activity,
     Fill,
@@ -17,8 +18,6 @@ from app.engines.positions.types import (
     Split,
 )
 from app.features.trades.models import RecordKind
-
-Item = Fill | RoundTrip | Funding | Split
 
 _ADAPTERS: dict[RecordKind, TypeAdapter[Any]] = {
     RecordKind.FILL: TypeAdapter(Fill),
@@ -35,6 +34,20 @@ class IncomingRecord:
     key: str
     occurred_at: datetime
     item: Item
+
+
+class BookParts(NamedTuple):
+    symbol: str
+    account: str
+    suffix: str
+
+    @property
+    def is_round_trip(self) -> bool:
+        return self.suffix.startswith("#")
+
+
+def parse_book(book: str) -> BookParts:
+    return BookParts(*book.split("|", 2))
 
 
 def format_book(account: str, symbol: str, kind: InstrumentKind | None = None) -> str:
