@@ -11,16 +11,22 @@ from PIL import Image
 
 from app.core.runtime import Runtime
 from app.engines.market.types import BarBatch, Timeframe
+from app.features.accounts.models import User
+from app.features.alerts.briefing import build_briefing
+from app.features.billing.catalog import PRO_MONTHLY
+from app.features.inbox.service import deliver_messages
 from app.features.market.bar_store import store_bars
 from app.features.market.service import get_asset
 from dev.processes import wait_until
 from dev.stand_ins.market_feed import SimulatedMarketFeed
+from dev.stand_ins.receipts import build_fake_receipt
 
 SAMPLE_SYMBOL = "KO"
 SAMPLE_API_KEY = "read-only"
 SAMPLE_API_SECRET = "sample-api-secret"
 SAMPLE_PLAN = {"name": "Sample plan", "template": "breakout", "direction": "long"}
 SAMPLE_TRADE = {"symbol": SAMPLE_SYMBOL, "side": "long", "qty": "10", "entry": "60", "stop": "59"}
+SAMPLE_ALERT = {"type": "price", "symbol": SAMPLE_SYMBOL, "threshold": 500, "direction": "above"}
 SAMPLE_KEY = {"venue": "kraken", "apiKey": SAMPLE_API_KEY, "apiSecret": SAMPLE_API_SECRET}
 # 20 trades, which is enough for a review.
 SAMPLE_CSV = b"Time,Symbol,Side,Quantity,Price,Fee\n" + b"".join(
@@ -42,6 +48,10 @@ class SampleAccount:
     report_id: str
     review_id: str
     credit_grant_id: str
+    alert_id: str
+    briefing_id: str
+    # Of a running subscription, and already submitted.
+    receipt: dict[str, str]
 
 
 def store_sample_bars(runtime: Runtime) -> None:
@@ -65,9 +75,9 @@ def send_json_request(client: httpx.Client, method: str, path: str, **options: A
 
 
 def create_sample_account(
-    client: httpx.Client, now: datetime, run_jobs: Callable[[], None] = lambda: None
+    runtime: Runtime, user: User, client: httpx.Client, run_jobs: Callable[[], None] = lambda: None
 ) -> SampleAccount:
-    """`client` is signed in as a Pro user with credits. `run_jobs` is needed only without a worker."""
+    """`client` is signed in as `user`, who has unseen credits. `run_jobs` is needed only without a worker."""
 
     def create_resource(path: str, **options: Any) -> str:  # noqa: ANN401
         return str(send_json_request(client, "POST", path, **options)["id"])
@@ -76,6 +86,13 @@ def create_sample_account(
         run_jobs()
         wait_until(lambda: send_json_request(client, "GET", path)["status"] == expected_status)
 
+    now = runtime.clock.get_time()
+    receipt = {
+        "store": "appStore",
+        "productId": PRO_MONTHLY.id,
+        "receipt": build_fake_receipt(PRO_MONTHLY.id, user.id, now),
+    }
+    send_json_request(client, "POST", "/billing/purchases", json=receipt)
     account = send_json_request(client, "PATCH", "/account", json={"accountSize": "25000"})
     send_json_request(client, "POST", "/watchlist", json={"symbol": SAMPLE_SYMBOL})
     plan_id = create_resource("/plans", json=SAMPLE_PLAN | {"isScannerPlan": True})
@@ -97,6 +114,11 @@ def create_sample_account(
     report_id = create_resource("/reports", files={"image": ("blank.png", _encode_blank_image())})
     wait_for_status(f"/reports/{report_id}", "failed")
 
+    alerts = send_json_request(client, "POST", "/alerts", json=SAMPLE_ALERT)["items"]
+    client.put("/inbox/settings", json={"isEmailEnabled": False}).raise_for_status()
+    with runtime.open_context() as context:
+        deliver_messages(context, [build_briefing(context, user, now.date(), "sample")])
+
     return SampleAccount(
         created_at=now,
         plan_id=plan_id,
@@ -106,6 +128,9 @@ def create_sample_account(
         report_id=report_id,
         review_id=create_resource("/reviews", json={"range": "all"}),
         credit_grant_id=account["unseenCreditGrants"][0]["id"],
+        alert_id=next(alert["id"] for alert in alerts if alert["type"] == "price"),
+        briefing_id=send_json_request(client, "GET", "/inbox")["items"][0]["id"],
+        receipt=receipt,
     )
 
 

@@ -7,6 +7,7 @@ from typing import Any
 import httpx
 
 from dev.sample_account import (
+    SAMPLE_ALERT,
     SAMPLE_CSV,
     SAMPLE_KEY,
     SAMPLE_PLAN,
@@ -37,6 +38,12 @@ def build_read_requests(account: SampleAccount) -> dict[str, SampleRequest]:
         "getSettingOptions": "/account/options",
         "getAccountExport": "/account/export",
         "getReferrals": "/referrals",
+        "getBillingCatalog": "/billing/catalog",
+        "getEntitlement": "/billing/entitlement",
+        "getAlerts": "/alerts",
+        "listInboxItems": "/inbox",
+        "getInboxStatus": "/inbox/status",
+        "getBriefing": f"/inbox/{account.briefing_id}/briefing",
         "getHome": "/home",
         "listHomeNews": "/home/news",
         "searchAssets": "/assets?query=co",
@@ -97,6 +104,12 @@ def build_write_requests(account: SampleAccount) -> dict[str, SampleRequest]:
         "acceptDisclaimer": ("POST", "/account/disclaimer", None),
         "markCreditGrantsSeen": ("POST", "/account/seen-grants", {"ids": [account.credit_grant_id]}),
         "requestVerification": ("POST", "/auth/verification-request", None),
+        "submitReceipt": ("POST", "/billing/purchases", account.receipt),
+        "createAlert": ("POST", "/alerts", SAMPLE_ALERT | {"threshold": 600}),
+        "updateAlert": ("PATCH", f"/alerts/{account.alert_id}", {"active": False}),
+        "deleteAlert": ("DELETE", f"/alerts/{account.alert_id}", None),
+        "markInboxRead": ("POST", "/inbox/read", {"itemId": account.briefing_id}),
+        "updateInboxSettings": ("PUT", "/inbox/settings", {"isEmailEnabled": True}),
         "watchAsset": ("POST", "/watchlist", _SYMBOL),
         "reorderWatchlist": ("PATCH", "/watchlist", {"symbols": [SAMPLE_SYMBOL]}),
         "unwatchAsset": ("DELETE", f"/watchlist/{SAMPLE_SYMBOL}", None),

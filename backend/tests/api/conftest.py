@@ -21,7 +21,7 @@ def create_trader(runtime, create_user, create_client, run_jobs):
             record_referral(context, user, inviter.invite_code)
             context.session.add(AppleGrant(user_id=user.id, subject=user.email, grant=b"apple-grant"))
         client = create_client(user)
-        account = create_sample_account(client, runtime.clock.now, run_jobs)
+        account = create_sample_account(runtime, user, client, run_jobs)
         client.post("/auth/verification-request").raise_for_status()
         return Trader(user, client, account)
 

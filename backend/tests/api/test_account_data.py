@@ -37,7 +37,8 @@ def test_no_table_holds_data_of_a_deleted_account(runtime, owner, user, run_jobs
     owner.client.delete("/account").raise_for_status()
     run_jobs()
 
-    database_text = read_database_text(runtime)
+    # A payment's id is kept, so that it grants credits once. Only the fake store's ids contain the user's.
+    database_text = read_database_text(runtime).replace(owner.account.receipt["receipt"], "")
     assert [identifier for identifier in identifiers if identifier in database_text] == []
 
 

@@ -36,6 +36,8 @@ def build_cases(foreign, own):
         ("createTrade", "setupPlanId"): (plan_id, in_body("POST", "/trades", "setupPlanId", **SAMPLE_TRADE)),
         ("getPerformance", "connectionId"): (connection_id, in_query("/performance", "connectionId")),
         ("listImports", "connectionId"): (connection_id, in_query("/imports", "connectionId")),
+        ("listInboxItems", "cursor"): (foreign.briefing_id, in_query("/inbox", "cursor")),
+        ("markInboxRead", "itemId"): (foreign.briefing_id, in_body("POST", "/inbox/read", "itemId")),
         ("listReports", "cursor"): (foreign.report_id, in_query("/reports", "cursor")),
         ("listTrades", "connectionId"): (connection_id, in_query("/trades", "connectionId")),
         ("listTrades", "ids"): (foreign.trade_id, in_query("/trades", "ids")),

@@ -5,13 +5,13 @@ For a longer run with new examples: `FUZZ_EXAMPLE_COUNT=200 pytest tests/api/tes
 
 import os
 
+import httpx
 import schemathesis
 from hypothesis import HealthCheck, Phase, given, settings
 from hypothesis import strategies as st
 from schemathesis import GenerationMode
 
 from dev.databases import delete_redis_keys
-from dev.sample_account import SAMPLE_SYMBOL
 from dev.sample_requests import build_sample_requests
 from tests.api.support import OPENAPI, OPERATIONS, PUBLIC_OPERATION_IDS
 
@@ -22,36 +22,43 @@ FUZZ_SETTINGS = settings(
     phases=[Phase.generate],
     suppress_health_check=list(HealthCheck),
 )
+REQUEST_OPTION_NAMES = ("method", "url", "params", "json", "content", "data", "files")
 SCHEMA = schemathesis.openapi.from_dict(OPENAPI)
 
 
-def build_request_options(case, sample_request, uses_known_values):
-    """Return `case` as arguments of `client.request`. Random ids and symbols would only ever reach a 404."""
+def convert_case(case):
+    """Return `case` as arguments of `client.request`."""
     options = case.as_transport_kwargs(base_url="http://testserver")
-    options = {
-        name: options[name]
-        for name in ("method", "url", "params", "json", "data", "files")
-        if name in options
-    }
-    if uses_known_values and sample_request:
-        options["url"] = sample_request.path.partition("?")[0]
-        for fields in (options.get("params"), options.get("json")):
-            if isinstance(fields, dict) and "symbol" in fields:
-                fields["symbol"] = SAMPLE_SYMBOL
+    if isinstance(options.get("data"), bytes | str):
+        options["content"] = options.pop("data")
+    return {name: options[name] for name in REQUEST_OPTION_NAMES if name in options}
+
+
+@st.composite
+def draw_request_options(draw, operation, sample_request):
+    """Most requests start from `sample_request`, because random ids and bodies stop at validation."""
+    mode = draw(st.sampled_from(GenerationMode))
+    options = convert_case(draw(operation.as_strategy(generation_mode=mode)))
+    if sample_request is None or draw(st.integers(0, 3)) == 3:
+        return options
+    url = httpx.URL(sample_request.path)
+    options["url"] = url.path
+    for name, sample_fields in (("params", dict(url.params)), ("json", sample_request.options.get("json"))):
+        fields = options.get(name)
+        if fields and isinstance(fields, dict):
+            field_names = draw(st.sets(st.sampled_from(sorted(fields)), min_size=1, max_size=3))
+            options[name] = (sample_fields or {}) | {field: fields[field] for field in sorted(field_names)}
     return options
 
 
 def fuzz_operation(operation_id, client, sample_request):
     """Return a description of each request that raised or answered 5xx."""
     method, path, _ = OPERATIONS[operation_id]
-    operation = SCHEMA[path][method]
-    cases = st.one_of(operation.as_strategy(generation_mode=mode) for mode in GenerationMode)
     failures = []
 
     @FUZZ_SETTINGS
-    @given(cases, st.sampled_from([True, True, True, False]))
-    def send_case(case, uses_known_values):
-        options = build_request_options(case, sample_request, uses_known_values)
+    @given(draw_request_options(SCHEMA[path][method], sample_request))
+    def send_request(options):
         try:
             status = client.request(**options).status_code
         except Exception as error:
@@ -60,7 +67,7 @@ def fuzz_operation(operation_id, client, sample_request):
             if status >= 500:
                 failures.append(f"{operation_id} answered {status} for {options}")
 
-    send_case()
+    send_request()
     return failures
 
 
