@@ -11,6 +11,7 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy.orm import configure_mappers
 
 from app.core.body_limit import BodyLimitMiddleware
+from app.core.cache_control import NoStoreMiddleware
 from app.core.celery_queue import CeleryJobQueue, create_celery_client
 from app.core.circuit_breaker import CircuitBreaker
 from app.core.clock import SystemClock
@@ -59,6 +60,7 @@ def create_api(runtime: Runtime) -> FastAPI:
     api.state.connection_slots = asyncio.Semaphore(runtime.settings.database_pool_size)
     add_error_handlers(api)
     api.add_middleware(BodyLimitMiddleware)
+    api.add_middleware(NoStoreMiddleware)
     api.add_middleware(
         CORSMiddleware,
         allow_origin_regex=runtime.settings.cors_origin_pattern,

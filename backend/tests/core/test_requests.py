@@ -64,3 +64,7 @@ def test_oversized_chunked_body_is_refused(client):
 
 def test_unknown_path_answers_with_the_error_body(client):
     assert client.get("/unknown").json()["code"] == "notFound"
+
+
+def test_response_forbids_http_caching(client):
+    assert client.get("/account").headers["Cache-Control"] == "no-store"

@@ -255,3 +255,9 @@ def test_sweep_deletes_an_abandoned_preview(client, runtime, clock):
     recover_imports(runtime)
 
     assert client.get(f"/imports/{preview['id']}").status_code == 404
+
+
+def test_file_name_from_a_phone_is_percent_decoded(client):
+    response = client.post("/imports", files={"file": ("M%C3%A4rz%20trades.csv", TWO_TRADES_AND_A_BAD_ROW)})
+
+    assert response.json()["fileName"] == "März trades.csv"

@@ -1,4 +1,5 @@
 from typing import Annotated
+from urllib.parse import unquote
 from uuid import UUID
 
 from fastapi import APIRouter, Form, Query, Response, UploadFile
@@ -25,7 +26,8 @@ def upload_import(
     timezone: Annotated[TimezoneName | None, Form()] = None,
     connection_id: Annotated[UUID | None, Form(alias="connectionId")] = None,
 ) -> ImportDetail:
-    file_name, content = file.filename or "", file.file.read()
+    # React Native percent-encodes the name of an uploaded file.
+    file_name, content = unquote(file.filename or ""), file.file.read()
     return service.describe_import(
         service.create_import(context, user, file_name, content, timezone, connection_id)
     )
