@@ -90,6 +90,9 @@ export const journalSlice = createSlice({
         ({ id, tradeId }) => tradeId === entry.tradeId && (!!isDeleted || id !== entry.id),
       );
     },
+    outboxDeleted(state, { payload: userId }: PayloadAction<string>) {
+      delete state.outboxes[userId];
+    },
     writeDiscarded(state, { payload: { entryId, userId } }: EntryAction) {
       removeEntries(state, userId, ({ id }) => id === entryId);
     },
@@ -97,7 +100,7 @@ export const journalSlice = createSlice({
   selectors: { selectOutbox: (state, userId: string) => state.outboxes[userId] ?? NO_ENTRIES },
 });
 
-export const { writeConfirmed, writeDiscarded, writeFailed, writeQueued, writeRejected } =
+export const { outboxDeleted, writeConfirmed, writeDiscarded, writeFailed, writeQueued, writeRejected } =
   journalSlice.actions;
 export const { selectOutbox } = journalSlice.selectors;
 

@@ -1,25 +1,29 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export type SessionState = {
+  /** Changes with each sign-in and sign-out, but not with `tokenReplaced`. */
+  id: number;
   /** Whether the token has been read from secure storage. */
   isRestored: boolean;
   token: string | null;
 };
 
-const initialState: SessionState = { isRestored: false, token: null };
+const initialState: SessionState = { id: 0, isRestored: false, token: null };
 
 export const sessionSlice = createSlice({
   initialState,
   name: 'session',
   reducers: {
-    sessionRestored: (_state, action: PayloadAction<string | null>) => ({
-      isRestored: true,
-      token: action.payload,
-    }),
+    sessionRestored(state, action: PayloadAction<string | null>) {
+      state.isRestored = true;
+      state.token = action.payload;
+    },
     signedIn(state, action: PayloadAction<string>) {
+      state.id += 1;
       state.token = action.payload;
     },
     signedOut(state) {
+      state.id += 1;
       state.token = null;
     },
     /** The same user continues with a new token. */

@@ -47,6 +47,10 @@ function createSessionListener({ tokenStorage }: Services) {
     effect: (_action, { dispatch }) => void dispatch(api.util.resetApiState()),
     matcher: isAnyOf(signedIn, signedOut),
   });
+  listener.startListening({
+    effect: ({ payload }, { dispatch }) => void dispatch(tokenReplaced(payload.token)),
+    matcher: api.endpoints.changePassword.matchFulfilled,
+  });
   return listener.middleware;
 }
 

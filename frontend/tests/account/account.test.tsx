@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { api } from '@/services/api/generated';
@@ -47,4 +48,18 @@ test('a new weekly credit is announced', async () => {
   );
 
   expect(await screen.findByText('You got 1 free report')).toBeOnTheScreen();
+});
+
+test('deleting the account erases its unsent trades from the phone', async () => {
+  const entry = { failureCount: 9, id: 'entry', kind: 'delete', symbol: 'UNSENT', tradeId: 'trade' };
+  const outboxes = JSON.stringify({ [FREE_ACCOUNT.id]: [entry] });
+  await AsyncStorage.setItem('persist:journal', JSON.stringify({ outboxes }));
+  const fakeApi = createFakeApi();
+  fakeApi.setReply(api.endpoints.deleteAccount, undefined);
+  renderApp('/account', fakeApi);
+
+  fireEvent.press(await screen.findByText('Delete account'));
+  fireEvent.press(screen.getByRole('button', { name: 'Delete for good' }));
+
+  await waitFor(async () => expect(await AsyncStorage.getItem('persist:journal')).not.toContain('UNSENT'));
 });

@@ -8,16 +8,18 @@ import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { useAccount } from '@/hooks/useAccount';
 import { useDeleteAccountMutation } from '@/services/api/generated';
 import { useAppDispatch } from '@/store/hooks';
+import { outboxDeleted } from '@/store/journal';
 import { signedOut } from '@/store/session';
 
 export function DeleteAccountRow() {
-  const { email, tier } = useAccount();
+  const { email, id, tier } = useAccount();
   const dispatch = useAppDispatch();
   const [deleteAccount, { error, isLoading }] = useDeleteAccountMutation();
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function confirmDeletion() {
     if ((await deleteAccount()).error) return;
+    dispatch(outboxDeleted(id));
     dispatch(signedOut());
     showToast({ title: 'Your account is deleted' });
   }

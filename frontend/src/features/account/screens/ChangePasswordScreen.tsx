@@ -9,14 +9,11 @@ import { PasswordField } from '@/features/auth/components/fields';
 import { newPasswordSchema, passwordSchema } from '@/features/auth/validation';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { useChangePasswordMutation } from '@/services/api/generated';
-import { useAppDispatch } from '@/store/hooks';
-import { tokenReplaced } from '@/store/session';
 import { goBack } from '@/utils/navigation';
 
 const formSchema = z.object({ currentPassword: passwordSchema, newPassword: newPasswordSchema });
 
 export function ChangePasswordScreen() {
-  const dispatch = useAppDispatch();
   const [changePassword, { error, isLoading }] = useChangePasswordMutation();
   const { control, handleSubmit, setFocus } = useForm({
     defaultValues: { currentPassword: '', newPassword: '' },
@@ -26,7 +23,6 @@ export function ChangePasswordScreen() {
   const submitForm = handleSubmit(async (passwordChange) => {
     const { data } = await changePassword({ passwordChange });
     if (!data) return;
-    dispatch(tokenReplaced(data.token));
     showToast({ title: 'Password changed' });
     goBack();
   });
