@@ -1,5 +1,5 @@
-import SystemDateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ComponentType } from 'react';
+import SystemDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState, type ComponentType } from 'react';
 import { Platform } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -17,22 +17,32 @@ export type DateTimePickerProps = {
 /** Open while it is mounted. */
 export type DateTimePicker = ComponentType<DateTimePickerProps>;
 
-export function NativeDateTimePicker({
-  initialValue,
-  mode,
-  onClose,
-  onPick,
-  timezone,
-  title,
-}: DateTimePickerProps) {
-  const [value, setValue] = useState(initialValue);
-  const shared = { mode, timeZoneName: timezone, value };
+export function NativeDateTimePicker(props: DateTimePickerProps) {
+  return Platform.OS === 'android' ? <AndroidDialog {...props} /> : <IosSheet {...props} />;
+}
 
-  if (Platform.OS === 'android') {
-    return (
-      <SystemDateTimePicker {...shared} onDismiss={onClose} onValueChange={(_event, date) => onPick(date)} />
-    );
-  }
+/** Opens the dialog once. The library's component would reset the selection whenever a callback changes. */
+function AndroidDialog({ initialValue, mode, onClose, onPick, timezone }: DateTimePickerProps) {
+  const handleDismiss = useEffectEvent(onClose);
+  const handlePick = useEffectEvent(onPick);
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      is24Hour: true,
+      mode,
+      onDismiss: () => handleDismiss(),
+      onValueChange: (_event, date) => handlePick(date),
+      timeZoneName: timezone,
+      value: initialValue,
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [initialValue, mode, timezone]);
+
+  return null;
+}
+
+function IosSheet({ initialValue, mode, onClose, onPick, timezone, title }: DateTimePickerProps) {
+  const [value, setValue] = useState(initialValue);
   return (
     <Sheet
       footer={<Button label="Done" onPress={() => onPick(value)} />}
@@ -41,10 +51,12 @@ export function NativeDateTimePicker({
       title={title}
     >
       <SystemDateTimePicker
-        {...shared}
         display={mode === 'date' ? 'inline' : 'spinner'}
+        mode={mode}
         onValueChange={(_event, date) => setValue(date)}
         themeVariant="dark"
+        timeZoneName={timezone}
+        value={value}
       />
     </Sheet>
   );

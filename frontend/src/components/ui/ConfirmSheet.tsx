@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 
 type ConfirmSheetProps = {
@@ -16,8 +16,8 @@ type ConfirmSheetProps = {
   title: string;
 };
 
-/** Asks before an action that cannot be undone. */
-export function ConfirmSheet({
+/** To confirm from within a sheet, pass the result to that same `Sheet` in place of nesting a second one. */
+export function buildConfirmationProps({
   cancelLabel = 'Cancel',
   children,
   confirmLabel,
@@ -25,21 +25,27 @@ export function ConfirmSheet({
   message,
   onConfirm,
   ...sheet
-}: ConfirmSheetProps) {
-  return (
-    <Sheet
-      footer={
-        <>
-          <Button isLoading={isLoading} label={confirmLabel} onPress={onConfirm} variant="danger" />
-          <Button label={cancelLabel} onPress={sheet.onClose} variant="secondary" />
-        </>
-      }
-      {...sheet}
-    >
-      <Text color="muted" variant="bodyLarge">
-        {message}
-      </Text>
-      {children}
-    </Sheet>
-  );
+}: ConfirmSheetProps): SheetProps {
+  return {
+    ...sheet,
+    children: (
+      <>
+        <Text color="muted" variant="bodyLarge">
+          {message}
+        </Text>
+        {children}
+      </>
+    ),
+    footer: (
+      <>
+        <Button isLoading={isLoading} label={confirmLabel} onPress={onConfirm} variant="danger" />
+        <Button label={cancelLabel} onPress={sheet.onClose} variant="secondary" />
+      </>
+    ),
+  };
+}
+
+/** Asks before an action that cannot be undone. */
+export function ConfirmSheet(props: ConfirmSheetProps) {
+  return <Sheet {...buildConfirmationProps(props)} />;
 }

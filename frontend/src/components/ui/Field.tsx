@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Colors, Radii, Spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export type FieldProps = {
   error?: string;
@@ -17,6 +18,7 @@ type FieldFrameProps = FieldProps & { children: ReactNode; isFocused?: boolean }
 
 /** The label, the box and the error that every input shares. */
 export function Field({ children, error, hint, isFocused, isLabelHidden, label, style }: FieldFrameProps) {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && (

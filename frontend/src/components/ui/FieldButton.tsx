@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
@@ -22,11 +22,17 @@ export function FieldButton({
   text,
   ...field
 }: FieldButtonProps) {
+  function openPicker() {
+    // Otherwise the field that had the focus takes it back, and scrolls into view, when the picker closes.
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <Field {...field}>
       <Touchable
         aria-label={`${field.label}: ${text ?? placeholder}`}
-        onPress={onPress}
+        onPress={openPicker}
         style={styles.button}
       >
         <Text color={text ? 'text' : 'muted'} style={styles.text} variant="bodyLarge">

@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import type { IconName } from '@/constants/icons';
 import { getTint, Radii, Spacing, TOUCH_TARGET, type Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 type NoticeProps = {
   action?: { label: string; onPress: () => void };
@@ -16,6 +17,7 @@ type NoticeProps = {
 /** An inline message: a failed save, stale data, a hint. */
 export function Notice({ action, icon, message, tone = 'accent' }: NoticeProps) {
   const isProblem = tone === 'danger' || tone === 'warning';
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       role="alert"

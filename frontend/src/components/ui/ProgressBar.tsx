@@ -8,6 +8,7 @@ export function ProgressBar({ fraction, label, tone = 'accent' }: ProgressBarPro
   const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
   return (
     <View
+      accessible
       aria-label={label}
       aria-valuemax={100}
       aria-valuemin={0}

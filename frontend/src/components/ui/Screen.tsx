@@ -44,6 +44,8 @@ export function Screen({ children, footer, isScrollable = true, onRefresh, title
       )}
       {footer ? (
         <KeyboardStickyView
+          // On a tab only a sheet has fields, and its keyboard must not lift the footer behind it.
+          enabled={!header.isTab}
           offset={{ opened: bottomInset }}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           style={[styles.footer, { paddingBottom: bottomInset + Spacing.md }]}

@@ -15,7 +15,7 @@ const SLIDE_UP = {
   animationTimingFunction: 'ease-out',
 } as const;
 
-type SheetProps = {
+export type SheetProps = {
   children: ReactNode;
   footer?: ReactNode;
   /** Pass false when `children` holds its own list; the sheet then takes the full height. */
@@ -25,7 +25,10 @@ type SheetProps = {
   title: string;
 };
 
-/** A bottom sheet for choices, short forms and confirmations. */
+/**
+ * A bottom sheet for choices, short forms and confirmations. iOS drops a modal's presentation or dismissal
+ * while another is in progress, so one state change must not open or close two sheets.
+ */
 export function Sheet({ children, footer, isScrollable = true, isVisible, onClose, title }: SheetProps) {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -35,6 +38,9 @@ export function Sheet({ children, footer, isScrollable = true, isVisible, onClos
     <Modal navigationBarTranslucent onRequestClose={onClose} statusBarTranslucent transparent>
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the bottom inset.
+        keyboardVerticalOffset={-insets.bottom}
+        onAccessibilityEscape={onClose}
         style={[styles.backdrop, { paddingTop: insets.top + Spacing.xl }]}
       >
         <Pressable accessible={false} focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />

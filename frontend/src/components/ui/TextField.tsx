@@ -53,8 +53,12 @@ export function TextField({
         }}
         placeholder={isLabelHidden ? label : undefined}
         placeholderTextColor={Colors.muted}
+        // The number pads of iOS have no return key. With `returnKeyType` they get a Done button.
+        returnKeyType={input.multiline ? undefined : 'done'}
         selectionColor={Colors.accent}
         style={[styles.input, inputStyle]}
+        // The keyboard stays open while the focus moves to the next field.
+        submitBehavior={input.returnKeyType === 'next' ? 'submit' : undefined}
         {...input}
       />
       {trailing}

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
@@ -13,6 +13,7 @@ type ToastOptions = { icon?: IconName; message?: string; onPress?: () => void; t
 /** Shows a short confirmation or notice over the current screen. */
 export function showToast(options: ToastOptions): void {
   Toast.show({ props: options, type: 'notice' });
+  AccessibilityInfo.announceForAccessibility([options.title, options.message].filter(Boolean).join('. '));
 }
 
 function renderToast({ props }: ToastConfigParams<ToastOptions>) {

@@ -35,7 +35,7 @@ export function QueryView<Data>({ children, isCompact, query, skeleton }: QueryV
   }
   if (error === undefined) {
     return (
-      <View aria-busy aria-label="Loading" style={styles.skeleton}>
+      <View accessible aria-busy aria-label="Loading" style={styles.skeleton}>
         {skeleton}
       </View>
     );

@@ -40,7 +40,8 @@ export function SignedInLayout() {
   if (!account.disclaimerAccepted) return <DisclaimerScreen />;
   return (
     <AccountContext value={account}>
-      <Stack screenOptions={{ headerShown: false }} />
+      {/* From iOS 26 a swipe anywhere goes back by default, which would take over the panning of a chart. */}
+      <Stack screenOptions={{ fullScreenGestureEnabled: false, headerShown: false }} />
       <FreeReportNotice />
       <InboxListener />
       <LiveConnection />

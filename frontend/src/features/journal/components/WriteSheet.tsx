@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { buildConfirmationProps } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import type { ApiError } from '@/services/api/transport';
@@ -40,6 +40,19 @@ export function WriteSheet<Values extends FieldValues, Output>({
     else onClose();
   }
 
+  if (isAsking) {
+    const confirmation = buildConfirmationProps({
+      cancelLabel: 'Keep editing',
+      confirmLabel: 'Discard changes',
+      isVisible: true,
+      message: 'What you typed here hasn’t been saved.',
+      onClose: () => setIsAsking(false),
+      onConfirm: onClose,
+      title: 'Discard changes?',
+    });
+    return <Sheet {...confirmation} />;
+  }
+
   return (
     <Sheet
       footer={<Button isLoading={isSubmitting} label="Save" onPress={form.handleSubmit(saveWrite)} />}
@@ -49,15 +62,6 @@ export function WriteSheet<Values extends FieldValues, Output>({
     >
       {children}
       {rejection && <Notice message={describeRejection(rejection)} tone="danger" />}
-      <ConfirmSheet
-        cancelLabel="Keep editing"
-        confirmLabel="Discard changes"
-        isVisible={isAsking}
-        message="What you typed here hasn’t been saved."
-        onClose={() => setIsAsking(false)}
-        onConfirm={onClose}
-        title="Discard changes?"
-      />
     </Sheet>
   );
 }

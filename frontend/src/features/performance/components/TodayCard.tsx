@@ -8,6 +8,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { Spacing, type Tone } from '@/constants/theme';
+import { useMarketPolling } from '@/features/market/freshness';
 import { QueryView } from '@/features/shared/QueryView';
 import { useAccount } from '@/hooks/useAccount';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
@@ -38,8 +39,10 @@ function getUsageTone(fraction: number): Tone {
 /** Today's score, and the limits of the default plan that are nearest to being reached. */
 export function TodayCard() {
   const { timezone } = useAccount();
-  const today = useCachedQuery(useGetPerformanceQuery({ range: 'today' }));
-  const usage = useCachedQuery(useGetPlanUsageQuery()).data;
+  // Home stays mounted, and the day can end without any write that would refetch these.
+  const polling = useMarketPolling();
+  const today = useCachedQuery(useGetPerformanceQuery({ range: 'today' }, polling));
+  const usage = useCachedQuery(useGetPlanUsageQuery(undefined, polling)).data;
   const limits = [...(usage?.limits ?? [])]
     .sort((first, second) => second.fraction - first.fraction)
     .slice(0, MAX_LIMIT_COUNT);

@@ -1,11 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
-import { AssetPickerSheet } from '@/features/market/components/AssetPickerSheet';
+import { AssetSearch } from '@/features/market/components/AssetSearch';
 import { PlannerForm } from '@/features/planner/components/PlannerForm';
 import { findPlanIdForSide } from '@/features/planner/tradeTerms';
 import { QueryView } from '@/features/shared/QueryView';
@@ -26,20 +25,9 @@ export function PlannerScreen() {
 }
 
 function AssetChoice() {
-  const [isPickerVisible, setIsPickerVisible] = useState(true);
   return (
-    <Screen title={TITLE}>
-      <EmptyState
-        action={{ label: 'Choose an asset', onPress: () => setIsPickerVisible(true) }}
-        icon="target"
-        message="Set your entry, stop and target on its chart, and check them against your rules."
-        title="What do you want to trade?"
-      />
-      <AssetPickerSheet
-        isVisible={isPickerVisible}
-        onClose={() => setIsPickerVisible(false)}
-        onSelect={({ symbol }) => router.setParams({ symbol })}
-      />
+    <Screen isScrollable={false} subtitle="What do you want to trade?" title={TITLE}>
+      <AssetSearch onSelect={({ symbol }) => router.setParams({ symbol })} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { buildConfirmationProps } from '@/components/ui/ConfirmSheet';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -43,6 +43,20 @@ export function PlanSettingsSheet(props: PlanSettingsSheetProps) {
     if (!result.error) onDeleted();
   }
 
+  if (savedPlan && isConfirming) {
+    const confirmation = buildConfirmationProps({
+      children: <ErrorNotice error={deletion.error} />,
+      confirmLabel: 'Delete for good',
+      isLoading: deletion.isLoading,
+      isVisible,
+      message: 'Your past trades keep their results, so your score doesn’t change.',
+      onClose: () => setIsConfirming(false),
+      onConfirm: () => void confirmDeletion(savedPlan.id),
+      title: `Delete “${savedPlan.name}”?`,
+    });
+    return <Sheet {...confirmation} />;
+  }
+
   return (
     <Sheet
       footer={<Button label="Done" onPress={onClose} variant="secondary" />}
@@ -55,7 +69,6 @@ export function PlanSettingsSheet(props: PlanSettingsSheetProps) {
         label="Name"
         maxLength={catalog.data?.maxNameLength}
         onChangeText={(name) => onChange({ ...settings, name })}
-        returnKeyType="done"
         value={settings.name}
       />
       <ListCard>
@@ -90,25 +103,12 @@ export function PlanSettingsSheet(props: PlanSettingsSheetProps) {
         )}
       </ListCard>
       {savedPlan && (
-        <>
-          <TextButton
-            isDisabled={isOffline}
-            label="Delete plan"
-            onPress={() => setIsConfirming(true)}
-            tone="danger"
-          />
-          <ConfirmSheet
-            confirmLabel="Delete for good"
-            isLoading={deletion.isLoading}
-            isVisible={isConfirming}
-            message="Your past trades keep their results, so your score doesn’t change."
-            onClose={() => setIsConfirming(false)}
-            onConfirm={() => void confirmDeletion(savedPlan.id)}
-            title={`Delete “${savedPlan.name}”?`}
-          >
-            <ErrorNotice error={deletion.error} />
-          </ConfirmSheet>
-        </>
+        <TextButton
+          isDisabled={isOffline}
+          label="Delete plan"
+          onPress={() => setIsConfirming(true)}
+          tone="danger"
+        />
       )}
     </Sheet>
   );

@@ -114,7 +114,7 @@ function SortableRow({ action, asset, isDisabled, onDrop, order, savedIndex }: S
   const handle = (
     <GestureDetector gesture={drag}>
       <View
-        accessibilityActions={MOVE_ACTIONS}
+        accessibilityActions={isDisabled ? [] : MOVE_ACTIONS}
         accessible
         aria-disabled={isDisabled}
         aria-label={`Reorder ${displaySymbol}`}
