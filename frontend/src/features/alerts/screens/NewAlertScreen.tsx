@@ -68,7 +68,7 @@ export function NewAlertScreen() {
 type AlertFormLoaderProps = { onChangeSymbol: (symbol: string) => void; symbol: string };
 
 function AlertFormLoader({ onChangeSymbol, symbol }: AlertFormLoaderProps) {
-  const asset = useCachedQuery(useGetAssetQuery({ symbol: encodeURIComponent(symbol) }));
+  const asset = useCachedQuery(useGetAssetQuery({ symbol }));
   const quotes = useListQuotesQuery({ symbols: symbol }, { refetchOnMountOrArgChange: true });
 
   if (asset.data && quotes.data) {

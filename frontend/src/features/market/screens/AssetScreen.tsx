@@ -35,7 +35,7 @@ const HEADLINE_COUNT = 3;
 export function AssetScreen() {
   const { symbol } = useLocalSearchParams<{ symbol: string }>();
   const dispatch = useAppDispatch();
-  const query = useCachedQuery(useGetAssetQuery({ symbol: encodeURIComponent(symbol) }));
+  const query = useCachedQuery(useGetAssetQuery({ symbol }));
   const asset = query.data;
   const params = { symbol: asset?.symbol };
   const hasPrices = asset !== undefined && asset.timeframes.length > 0;
