@@ -117,3 +117,11 @@ def test_command_names_the_option_that_answers_a_question(tmp_path):
 
     assert result.exit_code == 1
     assert "--date-order" in result.stderr
+
+
+def test_account_type_of_a_statement_is_not_its_account():
+    content = (CASES_DIRECTORY / "01_ibkr_activity_scale_in_out.csv").read_bytes()
+
+    parsed = parse_text(content.replace(b"Data,Account,U0000001", b"Data,Account Type,Individual"))
+
+    assert {fill.account for fill in parsed.activity.fills} == {""}

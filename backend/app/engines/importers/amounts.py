@@ -33,6 +33,19 @@ def convert_fees(amounts: Column, fee_assets: Column, currencies: Column, rates:
     )
 
 
+def convert_base_fees(
+    amounts: Column, fee_assets: Column, bases: Column, quotes: Column, prices: Column
+) -> FeeColumns:
+    """Value the fees of spot fills: one in the base asset at the fill's price, one in a third not at all."""
+    is_base_fee = fee_assets == bases
+    return convert_fees(
+        choose_values(is_base_fee, amounts * prices, amounts),
+        choose_values(is_base_fee, quotes, fee_assets),
+        quotes,
+        rates=build_column([ZERO] * len(amounts)),
+    )
+
+
 def derive_fees(
     instruments: Column, signed_quantities: Column, prices: Column, cash_amounts: Column
 ) -> Column:

@@ -52,7 +52,7 @@ def divide_columns(dividends: Column, divisors: Column, default: Decimal | None)
 @lru_cache(maxsize=4096)
 def normalize_name(name: str) -> str:
     """Return a column name without case, accents, spaces and punctuation."""
-    return re.sub(r"[\W_]", "", unicodedata.normalize("NFKD", name[:200]).casefold())
+    return re.sub(r"[\W_]", "", unicodedata.normalize("NFKD", name[:200]).casefold().replace("%", "pct"))
 
 
 def index_names(header: Sequence[str]) -> dict[str, int]:
@@ -65,6 +65,6 @@ def index_names(header: Sequence[str]) -> dict[str, int]:
         if name:
             indexes.setdefault(f"{name}2" if name in indexes else name, index)
     for index, name in enumerate(header):
-        if short_name := normalize_name(re.split("[(（]", name)[0]):
+        if "%" not in name and (short_name := normalize_name(re.split("[(（]", name)[0])):
             indexes.setdefault(short_name, index)
     return indexes

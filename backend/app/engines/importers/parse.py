@@ -2,7 +2,8 @@
 
 from app.engines.garbage_collection import pause_garbage_collection
 from app.engines.importers.errors import FileLimitError, WrongExportError
-from app.engines.importers.formats import generic, ibkr_flex
+from app.engines.importers.formats import ibkr_flex
+from app.engines.importers.formats.generic import detection as generic
 from app.engines.importers.records import number_simultaneous_fills
 from app.engines.importers.registry import FILE_FORMATS
 from app.engines.importers.sheets import MAX_ROW_COUNT, Sheet, read_sheets

@@ -3,7 +3,7 @@
 import re
 from dataclasses import dataclass
 
-from app.engines.importers.amounts import convert_fees
+from app.engines.importers.amounts import convert_base_fees
 from app.engines.importers.columns import Column, Mask, choose_values, map_columns
 from app.engines.importers.instruments import build_instruments
 from app.engines.importers.pairs import split_pair
@@ -62,11 +62,8 @@ def parse_amounts(table: Table, label: str, texts: Column, pairs: Pairs) -> tupl
 def add_spot_fills(table: Table, columns: SpotColumns, is_newest_first: bool | None) -> None:
     pairs, is_buy = columns.pairs, columns.signed_quantities > ZERO
     is_base_fee = columns.fee_assets == pairs.bases
-    fees = convert_fees(
-        choose_values(is_base_fee, columns.fee_amounts * columns.prices, columns.fee_amounts),
-        choose_values(is_base_fee, pairs.quotes, columns.fee_assets),
-        pairs.quotes,
-        rates=table.fill_column(ZERO),
+    fees = convert_base_fees(
+        columns.fee_amounts, columns.fee_assets, pairs.bases, pairs.quotes, columns.prices
     )
     is_close = ~is_buy if columns.is_margin is None else ~is_buy & ~columns.is_margin
     kinds = table.fill_column(InstrumentKind.CRYPTO_SPOT)

@@ -1,6 +1,5 @@
 """Interactive Brokers statements, in which every line starts with its section and its kind."""
 
-import re
 from collections.abc import Iterator
 
 from app.data.contracts import find_contract, is_option_symbol
@@ -31,8 +30,10 @@ def _iterate_sections(source: Source, name: str) -> Iterator[tuple[Header, int]]
 
 
 def _find_field(source: Source, name: str) -> str:
-    pattern = re.compile(rf"\bData\s+{name}\s+(\w[\w*]*)", re.IGNORECASE)
-    return match[1] if (match := pattern.search(source.read_title())) else ""
+    rows = source.header.sheet.rows[: source.header.index]
+    values = (row[3] for row in rows if len(row) > 3 and row[2].strip().lower() == name.lower())
+    # A consolidated statement adds a remark after the account.
+    return next(values, "").strip().partition(" ")[0]
 
 
 def _find_kind(category: str) -> InstrumentKind:

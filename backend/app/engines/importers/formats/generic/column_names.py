@@ -8,32 +8,29 @@ from app.engines.importers.types import ColumnRole
 # Earlier names win. "Price2" is the second of two columns called "Price".
 _NAMES_BY_ROLE = {
     ColumnRole.SYMBOL: (
-        "Symbol, Ticker, Ticker Symbol, Stock Symbol, Instrument, Pair, Trading Pair, Currency Pair,"
+        "Symbol, Symb, Ticker, Ticker Symbol, Stock Symbol, Instrument, Pair, Trading Pair, Currency Pair,"
         " Contract, Market, Asset, Security, Stock, Item, Coin, Product, Symbole, Símbolo, Code, ISIN,"
         " Contract Name, Instrument Name, Security Name"
     ),
     ColumnRole.SIDE: (
         "Side, Buy/Sell, B/S, Direction, Long/Short, Action, Trade Side, Transaction Type, Trade Type,"
-        " Type, Position, Transaction, Operation, Activity, Seite, Sens, Lado, Tipo,"
-        " Dir"
+        " Type, Position, Transaction, Operation, Activity, Seite, Sens, Lado, Tipo, Dir"
     ),
     ColumnRole.QUANTITY: (
         "Filled Qty, Filled Quantity, Executed Qty, Exec Qty, Fill Qty, Quantity, Qty, Shares,"
         " No. of Shares, Number of Shares, Size, Position Size, Units, Contracts, Lots, Lot Size, Volume,"
-        " Filled, Menge, Anzahl, Stück, Quantité, Cantidad, Quantidade, Amount,"
-        " Sz"
+        " Filled, Menge, Anzahl, Stück, Quantité, Cantidad, Quantidade, Amount, Sz"
     ),
     ColumnRole.PRICE: (
         "Entry Price, Entry, Avg Entry Price, Avg Entry, Open Price, Opening Price, Open Rate, Fill Price,"
-        " Filled Price, Avg Fill Price, Exec Price, Execution Price, Executed Price, Avg Price,"
-        " Average Price, Trade Price, Price, Price per Share, Share Price, Unit Price, Buy Price, Preis,"
-        " Kurs, Prix, Precio, Preço,"
-        " Price/Share, Px"
+        " Filled Price, Avg Fill Price, Filled Avg Price, Avg Filled Price, Average Fill Price, Exec Price,"
+        " Execution Price, Executed Price, Avg Price, Average Price, Trade Price, Price, Price per Share,"
+        " Share Price, Unit Price, Buy Price, Preis, Kurs, Prix, Precio, Preço, Price/Share, Px"
     ),
     ColumnRole.DATE: (
-        "Opened At, Entry Date, Open Date, Date Opened, Opening Date, Entry Date/Time, Date/Time,"
-        " Trade Date, Execution Date, Transaction Date, Date, Executed At, Filled At, Timestamp, T/D,"
-        " Datum, Fecha, Data, Entry Time, Open Time, Opening Time, Opened, Execution Time, Exec Time,"
+        "Opened At, Entry Date, Open Date, Date Opened, Buy Date, Opening Date, Entry Date/Time,"
+        " Date/Time, Trade Date, Execution Date, Transaction Date, Date, Executed At, Filled At, Timestamp,"
+        " T/D, Datum, Fecha, Data, Entry Time, Open Time, Opening Time, Opened, Execution Time, Exec Time,"
         " Fill Time, Filled Time, Trade Time, Time, Created At, Open"
     ),
     ColumnRole.TIME: (
@@ -45,11 +42,14 @@ _NAMES_BY_ROLE = {
         " Price2"
     ),
     ColumnRole.EXIT_DATE: (
-        "Closed At, Exit Date, Close Date, Date Closed, Closing Date, Exit Date/Time, Exit Time,"
-        " Close Time, Closing Time, Closed, Time2, Close"
+        "Closed At, Exit Date, Close Date, Date Closed, Sell Date, Closing Date, Exit Date/Time,"
+        " Exit Time, Close Time, Closing Time, Closed, Time2, Close"
     ),
     ColumnRole.EXIT_TIME: "Exit Time, Close Time, Closing Time",
-    ColumnRole.COMMISSION: "Commission, Commissions, Comm, Brokerage, Provision, Comisión",
+    ColumnRole.COMMISSION: (
+        "Commission, Commissions, Comm, Commissions & Fees, Commission & Fees, Commissions and Fees,"
+        " Fees & Commissions, Brokerage, Provision, Comisión"
+    ),
     ColumnRole.FEES: "Fees, Fee, Total Fees, Trading Fee, Comm/Fee, Costs, Charges, Gebühren, Frais",
     ColumnRole.SWAP: "Swap, Swaps",
     ColumnRole.PNL: (
@@ -63,6 +63,21 @@ _NAMES_BY_ROLE = {
     ColumnRole.ACCOUNT: "Account, Account ID, Account Number, Account Name",
     ColumnRole.ID: "External ID, Execution ID, Exec ID, Fill ID, Trade ID, Transaction ID, Ticket",
 }
+# Fees that a table lists beside its commission.
+OTHER_FEE_NAMES = (
+    "SEC",
+    "SEC Fee",
+    "TAF",
+    "NSCC",
+    "ECN Fee",
+    "Trans Fee",
+    "Transaction Fee",
+    "Reg Fee",
+    "Misc Fees",
+    "Exchange Fee",
+    "Clearing Fee",
+    "Stamp Duty",
+)
 _NORMALIZED_NAMES = {
     role: list(map(normalize_name, names.split(","))) for role, names in _NAMES_BY_ROLE.items()
 }
