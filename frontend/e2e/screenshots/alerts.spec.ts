@@ -35,7 +35,7 @@ test('inbox, briefing and alerts on Pro', async ({ page, setOffline, signIn }) =
 
   await setOffline(true);
   await page.goto('/inbox');
-  await expect(page.getByText(/You’re offline/)).toBeVisible();
+  await expect(page.getByRole('alert').getByText(/You’re offline/)).toBeVisible();
   await captureScreenshot(page, 'inbox-offline');
 });
 
