@@ -36,7 +36,9 @@ export function describeAlert(alert: AlertSummary, timezone: string): string {
     case 'weeklyReview':
       return `Mondays at ${localTime}`;
     case 'earnings':
-      return `${nextEarningsDate ? formatDate(nextEarningsDate) : 'No date yet'} · day before, ${localTime}`;
+      return nextEarningsDate
+        ? `The day before ${formatDate(nextEarningsDate)}, at ${localTime}`
+        : 'No date announced yet';
     case 'price':
       if (!active) return lastFiredAt ? `Last sent ${formatDateTime(lastFiredAt, timezone)}` : 'Off';
       return isAwaitingReturn

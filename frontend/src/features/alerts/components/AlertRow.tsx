@@ -30,7 +30,8 @@ export function AlertRow({ alert, onPress, onToggle }: AlertRowProps) {
           onPress={onPress}
           subtitle={describeAlert(alert, timezone)}
           title={title}
-          trailing={false}
+          // An asset's title needs the chevron's width.
+          trailing={alert.asset ? false : undefined}
         />
       </View>
       <View>

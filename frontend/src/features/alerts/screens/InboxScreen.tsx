@@ -50,27 +50,30 @@ export function InboxScreen() {
     >
       <ErrorNotice error={marking.error} />
       <QueryView query={{ ...inbox, data: items }} skeleton={<SkeletonRows rowCount={6} />}>
-        {(data) => (
-          <FlashList
-            contentContainerStyle={styles.list}
-            data={data}
-            keyExtractor={(item) => item.id}
-            ListEmptyComponent={<EmptyInbox />}
-            ListFooterComponent={
-              result.isFetchingNextPage ? (
-                <ActivityIndicator color={Colors.muted} style={styles.spinner} />
-              ) : null
-            }
-            maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={() => void (result.hasNextPage && result.fetchNextPage())}
-            refreshControl={<PullToRefresh onRefresh={inbox.refetch} />}
-            renderItem={({ index, item }) => (
-              <ListCardItem isFirst={index === 0} isLast={index === data.length - 1}>
-                <InboxRow item={item} onPress={() => openItem(item)} />
-              </ListCardItem>
-            )}
-          />
-        )}
+        {(data) =>
+          data.length === 0 ? (
+            <EmptyInbox />
+          ) : (
+            <FlashList
+              contentContainerStyle={styles.list}
+              data={data}
+              keyExtractor={(item) => item.id}
+              ListFooterComponent={
+                result.isFetchingNextPage ? (
+                  <ActivityIndicator color={Colors.muted} style={styles.spinner} />
+                ) : null
+              }
+              maintainVisibleContentPosition={{ disabled: true }}
+              onEndReached={() => void (result.hasNextPage && result.fetchNextPage())}
+              refreshControl={<PullToRefresh onRefresh={inbox.refetch} />}
+              renderItem={({ index, item }) => (
+                <ListCardItem isFirst={index === 0} isLast={index === data.length - 1}>
+                  <InboxRow item={item} onPress={() => openItem(item)} />
+                </ListCardItem>
+              )}
+            />
+          )
+        }
       </QueryView>
     </Screen>
   );
