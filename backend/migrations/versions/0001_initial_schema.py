@@ -908,6 +908,8 @@ def upgrade() -> None:
         sa.Column("plan_version_id", sa.Uuid(), nullable=True),
         sa.Column("is_by_setup", sa.Boolean(), nullable=False),
         sa.Column("broken_keys", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("lacks_bars", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("lacks_earnings_date", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("currency", sa.Text(), nullable=False),
         sa.Column("account_size", sa.Numeric(), nullable=True),
         sa.Column("drawdown_checkpoint", sa.Numeric(), nullable=True),
@@ -930,6 +932,20 @@ def upgrade() -> None:
         postgresql_where=sa.text("broken_count > 0"),
     )
     op.create_index(
+        "ix_trade_judgements_lacks_bars",
+        "trade_judgements",
+        ["opened_at"],
+        unique=False,
+        postgresql_where=sa.text("lacks_bars"),
+    )
+    op.create_index(
+        "ix_trade_judgements_lacks_earnings",
+        "trade_judgements",
+        ["opened_at"],
+        unique=False,
+        postgresql_where=sa.text("lacks_earnings_date"),
+    )
+    op.create_index(
         op.f("ix_trade_judgements_user_id"),
         "trade_judgements",
         ["user_id"],
@@ -950,6 +966,16 @@ def downgrade() -> None:
         op.f("ix_trade_judgements_user_id"),
         table_name="trade_judgements",
         postgresql_where=sa.text("broken_count > 0"),
+    )
+    op.drop_index(
+        "ix_trade_judgements_lacks_earnings",
+        table_name="trade_judgements",
+        postgresql_where=sa.text("lacks_earnings_date"),
+    )
+    op.drop_index(
+        "ix_trade_judgements_lacks_bars",
+        table_name="trade_judgements",
+        postgresql_where=sa.text("lacks_bars"),
     )
     op.drop_index(
         op.f("ix_trade_judgements_broken_keys"),

@@ -8,6 +8,8 @@ from tests.imports.support import import_file, list_trades
 
 # A Wednesday.
 DATED_FILLS = "Date,Symbol,Side,Quantity,Price\n2026-03-04,AAPL,Buy,10,100\n2026-03-04,AAPL,Sell,10,110\n"
+ROUND_TRIP_HEADER = "Symbol,Side,Quantity,Entry price,Opened at,Exit price,Closed at\n"
+FIRST_EXIT, SECOND_EXIT, STILL_OPEN = "62,2026-01-20", "65,2026-02-20", ","
 TRADE = {"symbol": "AAPL", "side": "long", "qty": "10", "entry": "100", "stop": "95"}
 
 
@@ -57,3 +59,21 @@ def test_own_export_adds_nothing_after_its_trades_were_imported_again(client, ru
     import_file(client, run_jobs, DATED_FILLS)
 
     assert import_file(client, run_jobs, export)["addedTradeCount"] == 0
+
+
+@pytest.mark.parametrize(
+    "files",
+    [
+        [[FIRST_EXIT], [SECOND_EXIT]],
+        [[FIRST_EXIT], [SECOND_EXIT, FIRST_EXIT]],
+        [[SECOND_EXIT], [FIRST_EXIT], [FIRST_EXIT, SECOND_EXIT]],
+        [[STILL_OPEN, FIRST_EXIT], [SECOND_EXIT]],
+        [[STILL_OPEN, STILL_OPEN], [FIRST_EXIT, STILL_OPEN], [SECOND_EXIT], [STILL_OPEN, STILL_OPEN]],
+    ],
+)
+def test_equal_halves_of_one_entry_both_count_across_files(client, run_jobs, files):
+    for exits in files:
+        rows = [f"KO,long,50,60,2026-01-05,{exit_cells}\n" for exit_cells in exits]
+        import_file(client, run_jobs, ROUND_TRIP_HEADER + "".join(rows))
+
+    assert [trade["pnl"] for trade in list_trades(client)] == ["250", "100"]

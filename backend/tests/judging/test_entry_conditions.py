@@ -1,8 +1,12 @@
+from datetime import date
+
 import pytest
 
+from app.engines.market.types import EarningsRecord
 from app.features.accounts.models import User
 from app.features.accounts.service import change_tier
 from app.features.accounts.tiers import Tier
+from app.features.market.news_store import store_earnings_dates
 from tests.judging.builders import CLOSE_ABOVE_SMA, create_plan, create_trade, get_results, get_states
 from tests.support.market import store_closes
 
@@ -38,6 +42,26 @@ def test_condition_is_open_without_bars(pro_client):
     trade_id = create_setup_trade(pro_client, DURING_RISE, symbol="MSFT")
 
     assert get_results(pro_client, trade_id)["entry1"]["reason"] == "noBars"
+
+
+def test_condition_is_judged_when_its_bars_arrive(pro_client, runtime, run_jobs):
+    trade_id = create_setup_trade(pro_client, DURING_RISE, symbol="MSFT")
+
+    store_closes(runtime, "MSFT", "1h", range(100, 200))
+    run_jobs()
+
+    assert get_states(pro_client, trade_id) == {"entry1": "followed"}
+
+
+def test_earnings_rule_is_judged_when_the_date_arrives(client, runtime, run_jobs):
+    create_plan(client, {"key": "earningsBlackout"})
+    trade_id = create_trade(client)
+
+    with runtime.open_context() as context:
+        store_earnings_dates(context, [EarningsRecord("AAPL", date(2026, 3, 5))])
+    run_jobs()
+
+    assert get_states(client, trade_id) == {"earningsBlackout": "broken"}
 
 
 def test_default_plan_does_not_apply_its_conditions(pro_client):

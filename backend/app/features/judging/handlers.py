@@ -1,8 +1,12 @@
+from collections.abc import Sequence
+
 from app.core.runtime import Context
+from app.engines.market.types import BarBatch, EarningsRecord
 from app.features.accounts.events import SETTINGS_CHANGED, TIER_CHANGED, SettingsChange
 from app.features.accounts.models import User
-from app.features.judging import service
+from app.features.judging import late_data, service
 from app.features.judging.events import TRADES_JUDGED, JudgingOutcome
+from app.features.market.events import BARS_STORED, EARNINGS_DATES_STORED
 from app.features.plans.events import FIRST_PLAN_SAVED
 from app.features.trades.events import TRADES_CHANGED, TradesChange
 
@@ -34,3 +38,13 @@ def judge_after_settings_change(context: Context, change: SettingsChange) -> Non
 def judge_after_upgrade(context: Context, user: User) -> None:
     if user.limits.has_entry_condition_checks:
         service.judge_trades_with_setup(context, user)
+
+
+@BARS_STORED.subscribe
+def judge_after_late_bars(context: Context, batches: list[BarBatch]) -> None:
+    late_data.queue_trades_lacking_bars(context, batches)
+
+
+@EARNINGS_DATES_STORED.subscribe
+def judge_after_late_earnings_dates(context: Context, records: Sequence[EarningsRecord]) -> None:
+    late_data.queue_trades_lacking_earnings(context, records)

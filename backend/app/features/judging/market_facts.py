@@ -29,7 +29,7 @@ from app.features.market.service import list_earnings_dates
 from app.features.plans.schemas import OptionalRuleDraft
 
 # Companies report at least this often. A later stored date means that the next one is missing.
-_MAX_EARNINGS_INTERVAL = timedelta(days=120)
+MAX_EARNINGS_INTERVAL = timedelta(days=120)
 _KINDS_WITHOUT_SESSIONS = frozenset(
     {InstrumentKind.FOREX, InstrumentKind.CRYPTO_SPOT, InstrumentKind.PERPETUAL}
 )
@@ -53,7 +53,7 @@ def _convert_to_verdict(result: ConditionResult) -> Verdict:
 
 def _find_next_earnings_date(earnings_dates: Sequence[date], entry_date: date) -> date | None:
     index = bisect_left(earnings_dates, entry_date)
-    if index == len(earnings_dates) or earnings_dates[index] - entry_date > _MAX_EARNINGS_INTERVAL:
+    if index == len(earnings_dates) or earnings_dates[index] - entry_date > MAX_EARNINGS_INTERVAL:
         return None
     return earnings_dates[index]
 

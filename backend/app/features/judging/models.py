@@ -21,6 +21,10 @@ class TradeJudgement(Base):
         # The journal's filters by broken rule.
         Index(None, "user_id", postgresql_where=text("broken_count > 0")),
         Index(None, "broken_keys", postgresql_using="gin", postgresql_where=text("broken_count > 0")),
+        Index("ix_trade_judgements_lacks_bars", "opened_at", postgresql_where=text("lacks_bars")),
+        Index(
+            "ix_trade_judgements_lacks_earnings", "opened_at", postgresql_where=text("lacks_earnings_date")
+        ),
     )
 
     trade_id: Mapped[UUID] = mapped_column(ForeignKey("trades.id", ondelete="CASCADE"), primary_key=True)
@@ -35,6 +39,9 @@ class TradeJudgement(Base):
     is_by_setup: Mapped[bool]
     # Broken entry conditions appear once, as "entryCondition".
     broken_keys: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    # Whether a result is open for want of this market data.
+    lacks_bars: Mapped[bool] = mapped_column(server_default="false", info=NOT_EXPORTED)
+    lacks_earnings_date: Mapped[bool] = mapped_column(server_default="false", info=NOT_EXPORTED)
     currency: Mapped[str]
     # The account size when the trade was first judged with one.
     account_size: Mapped[Decimal | None]

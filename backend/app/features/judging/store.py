@@ -10,7 +10,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete
 
 from app.core.runtime import Context
-from app.engines.rules.verdict import RuleState, Verdict, convert_to_float
+from app.engines.rules.verdict import Reason, RuleState, Verdict, convert_to_float
 from app.features.accounts.models import User
 from app.features.judging.evaluation import TradeVerdicts
 from app.features.judging.journal import JournalTrade
@@ -62,7 +62,8 @@ def _serialize_verdicts(verdicts: Mapping[str, Verdict]) -> StoredVerdicts:
 
 def _build_row(user: User, judgement: Judgement) -> dict[str, object]:
     trade, (conditions, optional_rules) = judgement.trade, judgement.verdicts
-    states = [verdict.state for verdict in (*conditions.values(), *optional_rules.values())]
+    verdicts = (*conditions.values(), *optional_rules.values())
+    states, reasons = [verdict.state for verdict in verdicts], [verdict.reason for verdict in verdicts]
     broken_count = states.count(RuleState.BROKEN)
     broken_keys = [key for key, verdict in optional_rules.items() if verdict.state is RuleState.BROKEN]
     if len(broken_keys) < broken_count:
@@ -76,6 +77,8 @@ def _build_row(user: User, judgement: Judgement) -> dict[str, object]:
         "plan_version_id": judgement.plan_version_id,
         "is_by_setup": trade.setup_plan_id is not None,
         "broken_keys": broken_keys,
+        "lacks_bars": Reason.NO_BARS in reasons,
+        "lacks_earnings_date": Reason.NO_EARNINGS_DATE in reasons,
         "currency": user.base_currency,
         "account_size": judgement.account_size,
         "drawdown_checkpoint": trade.history.drawdown_checkpoint,

@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from app.core.runtime import Context
 from app.engines.market.types import EarningsRecord, HeadlineRecord
+from app.features.market.events import EARNINGS_DATES_STORED
 from app.features.market.models import EarningsDate, Headline
 
 # A company reports about every 91 days, so a date this near to a stored one is that report, rescheduled.
@@ -56,3 +57,4 @@ def store_earnings_dates(
         insert(EarningsDate).on_conflict_do_nothing(),
         [asdict(record) | {"is_simulated": is_simulated} for record in records],
     )
+    EARNINGS_DATES_STORED.emit(context, records)

@@ -18,6 +18,7 @@ from app.features.trades.changes import ChangeLog
 from app.features.trades.derivation import Derivation, derive_trades
 from app.features.trades.duplicates import Duplicate, Partition, partition_records
 from app.features.trades.models import ActivityRecord, LinkState, Trade, TradeStatus
+from app.features.trades.occurrences import renumber_round_trips
 from app.features.trades.planned_links import release_planned_trade
 from app.features.trades.records import encode_item, format_book, get_position_book, list_incoming_records
 from app.features.trades.stops import apply_reported_stop
@@ -61,6 +62,7 @@ def preview_activity(
     context: Context, user: User, connection_id: UUID | None, activity: Activity, source: str
 ) -> ActivityOutcome:
     """Return what `store_activity` would do, and store nothing. A connection that is None has no records."""
+    activity = renumber_round_trips(context, connection_id, activity)
     return _describe_outcome(activity, *_derive_activity(context, user, connection_id, activity, source))
 
 
@@ -78,6 +80,7 @@ def store_activity(
     `source` names the file format or the API. `batch_id` is what `remove_batch` takes; a sync has none.
     """
     changes = ChangeLog(context, user)
+    activity = renumber_round_trips(context, connection_id, activity)
     partition, derivation = _derive_activity(context, user, connection_id, activity, source)
     batch_id = batch_id or connection_id
     shared_columns = {
