@@ -6,7 +6,7 @@ import { responseStored, selectCachedResponse } from '@/store/responseCache';
 
 export type QueryState<Data> = { data?: Data; error?: unknown; refetch: () => unknown };
 
-type QueryResult<Data> = Omit<QueryState<Data>, 'data'> & {
+export type QueryResult<Data> = Omit<QueryState<Data>, 'data'> & {
   currentData?: Data;
   endpointName?: string;
   originalArgs?: unknown;

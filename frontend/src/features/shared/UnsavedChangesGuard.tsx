@@ -3,6 +3,7 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useState } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { DISCARD_PROMPT } from '@/features/shared/discardPrompt';
 
 type UnsavedChangesGuardProps = { hasChanges: boolean };
 
@@ -14,16 +15,13 @@ export function UnsavedChangesGuard({ hasChanges }: UnsavedChangesGuardProps) {
 
   return (
     <ConfirmSheet
-      cancelLabel="Keep editing"
-      confirmLabel="Discard changes"
+      {...DISCARD_PROMPT}
       isVisible={blockedAction !== null}
-      message="What you changed here hasn’t been saved."
       onClose={() => setBlockedAction(null)}
       onConfirm={() => {
         setBlockedAction(null);
         if (blockedAction) navigation.dispatch(blockedAction);
       }}
-      title="Discard changes?"
     />
   );
 }

@@ -1,20 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListCardItem } from '@/components/ui/ListCardItem';
-import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen } from '@/components/ui/Screen';
-import { SkeletonRows } from '@/components/ui/SkeletonRows';
-import { Colors, Spacing } from '@/constants/theme';
 import { useListInboxPagesInfiniteQuery } from '@/features/alerts/alertsApi';
 import { AlertsLocked } from '@/features/alerts/components/AlertsLocked';
 import { InboxRow } from '@/features/alerts/components/InboxRow';
 import { useOpenInboxItem } from '@/features/alerts/useOpenInboxItem';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
-import { QueryView } from '@/features/shared/QueryView';
+import { PagedList } from '@/features/shared/PagedList';
 import { useAccount } from '@/hooks/useAccount';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -26,8 +20,6 @@ export function InboxScreen() {
   const [markRead, marking] = useMarkInboxReadMutation();
   const unreadCount = useCachedQuery(useGetInboxStatusQuery()).data?.unreadCount ?? 0;
   const result = useListInboxPagesInfiniteQuery();
-  const inbox = useCachedQuery(result);
-  const items = inbox.data?.pages.flatMap((page) => page.items);
 
   return (
     <Screen
@@ -49,32 +41,11 @@ export function InboxScreen() {
       title="Inbox"
     >
       <ErrorNotice error={marking.error} />
-      <QueryView query={{ ...inbox, data: items }} skeleton={<SkeletonRows rowCount={6} />}>
-        {(data) =>
-          data.length === 0 ? (
-            <EmptyInbox />
-          ) : (
-            <FlashList
-              contentContainerStyle={styles.list}
-              data={data}
-              keyExtractor={(item) => item.id}
-              ListFooterComponent={
-                result.isFetchingNextPage ? (
-                  <ActivityIndicator color={Colors.muted} style={styles.spinner} />
-                ) : null
-              }
-              maintainVisibleContentPosition={{ disabled: true }}
-              onEndReached={() => void (result.hasNextPage && result.fetchNextPage())}
-              refreshControl={<PullToRefresh onRefresh={inbox.refetch} />}
-              renderItem={({ index, item }) => (
-                <ListCardItem isFirst={index === 0} isLast={index === data.length - 1}>
-                  <InboxRow item={item} onPress={() => openItem(item)} />
-                </ListCardItem>
-              )}
-            />
-          )
-        }
-      </QueryView>
+      <PagedList
+        emptyState={<EmptyInbox />}
+        renderRow={(item) => <InboxRow item={item} onPress={() => openItem(item)} />}
+        result={result}
+      />
     </Screen>
   );
 }
@@ -94,8 +65,3 @@ function EmptyInbox() {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingBottom: Spacing.lg },
-  spinner: { padding: Spacing.lg },
-});

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { buildConfirmationProps } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { DISCARD_PROMPT } from '@/features/shared/discardPrompt';
 import type { ApiError } from '@/services/api/transport';
 import type { OutboxWrite } from '@/store/journal';
 
@@ -42,13 +43,10 @@ export function WriteSheet<Values extends FieldValues, Output>({
 
   if (isAsking) {
     const confirmation = buildConfirmationProps({
-      cancelLabel: 'Keep editing',
-      confirmLabel: 'Discard changes',
+      ...DISCARD_PROMPT,
       isVisible: true,
-      message: 'What you typed here hasn’t been saved.',
       onClose: () => setIsAsking(false),
       onConfirm: onClose,
-      title: 'Discard changes?',
     });
     return <Sheet {...confirmation} />;
   }
