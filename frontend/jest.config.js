@@ -1,4 +1,4 @@
-const esmPackagePattern = 'd3-|internmap|immer|react-redux|@reduxjs/toolkit|@shopify/flash-list';
+const esmPackagePattern = '@formatjs|d3-|internmap|immer|react-redux|@reduxjs/toolkit|@shopify/flash-list';
 
 module.exports = {
   // The first route test compiles the whole app.

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import '@/intlPolyfills';
 
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
