@@ -5,10 +5,13 @@ import { Platform } from 'react-native';
 
 import { fakeAppleSignIn } from './appleSignIn.fake';
 import { createFakeBilling } from './billing.fake';
+import { applyStoredFontScale } from './browserFontScale';
 import { createBrowserServices } from './browserServices';
 
 // A phone reaches the API on the computer that serves its bundle.
 const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+
+if (Platform.OS === 'web') applyStoredFontScale();
 
 startApp({
   ...(Platform.OS === 'web' ? createBrowserServices() : createDeviceServices(`http://${host}:8000`)),

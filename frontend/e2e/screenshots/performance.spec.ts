@@ -22,7 +22,7 @@ test('performance and reviews on Pro', async ({ page, setOffline, signIn }) => {
   await page.goto('/performance');
   await expect(page.getByText('Win rate')).toBeVisible();
   await captureScreenshot(page, 'performance');
-  await page.getByRole('button', { name: 'Filter' }).click();
+  await page.getByRole('button', { name: 'Filters' }).click();
   await captureScreenshot(page, 'performance-filter');
 
   await setOffline(true);

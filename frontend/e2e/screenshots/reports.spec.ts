@@ -29,7 +29,7 @@ test('chat and report', async ({ page, setOffline, signIn }) => {
   await captureScreenshot(page, 'report-full', { isFullHeight: true });
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Share' }).click();
-  await (await download).saveAs(`screenshots/${page.viewportSize()!.width}/report-share-card.png`);
+  await (await download).saveAs('screenshots/report-share-card.png');
   await page.getByRole('button', { name: 'Delete report' }).click();
   await captureScreenshot(page, 'report-delete');
 

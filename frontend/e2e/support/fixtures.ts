@@ -1,6 +1,9 @@
 import { test as base, expect, type APIRequestContext, type Page } from '@playwright/test';
 
 import { API_URL } from './addresses';
+import { listSelectedScreens, scaleText } from './screens';
+
+const MAX_OVERFLOW = 2000;
 
 /** A seeded login, which tests only read, or a new user of a tier. */
 type Login = 'free@example.com' | 'pro@example.com' | 'new@example.com' | 'free' | 'pro';
@@ -48,26 +51,32 @@ export const test = base.extend<Fixtures>({
 
 export { expect };
 
-/** Saves `screenshots/<width>/<name>.png`. `isFullHeight` grows the viewport to show a scrolling screen whole. */
+/**
+ * Saves `screenshots/<screen>/<name>.png` for each selected screen.
+ * `isFullHeight` grows the viewport to show a scrolling screen whole.
+ */
 export async function captureScreenshot(
   page: Page,
   name: string,
   { isFullHeight = false } = {},
 ): Promise<void> {
   const viewport = page.viewportSize()!;
-  if (isFullHeight) {
-    const overflow = await page.evaluate(() =>
-      Math.max(
-        ...[...document.querySelectorAll('div')].map(
-          (element) => element.scrollHeight - element.clientHeight,
-        ),
-      ),
-    );
-    await page.setViewportSize({ ...viewport, height: viewport.height + Math.min(overflow, 2000) });
-  }
   await page.evaluate(() => document.fonts.ready);
-  // Charts and icons draw one frame after their layout and font arrive.
-  await page.waitForTimeout(400);
-  await page.screenshot({ animations: 'disabled', path: `screenshots/${viewport.width}/${name}.png` });
+  for (const { height, name: screenName, textScale, width } of listSelectedScreens()) {
+    const resetTextScale = await scaleText(page, textScale);
+    await page.setViewportSize({ height, width });
+    if (isFullHeight) await page.setViewportSize({ height: height + (await measureOverflow(page)), width });
+    // Charts and icons draw one frame after their layout and font arrive.
+    await page.waitForTimeout(400);
+    await page.screenshot({ animations: 'disabled', path: `screenshots/${screenName}/${name}.png` });
+    await resetTextScale();
+  }
   await page.setViewportSize(viewport);
+}
+
+async function measureOverflow(page: Page): Promise<number> {
+  const overflows = await page
+    .locator('div')
+    .evaluateAll((elements) => elements.map((element) => element.scrollHeight - element.clientHeight));
+  return Math.min(Math.max(...overflows), MAX_OVERFLOW);
 }
