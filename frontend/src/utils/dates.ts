@@ -1,6 +1,6 @@
 /** Formats instants in the user's time zone, which `useAccount` gives. */
 import { tz } from '@date-fns/tz';
-import { differenceInMinutes, format, parseISO } from 'date-fns';
+import { differenceInMinutes, format, isSameMonth, isSameYear, parseISO } from 'date-fns';
 
 type Instant = string | number | Date;
 
@@ -19,6 +19,15 @@ export function formatDate(isoDate: string, { hasWeekday = false } = {}): string
   const date = parseISO(isoDate);
   const isCurrentYear = date.getFullYear() === new Date().getFullYear();
   return format(date, `${hasWeekday ? 'EEE ' : ''}d MMM${isCurrentYear ? '' : ' yyyy'}`);
+}
+
+/** Returns "9 – 20 Mar" or "28 Feb – 3 Mar" for two "yyyy-MM-dd" dates, and one date if they are equal. */
+export function formatDateRange(firstDate: string, lastDate: string): string {
+  if (firstDate === lastDate) return formatDate(firstDate);
+  const [first, last] = [parseISO(firstDate), parseISO(lastDate)];
+  if (isSameMonth(first, last)) return `${first.getDate()} – ${formatDate(lastDate)}`;
+  if (isSameYear(first, last)) return `${format(first, 'd MMM')} – ${formatDate(lastDate)}`;
+  return `${format(first, 'd MMM yyyy')} – ${format(last, 'd MMM yyyy')}`;
 }
 
 export function formatTime(instant: Instant, timezone: string): string {

@@ -58,6 +58,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** Inserts a word joiner after the sign of each amount in `sentence`, where a line could otherwise break. */
+export function joinSignsToAmounts(sentence: string): string {
+  return sentence.replace(/[+−](?=[$€£₹¥])/g, '$&\u2060');
+}
+
 export function getSignTone(value: Amount): 'success' | 'danger' | 'muted' {
   if (Big(value).eq(0)) return 'muted';
   return Big(value).gt(0) ? 'success' : 'danger';

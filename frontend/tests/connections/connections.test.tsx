@@ -113,7 +113,7 @@ describe('detail', () => {
     const historyGaps = [{ endAt: '2025-11-20T15:00:00Z', startAt: '2025-11-02T15:00:00Z' }];
     const app = renderApp(DETAIL_PATH, createApi([{ ...OKX_CONNECTION, historyGaps }]));
 
-    await pressButton(/Gap: 2 Nov 2025 – 20 Nov 2025/);
+    await pressButton(/Gap: 2 – 20 Nov 2025/);
 
     expect(app.getPathname()).toBe('/import');
   });

@@ -1,4 +1,4 @@
-import { formatMoney, formatPercent, formatPrice, parseDecimal } from '@/utils/numbers';
+import { formatMoney, formatPercent, formatPrice, parseDecimal, joinSignsToAmounts } from '@/utils/numbers';
 
 test.each([
   ['1234567.005', 'USD', '+$1,234,567.01'],
@@ -35,4 +35,8 @@ test.each([
   ['', null],
 ])('parseDecimal(%j) is %j', (text, expected) => {
   expect(parseDecimal(text)).toBe(expected);
+});
+
+test('a line cannot break between a sign and its currency symbol', () => {
+  expect(joinSignsToAmounts('8 trades came to −$1,746.30')).toBe('8 trades came to −\u2060$1,746.30');
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import Svg, { Path, Text as SvgText } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import {
   createCandleLayout,
@@ -10,8 +10,9 @@ import {
   type PriceRange,
 } from '@/components/charts/candleLayout';
 import { ChartFrame } from '@/components/charts/ChartFrame';
+import { ChartLabel } from '@/components/charts/ChartLabel';
 import { PriceAxis, type PriceLine } from '@/components/charts/PriceAxis';
-import { Colors, Fonts, type Tone } from '@/constants/theme';
+import { Colors, type Tone } from '@/constants/theme';
 import { formatPrice } from '@/utils/numbers';
 
 const BODY_WIDTH_FRACTION = 0.68;
@@ -80,18 +81,10 @@ export function CandleChart<Bar extends Candle>({
             />
           ))}
           {formatTime &&
-            listTimeLabels(candles, layout).map(({ candle, x }) => (
-              <SvgText
-                fill={Colors.muted}
-                fontFamily={Fonts.regular}
-                fontSize={11}
-                key={x}
-                textAnchor="middle"
-                x={x}
-                y={height - 4}
-              >
-                {formatTime(candle)}
-              </SvgText>
+            listTimeLabels(candles, layout, formatTime).map(({ text, x }) => (
+              <ChartLabel key={x} x={x} y={height - 8}>
+                {text}
+              </ChartLabel>
             ))}
         </Svg>
         {children?.(layout)}
@@ -132,9 +125,16 @@ function buildMarkerPath({ direction, index, price }: CandleMarker, layout: Cand
   return `M${layout.getX(index)} ${layout.priceScale(price)}l${MARKER_SIZE} ${height}h${-2 * MARKER_SIZE}z`;
 }
 
-function listTimeLabels<Bar>(candles: readonly Bar[], layout: CandleLayout): { candle: Bar; x: number }[] {
+/** Returns evenly spaced labels, without one that repeats the label before it. */
+function listTimeLabels<Bar>(
+  candles: readonly Bar[],
+  layout: CandleLayout,
+  formatTime: (candle: Bar) => string,
+): { text: string; x: number }[] {
   const step = Math.ceil(MIN_TIME_LABEL_SPACING / layout.slotWidth);
   return candles
     .map((candle, index) => ({ candle, x: layout.getX(index) }))
-    .filter(({ x }, index) => (candles.length - 1 - index) % step === 0 && x >= MIN_TIME_LABEL_SPACING / 2.5);
+    .filter(({ x }, index) => (candles.length - 1 - index) % step === 0 && x >= MIN_TIME_LABEL_SPACING / 2.5)
+    .map(({ candle, x }) => ({ text: formatTime(candle), x }))
+    .filter(({ text }, index, labels) => text !== labels[index - 1]?.text);
 }

@@ -6,7 +6,7 @@ import { Colors, type Tone } from '@/constants/theme';
 
 const ARC_FRACTION = 0.75;
 const ARC_START_DEGREES = 135;
-const LARGE_SIZE = 90;
+const LARGE_SIZE = 88;
 
 type GaugeProps = {
   label: string;

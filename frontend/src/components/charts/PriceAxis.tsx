@@ -1,13 +1,14 @@
-import { G, Line, Rect, Text as SvgText } from 'react-native-svg';
+import { G, Line, Rect } from 'react-native-svg';
 
 import { AXIS_TAG_HEIGHT, separateTags, type CandleLayout } from '@/components/charts/candleLayout';
-import { Colors, Fonts, type Tone } from '@/constants/theme';
+import { ChartLabel } from '@/components/charts/ChartLabel';
+import { Colors, type Tone } from '@/constants/theme';
 import { formatPrice } from '@/utils/numbers';
 
 const TICK_COUNT = 4;
-const TEXT_BASELINE_OFFSET = 4;
+const NAME_OFFSET = 8;
 
-export type PriceLine = { isSolid?: boolean; price: number; tone: Tone };
+export type PriceLine = { isSolid?: boolean; name?: string; price: number; tone: Tone };
 
 type PriceAxisProps = { layout: CandleLayout; lines: readonly PriceLine[]; priceDecimals: number };
 
@@ -19,20 +20,7 @@ export function PriceAxis({ layout, lines, priceDecimals }: PriceAxisProps) {
     plotHeight,
   );
 
-  function renderLabel(price: number, y: number, color: string, fontFamily: string) {
-    return (
-      <SvgText
-        fill={color}
-        fontFamily={fontFamily}
-        fontSize={11}
-        textAnchor="middle"
-        x={(plotWidth + width) / 2}
-        y={y + TEXT_BASELINE_OFFSET}
-      >
-        {formatPrice(price, priceDecimals)}
-      </SvgText>
-    );
-  }
+  const axisX = (plotWidth + width) / 2;
 
   return (
     <>
@@ -42,11 +30,15 @@ export function PriceAxis({ layout, lines, priceDecimals }: PriceAxisProps) {
         return (
           <G key={price}>
             <Line stroke={Colors.elevated} x1={0} x2={plotWidth} y1={y} y2={y} />
-            {!isCovered && renderLabel(price, y, Colors.muted, Fonts.regular)}
+            {!isCovered && (
+              <ChartLabel x={axisX} y={y}>
+                {formatPrice(price, priceDecimals)}
+              </ChartLabel>
+            )}
           </G>
         );
       })}
-      {lines.map(({ isSolid, price, tone }, index) => {
+      {lines.map(({ isSolid, name, price, tone }, index) => {
         const y = priceScale(price);
         const tagY = tagYs[index] ?? y;
         return (
@@ -67,7 +59,14 @@ export function PriceAxis({ layout, lines, priceDecimals }: PriceAxisProps) {
               x={plotWidth}
               y={tagY - AXIS_TAG_HEIGHT / 2}
             />
-            {renderLabel(price, tagY, Colors.background, Fonts.semibold)}
+            <ChartLabel color="background" font="semibold" x={axisX} y={tagY}>
+              {formatPrice(price, priceDecimals)}
+            </ChartLabel>
+            {name ? (
+              <ChartLabel anchor="start" color={tone} font="semibold" x={0} y={tagY - NAME_OFFSET}>
+                {name}
+              </ChartLabel>
+            ) : null}
           </G>
         );
       })}

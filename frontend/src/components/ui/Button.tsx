@@ -53,7 +53,8 @@ const styles = StyleSheet.create({
     gap: Spacing.sm,
     justifyContent: 'center',
     minHeight: 50,
-    paddingHorizontal: Spacing.lg,
+    paddingHorizontal: Spacing.md,
+    paddingVertical: Spacing.sm,
   },
   label: { flexShrink: 1 },
 });

@@ -46,5 +46,5 @@ export function FieldButton({
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: Spacing.sm, minHeight: TOUCH_TARGET },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: Spacing.sm },
 });

@@ -11,7 +11,7 @@ type ListCardProps = { children: ReactNode; leadTone?: Tone };
 export function ListCard({ children, leadTone }: ListCardProps) {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <Card leadTone={leadTone} style={styles.card}>
+    <Card leadTone={leadTone} style={[styles.card, leadTone && styles.lead]}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}
@@ -24,4 +24,5 @@ export function ListCard({ children, leadTone }: ListCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 0 },
+  lead: { paddingBottom: 2, paddingTop: 6 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { useIsVeryNarrow } from '@/components/ui/textMetrics';
 import type { IconName } from '@/constants/icons';
 import { getTint, Radii, Spacing, TOUCH_TARGET, type Tone } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -16,6 +17,7 @@ type NoticeProps = {
 
 /** An inline message: a failed save, stale data, a hint. */
 export function Notice({ action, icon, message, tone = 'accent' }: NoticeProps) {
+  const isVeryNarrow = useIsVeryNarrow();
   const isProblem = tone === 'danger' || tone === 'warning';
   useAnnouncement(tone === 'danger' ? message : undefined);
   return (
@@ -24,16 +26,25 @@ export function Notice({ action, icon, message, tone = 'accent' }: NoticeProps) 
       style={[styles.notice, { backgroundColor: getTint(tone, 0.1), borderColor: getTint(tone, 0.35) }]}
     >
       <Icon color={tone} name={icon ?? (isProblem ? 'warning' : 'info')} size={18} />
-      <Text style={styles.message} variant="caption">
-        {message}
-      </Text>
-      {action && <TextButton {...action} tone={tone} />}
+      <View style={isVeryNarrow ? styles.stackedContent : styles.content}>
+        <Text style={isVeryNarrow && action ? styles.stackedMessage : styles.message} variant="caption">
+          {message}
+        </Text>
+        {action && <TextButton {...action} tone={tone === 'muted' ? 'accent' : tone} />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  message: { flex: 1, paddingVertical: Spacing.sm },
+  content: {
+    alignItems: 'center',
+    flex: 1,
+    flexDirection: 'row',
+    gap: Spacing.sm,
+    justifyContent: 'space-between',
+  },
+  message: { flexShrink: 1, paddingVertical: Spacing.sm },
   notice: {
     alignItems: 'center',
     borderRadius: Radii.tile,
@@ -43,4 +54,6 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     paddingHorizontal: Spacing.md,
   },
+  stackedContent: { alignItems: 'flex-start', flex: 1 },
+  stackedMessage: { paddingTop: Spacing.md },
 });

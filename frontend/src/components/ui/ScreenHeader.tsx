@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FittedText } from '@/components/ui/FittedText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/textMetrics';
 import { GUTTER, Spacing } from '@/constants/theme';
 import { goBack } from '@/utils/navigation';
 
@@ -17,15 +19,16 @@ export type ScreenHeaderProps = {
 };
 
 export function ScreenHeader({ actions, isTab, subtitle, title }: ScreenHeaderProps) {
+  const isNarrow = useIsNarrow();
   return (
     <Row gap="md" style={styles.header}>
       {!isTab && <IconButton icon="back" label="Back" onPress={goBack} />}
       <View style={styles.titles}>
-        <Text adjustsFontSizeToFit numberOfLines={1} role="heading" variant={isTab ? 'largeTitle' : 'title'}>
+        <FittedText numberOfLines={2} role="heading" variant={isTab ? 'largeTitle' : 'title'}>
           {title}
-        </Text>
+        </FittedText>
         {subtitle ? (
-          <Text color="muted" numberOfLines={2} variant={isTab ? 'body' : 'caption'}>
+          <Text color="muted" numberOfLines={2} variant={isTab && !isNarrow ? 'body' : 'caption'}>
             {subtitle}
           </Text>
         ) : null}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useIsVeryNarrow } from '@/components/ui/textMetrics';
 import { Touchable } from '@/components/ui/Touchable';
 import { Colors, Radii, Spacing, type Tone } from '@/constants/theme';
 
@@ -18,6 +19,7 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
 }: SegmentedControlProps<Value>) {
+  const isVeryNarrow = useIsVeryNarrow();
   return (
     <View aria-label={label} role="tablist" style={styles.track}>
       {options.map(({ tone = 'accent', ...option }) => {
@@ -35,7 +37,11 @@ export function SegmentedControl<Value extends string>({
             ]}
           >
             {option.isLocked && <Icon color="muted" name="lock" size={12} />}
-            <Text color={isSelected ? tone : 'muted'} numberOfLines={1} variant="control">
+            <Text
+              color={isSelected ? tone : 'muted'}
+              numberOfLines={1}
+              variant={isVeryNarrow ? 'micro' : 'control'}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -10,7 +10,7 @@ const PULSE = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
 } as const;
 
-type SkeletonProps = { height: number; isRound?: boolean; width?: DimensionValue };
+type SkeletonProps = { height: DimensionValue; isRound?: boolean; width?: DimensionValue };
 
 export function Skeleton({ height, isRound, width }: SkeletonProps) {
   const isMotionReduced = useReducedMotion();

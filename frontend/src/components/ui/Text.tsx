@@ -2,7 +2,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 
 import { Colors, MAX_FONT_SCALE, TextStyles, type ColorName } from '@/constants/theme';
 
-type TextProps = NativeTextProps & {
+export type TextProps = NativeTextProps & {
   align?: 'center' | 'right';
   color?: ColorName;
   /** Gives every digit the same width. Set it on figures. */

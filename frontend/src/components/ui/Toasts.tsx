@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
   toast: {
     alignSelf: 'stretch',
     backgroundColor: Colors.elevated,
+    boxShadow: `0 8px 24px ${Colors.scrim}`,
     marginHorizontal: GUTTER,
     paddingVertical: 0,
   },

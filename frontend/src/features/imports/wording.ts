@@ -1,5 +1,5 @@
 import type { ColumnRole, DateOrder, ImportDetail, SkipReason } from '@/services/api/generated';
-import { formatDate, getLocalDate } from '@/utils/dates';
+import { getLocalDate, formatDateRange } from '@/utils/dates';
 import { formatCount } from '@/utils/numbers';
 
 export const DATE_ORDER_LABELS: Record<DateOrder, string> = {
@@ -44,12 +44,10 @@ export const COLUMN_ROLE_LABELS: Record<ColumnRole, string> = {
   time: 'Time',
 };
 
-/** Returns "212 rows · 1 Dec – 31 Dec". */
+/** Returns "212 rows · 1 – 31 Dec". */
 export function describeContents({ answers, endAt, rowCount, startAt }: ImportDetail): string {
   const rows = formatCount(rowCount, 'row');
   if (!startAt || !endAt) return rows;
-  const days = new Set(
-    [startAt, endAt].map((instant) => formatDate(getLocalDate(instant, answers.timezone))),
-  );
-  return `${rows} · ${[...days].join(' – ')}`;
+  const { timezone } = answers;
+  return `${rows} · ${formatDateRange(getLocalDate(startAt, timezone), getLocalDate(endAt, timezone))}`;
 }

@@ -20,3 +20,6 @@ export const TIMEFRAME_OPTIONS = (Object.keys(TIMEFRAME_LABELS) as Timeframe[]).
   label: TIMEFRAME_LABELS[value],
   value,
 }));
+
+export const LEVEL_TITLES = { resistance: 'Resistance', support: 'Support' };
+export const LEVEL_TONES = { resistance: 'warning', support: 'accent' } as const;

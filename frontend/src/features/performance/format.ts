@@ -1,7 +1,7 @@
 import { Big } from 'big.js';
 
 import type { Performance } from '@/services/api/generated';
-import { formatDate } from '@/utils/dates';
+import { formatDate, formatDateRange } from '@/utils/dates';
 import { formatMoney, formatNumber, formatPercent } from '@/utils/numbers';
 
 export const NO_VALUE = '—';
@@ -41,7 +41,7 @@ export function formatProfitFactor({
 }
 
 export function formatPeriod({ firstDay, lastDay }: Pick<Performance, 'firstDay' | 'lastDay'>): string {
-  if (firstDay === lastDay) return formatDate(firstDay, { hasWeekday: true });
-  const isSameMonth = firstDay.slice(0, 7) === lastDay.slice(0, 7);
-  return `${isSameMonth ? Number(firstDay.slice(8)) : formatDate(firstDay)} – ${formatDate(lastDay)}`;
+  return firstDay === lastDay
+    ? formatDate(firstDay, { hasWeekday: true })
+    : formatDateRange(firstDay, lastDay);
 }

@@ -5,9 +5,6 @@ import { formatDate, formatDateTime, formatTime, getLocalDate } from '@/utils/da
 
 export const DISCLAIMER = 'Not financial advice. Trading involves risk.';
 
-export const LEVEL_TITLES = { resistance: 'Resistance', support: 'Support' };
-export const LEVEL_TONES = { resistance: 'warning', support: 'accent' } as const;
-
 export const STAGE_TITLES: Record<ReportStage, string> = {
   queued: 'Starting your report',
   readingImage: 'Reading your chart',

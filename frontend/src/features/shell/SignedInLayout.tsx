@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonCard } from '@/components/ui/SkeletonCard';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { FreeReportNotice } from '@/features/account/components/FreeReportNotice';
 import { InboxListener } from '@/features/alerts/components/InboxListener';
@@ -27,7 +27,7 @@ export function SignedInLayout() {
           query={{ error, refetch }}
           skeleton={
             <>
-              <Skeleton height={120} />
+              <SkeletonCard height={120} />
               <SkeletonRows />
             </>
           }

@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import { showToast } from '@/components/ui/Toasts';
 import { Colors } from '@/constants/theme';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { getErrorMessage } from '@/services/api/errors';
 import { api } from '@/services/api/generated';
 import { useServices } from '@/services/services';
@@ -20,6 +21,7 @@ const { useDownloadAccountExportMutation } = api.injectEndpoints({
 
 export function ExportRow() {
   const { sharing } = useServices();
+  const isOffline = useIsOffline();
   const [downloadExport, { isLoading, reset }] = useDownloadAccountExportMutation();
 
   function shareExport() {
@@ -36,7 +38,7 @@ export function ExportRow() {
 
   return (
     <ListRow
-      isDisabled={isLoading}
+      isDisabled={isOffline || isLoading}
       onPress={shareExport}
       subtitle="Trades, plans, reports and settings in one file"
       title="Export everything"

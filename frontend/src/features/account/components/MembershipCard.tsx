@@ -1,7 +1,7 @@
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { MetricTile } from '@/components/ui/MetricTile';
+import { MetricGrid } from '@/components/ui/MetricGrid';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
@@ -28,13 +28,11 @@ export function MembershipCard() {
         </Text>
         <Badge label={isPro ? 'Pro' : 'Free'} tone={isPro ? 'accent' : 'muted'} />
       </Row>
-      <Row isWrapping>
-        {kinds
-          .filter(({ count, isShown }) => isShown || count > 0)
-          .map(({ count, label }) => (
-            <MetricTile key={label} label={label} value={formatNumber(count)} />
-          ))}
-      </Row>
+      <MetricGrid
+        metrics={kinds.map(
+          ({ count, isShown, label }) => (isShown || count > 0) && { label, value: formatNumber(count) },
+        )}
+      />
       {credits.nextWeeklyGrantAt && (
         <Text color="muted" variant="caption">
           Next free report on{' '}

@@ -22,7 +22,7 @@ import { useAppDispatch } from '@/store/hooks';
 import { signedOut } from '@/store/session';
 
 export function AccountScreen() {
-  const { email, hasPassword, inviteCode, isEmailVerified } = useAccount();
+  const { email, hasPassword, isEmailVerified } = useAccount();
   const { refetch } = useGetAccountQuery();
   const dispatch = useAppDispatch();
   const openLegalPage = useOpenLegalPage();
@@ -44,7 +44,6 @@ export function AccountScreen() {
           onPress={() => router.push('/invite')}
           subtitle="You both get free reports"
           title="Invite a friend"
-          value={inviteCode}
         />
       </ListCard>
       <SectionHeader title="Trading" />

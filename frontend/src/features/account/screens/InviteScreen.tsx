@@ -4,10 +4,11 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconCircle';
-import { MetricTile } from '@/components/ui/MetricTile';
+import { MetricGrid } from '@/components/ui/MetricGrid';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonCard } from '@/components/ui/SkeletonCard';
+import { SkeletonTiles } from '@/components/ui/SkeletonTiles';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toasts';
 import { Colors, Radii, Spacing } from '@/constants/theme';
@@ -38,8 +39,8 @@ export function InviteScreen() {
         query={referrals}
         skeleton={
           <>
-            <Skeleton height={380} />
-            <Skeleton height={64} />
+            <SkeletonCard height={380} />
+            <SkeletonTiles />
           </>
         }
       >
@@ -67,14 +68,16 @@ export function InviteScreen() {
                 variant="secondary"
               />
             </Card>
-            <Row isWrapping>
-              <MetricTile label="Joined" value={formatNumber(summary.rewardedCount)} />
-              <MetricTile label="Yet to verify" value={formatNumber(summary.pendingCount)} />
-              <MetricTile
-                label="Reports earned"
-                value={formatNumber(summary.rewardedCount * summary.creditsPerReferral)}
-              />
-            </Row>
+            <MetricGrid
+              metrics={[
+                { label: 'Joined', value: formatNumber(summary.rewardedCount) },
+                { label: 'Yet to verify', value: formatNumber(summary.pendingCount) },
+                {
+                  label: 'Reports earned',
+                  value: formatNumber(summary.rewardedCount * summary.creditsPerReferral),
+                },
+              ]}
+            />
           </>
         )}
       </QueryView>

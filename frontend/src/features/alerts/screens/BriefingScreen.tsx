@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { MetricTile } from '@/components/ui/MetricTile';
+import { MetricGrid } from '@/components/ui/MetricGrid';
 import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -57,15 +56,17 @@ function BriefingContent({ createdAt, earnings, headlines, limits, quotes, summa
         <FreshnessLabel asOf={createdAt} isSimulated={isSimulated} isStale={false} />
       </Card>
       {yesterday && (
-        <Row>
-          <MetricTile
-            caption={formatCount(yesterday.tradeCount, 'closed trade')}
-            color={getSignTone(yesterday.netPnl)}
-            label="Yesterday"
-            value={formatMoney(yesterday.netPnl, yesterday.currency, { isSigned: true })}
-          />
-          <MetricTile caption="Out of 100" label="Score" value={String(yesterday.score ?? '—')} />
-        </Row>
+        <MetricGrid
+          metrics={[
+            {
+              caption: formatCount(yesterday.tradeCount, 'closed trade'),
+              color: getSignTone(yesterday.netPnl),
+              label: 'Yesterday',
+              value: formatMoney(yesterday.netPnl, yesterday.currency, { isSigned: true }),
+            },
+            { caption: 'out of 100', label: 'Score', value: String(yesterday.score ?? '—') },
+          ]}
+        />
       )}
       {quotes.length === 0 && (
         <Notice

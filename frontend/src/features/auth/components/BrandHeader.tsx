@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { LinePath } from '@/components/charts/LinePath';
@@ -6,6 +6,8 @@ import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { GUTTER, Spacing } from '@/constants/theme';
 
+// On a shorter screen, the room for the curve would push the sign-in button out of view.
+const MIN_TALL_SCREEN_HEIGHT = 700;
 const ART_WIDTH = 400;
 const ART_HEIGHT = 180;
 // The heights of a decorative curve, from left to right.
@@ -15,9 +17,10 @@ const ART_YS = [
 ];
 
 export function BrandHeader() {
+  const isShort = useWindowDimensions().height < MIN_TALL_SCREEN_HEIGHT;
   return (
-    <View style={styles.header}>
-      <View aria-hidden style={styles.art}>
+    <View style={[styles.header, isShort && styles.shortHeader]}>
+      <View aria-hidden style={[styles.art, isShort && styles.faintArt]}>
         <Svg
           height={ART_HEIGHT}
           preserveAspectRatio="none"
@@ -44,6 +47,8 @@ export function BrandHeader() {
 
 const styles = StyleSheet.create({
   art: { left: -GUTTER, opacity: 0.6, position: 'absolute', right: -GUTTER, top: 0 },
+  faintArt: { opacity: 0.2 },
   header: { gap: Spacing.xs, paddingBottom: Spacing.md, paddingTop: 136 },
+  shortHeader: { paddingTop: Spacing.lg },
   name: { marginTop: Spacing.sm },
 });

@@ -16,7 +16,7 @@ import {
   type SyncWarning,
   type VenueGuide,
 } from '@/services/api/generated';
-import { formatDate, getLocalDate } from '@/utils/dates';
+import { formatDate, getLocalDate, formatDateRange } from '@/utils/dates';
 import { formatCount } from '@/utils/numbers';
 
 type Shortfall = { subtitle: string; title: string };
@@ -63,7 +63,7 @@ export function HistorySection({ connection, guide }: HistorySectionProps) {
   const [isEditingSymbols, setIsEditingSymbols] = useState(false);
   const { extraSymbols, hasKey, historyGaps, historyStartAt, id, kind, name } = connection;
   const shortfalls = listShortfalls(connection);
-  const formatDay = (instant: string) => formatDate(getLocalDate(instant, timezone));
+  const getDay = (instant: string) => getLocalDate(instant, timezone);
   if (kind === 'file' && shortfalls.length === 0) return null;
 
   return (
@@ -74,7 +74,9 @@ export function HistorySection({ connection, guide }: HistorySectionProps) {
           <ListRow
             leading={<IconCircle name="calendar" />}
             subtitle={guide.historyNote + (guide.historyDays ? ' A file can add older trades.' : '')}
-            title={historyStartAt ? `Synced back to ${formatDay(historyStartAt)}` : 'How far back it goes'}
+            title={
+              historyStartAt ? `Synced back to ${formatDate(getDay(historyStartAt))}` : 'How far back it goes'
+            }
           />
         )}
         {historyGaps.map(({ endAt, startAt }) => (
@@ -83,7 +85,7 @@ export function HistorySection({ connection, guide }: HistorySectionProps) {
             leading={<IconCircle name="warning" tone="warning" />}
             onPress={() => openImport(id)}
             subtitle={`${name} no longer had these days when we next synced. Import a file to fill them; nothing is added twice.`}
-            title={`Gap: ${formatDay(startAt)} – ${formatDay(endAt)}`}
+            title={`Gap: ${formatDateRange(getDay(startAt), getDay(endAt))}`}
           />
         ))}
         {shortfalls.map((shortfall) => (

@@ -30,7 +30,7 @@ export function StatusNotices({ connection }: StatusNoticesProps) {
     const isOutage = problem === 'venueUnavailable' || problem === 'venueRateLimited';
     const message =
       isOutage && nextSyncAt
-        ? `${name} isn’t answering right now. Nothing is lost, and we’ll try again by ourselves.`
+        ? `${name} isn’t answering right now. Nothing is lost, and we’ll try again soon.`
         : CONNECTION_ERROR_MESSAGES[problem];
     return <Notice message={message} tone={status === 'revoked' ? 'danger' : 'warning'} />;
   }

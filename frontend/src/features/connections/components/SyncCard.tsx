@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { MetricTile } from '@/components/ui/MetricTile';
+import { FittedText } from '@/components/ui/FittedText';
+import { MetricGrid } from '@/components/ui/MetricGrid';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -24,9 +25,9 @@ export function SyncCard({ connection }: SyncCardProps) {
       <Row gap="md">
         <Avatar name={name} size={44} />
         <View style={styles.count}>
-          <Text isNumeric variant="title">
+          <FittedText isNumeric variant="title">
             {formatCount(tradeCount, 'trade')}
-          </Text>
+          </FittedText>
           <Text color="muted" variant="caption">
             in your journal
           </Text>
@@ -42,21 +43,23 @@ export function SyncCard({ connection }: SyncCardProps) {
         </>
       )}
       {kind === 'api' && status !== 'syncing' && (
-        <Row isWrapping>
-          <MetricTile label="Last sync" value={lastSyncAt ? formatAge(lastSyncAt, timezone) : 'not yet'} />
-          <MetricTile
-            label={status === 'error' ? 'Next try' : 'Next sync'}
-            value={describeNextSync(connection, timezone)}
-          />
-        </Row>
+        <MetricGrid
+          metrics={[
+            { label: 'Last sync', value: lastSyncAt ? formatAge(lastSyncAt, timezone) : 'Not yet' },
+            {
+              label: status === 'error' ? 'Next try' : 'Next sync',
+              value: describeNextSync(connection, timezone),
+            },
+          ]}
+        />
       )}
     </Card>
   );
 }
 
 function describeNextSync({ isPaused, nextSyncAt, status }: ConnectionSummary, timezone: string): string {
-  if (isPaused || status === 'revoked') return 'stopped';
-  return nextSyncAt ? `at ${formatTime(nextSyncAt, timezone)}` : 'when you ask';
+  if (isPaused || status === 'revoked') return 'Stopped';
+  return nextSyncAt ? formatTime(nextSyncAt, timezone) : 'When you ask';
 }
 
 const styles = StyleSheet.create({

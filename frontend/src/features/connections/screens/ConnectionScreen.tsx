@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonCard } from '@/components/ui/SkeletonCard';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { ConnectionDetail } from '@/features/connections/components/ConnectionDetail';
 import { QueryView } from '@/features/shared/QueryView';
@@ -25,7 +25,7 @@ export function ConnectionScreen() {
         query={{ ...connections, data: isListCurrent ? connections.data : undefined }}
         skeleton={
           <>
-            <Skeleton height={156} />
+            <SkeletonCard height={156} />
             <SkeletonRows rowCount={3} />
           </>
         }

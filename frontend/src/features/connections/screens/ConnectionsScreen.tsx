@@ -8,7 +8,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonCard } from '@/components/ui/SkeletonCard';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { Text } from '@/components/ui/Text';
 import { ConnectionLimitNotice } from '@/features/connections/components/ConnectionLimitNotice';
@@ -41,7 +41,7 @@ export function ConnectionsScreen() {
         query={connections}
         skeleton={
           <>
-            <Skeleton height={86} />
+            <SkeletonCard height={86} />
             <SkeletonRows rowCount={3} />
           </>
         }

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonCard } from '@/components/ui/SkeletonCard';
 import { KeyForm } from '@/features/connections/components/KeyForm';
 import { openImport } from '@/features/connections/navigation';
 import { QueryView } from '@/features/shared/QueryView';
@@ -21,7 +22,7 @@ export function VenueSetupScreen() {
         query={venues}
         skeleton={
           <>
-            <Skeleton height={320} />
+            <SkeletonCard height={320} />
             <Skeleton height={50} />
             <Skeleton height={50} />
           </>

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useIsVeryNarrow } from '@/components/ui/textMetrics';
 import { Touchable } from '@/components/ui/Touchable';
 import type { IconName } from '@/constants/icons';
 import { Spacing, type Tone } from '@/constants/theme';
@@ -46,11 +47,12 @@ export function Shortcuts({ now }: ShortcutsProps) {
 }
 
 function Shortcut({ caption, icon, onPress, title, tone }: ShortcutProps) {
+  const isVeryNarrow = useIsVeryNarrow();
   return (
     <Touchable onPress={onPress} style={styles.fill}>
-      <Card style={styles.card}>
+      <Card style={[styles.card, isVeryNarrow && styles.stackedCard]}>
         <Icon color={tone} name={icon} size={22} />
-        <View style={styles.fill}>
+        <View style={styles.texts}>
           <Text variant="strong">{title}</Text>
           <Text color="muted" variant="caption">
             {caption}
@@ -73,4 +75,6 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1 },
   row: { alignItems: 'stretch' },
+  stackedCard: { alignItems: 'flex-start', flexDirection: 'column' },
+  texts: { flexShrink: 1 },
 });

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/textMetrics';
 import { Touchable } from '@/components/ui/Touchable';
 import { Spacing } from '@/constants/theme';
 import { InboxButton } from '@/features/alerts/components/InboxButton';
@@ -21,9 +22,6 @@ import { addTagTypes, api, useGetHomeQuery, useListHomeNewsQuery } from '@/servi
 import { useAppDispatch } from '@/store/hooks';
 import { formatInstant } from '@/utils/dates';
 
-// Below this width the full greeting does not fit beside the header's buttons.
-const MIN_GREETING_SCREEN_WIDTH = 360;
-
 function getGreeting(hour: number): string {
   if (hour >= 4 && hour < 12) return 'Good morning';
   return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
@@ -33,7 +31,7 @@ export function HomeScreen() {
   const { timezone } = useAccount();
   const dispatch = useAppDispatch();
   const now = useCurrentTime();
-  const isNarrow = useWindowDimensions().width < MIN_GREETING_SCREEN_WIDTH;
+  const isNarrow = useIsNarrow();
   const polling = useMarketPolling();
   const news = useCachedQuery(useListHomeNewsQuery(undefined, polling));
   const result = useGetHomeQuery(undefined, polling);

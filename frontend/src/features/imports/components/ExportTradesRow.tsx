@@ -1,6 +1,5 @@
 import { ActivityIndicator } from 'react-native';
 
-import { IconCircle } from '@/components/ui/IconCircle';
 import { ListRow } from '@/components/ui/ListRow';
 import { showToast } from '@/components/ui/Toasts';
 import { Colors } from '@/constants/theme';
@@ -29,11 +28,10 @@ export function ExportTradesRow() {
   return (
     <ListRow
       isDisabled={isOffline || isLoading}
-      leading={<IconCircle name="download" />}
       onPress={shareTrades}
       subtitle="Every trade, with its tag and note"
       title="Export trades as CSV"
-      trailing={isLoading ? <ActivityIndicator color={Colors.accent} /> : undefined}
+      trailing={isLoading ? <ActivityIndicator color={Colors.muted} /> : undefined}
     />
   );
 }

@@ -22,7 +22,7 @@ export function ImportResult({ detail }: ImportResultProps) {
   }, [dispatch]);
 
   const problems =
-    invalidRowCount > 0 ? `${formatCount(invalidRowCount, 'row')} with a problem made no trade. ` : '';
+    invalidRowCount > 0 ? `We left out ${formatCount(invalidRowCount, 'row')} with a problem. ` : '';
   return (
     <Screen subtitle={fileName} title="Import finished">
       <EmptyState

@@ -4,11 +4,11 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ChipField } from '@/components/ui/ChipField';
 import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { DateTimeField } from '@/features/shared/DateTimeField';
 import { useAccount } from '@/hooks/useAccount';
@@ -75,10 +75,9 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps) {
         options={SIDE_OPTIONS}
         value={draft.side ?? 'both'}
       />
-      <Text color="muted" style={styles.tagLabel} variant="captionStrong">
-        Tag
-      </Text>
-      <TagChips onChange={(tag) => changeDraft({ tag })} value={draft.tag ?? null} />
+      <ChipField label="Tag">
+        <TagChips onChange={(tag) => changeDraft({ tag })} value={draft.tag ?? null} />
+      </ChipField>
       <SelectField<string | null>
         label="Setup"
         onChange={(id) =>
@@ -124,5 +123,4 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps) {
 const styles = StyleSheet.create({
   date: { flex: 1 },
   dates: { alignItems: 'flex-start' },
-  tagLabel: { marginBottom: -12 },
 });

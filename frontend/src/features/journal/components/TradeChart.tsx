@@ -50,8 +50,8 @@ function FillChart({ series, trade }: { series: CandleSeries; trade: LoadedTrade
   const isPlanned = trade.status === 'planned';
   const levels = [
     { price: trade.entry, tone: 'accent' },
-    { price: trade.stop, tone: 'danger' },
-    { price: trade.target, tone: 'success' },
+    { name: 'Stop', price: trade.stop, tone: 'danger' },
+    { name: 'Target', price: trade.target, tone: 'success' },
   ] as const;
 
   return (
@@ -60,7 +60,7 @@ function FillChart({ series, trade }: { series: CandleSeries; trade: LoadedTrade
         asset={asset}
         candles={items}
         height={CHART_HEIGHT}
-        lines={levels.flatMap(({ price, tone }) => (price ? [{ price: Number(price), tone }] : []))}
+        lines={levels.flatMap(({ price, ...line }) => (price ? [{ ...line, price: Number(price) }] : []))}
         markers={isPlanned ? [] : buildFillMarkers(items, trade, trade.fills ?? [])}
         timeframe={timeframe}
       />

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
+import { ChipField } from '@/components/ui/ChipField';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -160,7 +161,11 @@ export function TradeForm({
         <Controller
           control={control}
           name="tag"
-          render={({ field: { onChange, value } }) => <TagChips onChange={onChange} value={value} />}
+          render={({ field: { onChange, value } }) => (
+            <ChipField label="Why did you take it?">
+              <TagChips onChange={onChange} value={value} />
+            </ChipField>
+          )}
         />
       )}
       <FormTextField

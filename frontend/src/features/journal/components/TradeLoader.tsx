@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonCard } from '@/components/ui/SkeletonCard';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { QueryView } from '@/features/shared/QueryView';
 import type { QueryState } from '@/hooks/useCachedQuery';
@@ -49,8 +49,8 @@ export function TradeLoader({ children, title, tradeId }: TradeLoaderProps) {
             query={query}
             skeleton={
               <>
-                <Skeleton height={170} />
-                <Skeleton height={280} />
+                <SkeletonCard height={170} />
+                <SkeletonCard height={280} />
                 <SkeletonRows rowCount={3} />
               </>
             }

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { MetricTile } from '@/components/ui/MetricTile';
+import { FittedText } from '@/components/ui/FittedText';
+import { MetricGrid } from '@/components/ui/MetricGrid';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
@@ -22,7 +23,11 @@ function listResultFacts(trade: JournalTrade, baseCurrency: string): string[] {
       Number(realizedPnl) !== 0 &&
       `${formatMoney(realizedPnl, currency, { isSigned: true })} realised`,
     Number(fees) !== 0 && `${formatMoney(fees, currency)} fees`,
-    closedAt && trade.hasTimeOfDay && trade.hasOpenTime && `held ${formatDistanceStrict(closedAt, openedAt)}`,
+    closedAt &&
+      closedAt !== openedAt &&
+      trade.hasTimeOfDay &&
+      trade.hasOpenTime &&
+      `held ${formatDistanceStrict(closedAt, openedAt)}`,
   ];
   return facts.filter((fact) => typeof fact === 'string');
 }
@@ -41,21 +46,14 @@ export function TradeResultCard({ source, trade }: TradeResultCardProps) {
           <Text color="muted" variant="label">
             {pnl === null ? sizeLabel : 'Net P&L'}
           </Text>
-          <Text color="muted" numberOfLines={1} style={styles.figure} variant="caption">
+          <Text color="muted" numberOfLines={1} style={styles.source} variant="caption">
             {source}
           </Text>
         </Row>
         <Row isSpread>
-          <Text
-            adjustsFontSizeToFit
-            color={pnl === null ? 'text' : tone}
-            isNumeric
-            numberOfLines={1}
-            style={styles.figure}
-            variant="hero"
-          >
+          <FittedText color={pnl === null ? 'text' : tone} isNumeric style={styles.figure} variant="hero">
             {pnl === null ? formatQty(trade.openQty, trade) : formatMoney(pnl, currency, { isSigned: true })}
-          </Text>
+          </FittedText>
           {rMultiple !== null && <Badge hasDot={false} label={formatRMultiple(rMultiple)} tone={tone} />}
         </Row>
         {facts.length > 0 && (
@@ -64,18 +62,20 @@ export function TradeResultCard({ source, trade }: TradeResultCardProps) {
           </Text>
         )}
       </View>
-      <Row isWrapping>
-        {pnl !== null && <MetricTile label="Size" value={formatQty(trade.qty, trade)} />}
-        <MetricTile label="Entry" value={formatTradePrice(entry, pricePrecision)} />
-        {exit !== null && <MetricTile label="Exit" value={formatTradePrice(exit, pricePrecision)} />}
-        {pnl === null && initialRisk !== null && (
-          <MetricTile label="Risk (1R)" value={formatMoney(initialRisk, currency)} />
-        )}
-      </Row>
+      <MetricGrid
+        metrics={[
+          pnl !== null && { label: 'Size', value: formatQty(trade.qty, trade) },
+          { label: 'Entry', value: formatTradePrice(entry, pricePrecision) },
+          exit !== null && { label: 'Exit', value: formatTradePrice(exit, pricePrecision) },
+          pnl === null &&
+            initialRisk !== null && { label: 'Risk (1R)', value: formatMoney(initialRisk, currency) },
+        ]}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  figure: { flexShrink: 1 },
+  figure: { flex: 1 },
+  source: { flexShrink: 1 },
 });

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/textMetrics';
 import { Spacing } from '@/constants/theme';
 import type { JournalTrade } from '@/services/api/generated';
 import { formatMoney, getSignTone } from '@/utils/numbers';
@@ -15,9 +16,6 @@ import { TradeSummary } from './TradeSummary';
 import { formatQty, formatRMultiple, TAGS } from '../tradeFormat';
 import { useOutboxWriter, usePendingTrade } from '../useOutbox';
 
-// On a narrower screen, the four tags need the card's padding to fit on one line.
-const MIN_ALIGNED_TAGS_WIDTH = 350;
-
 type TradeRowProps = { trade: JournalTrade };
 
 /** Opens the trade when pressed, and offers one-tap tags until it has one. Place it in a list card. */
@@ -25,7 +23,7 @@ export function TradeRow(props: TradeRowProps) {
   const { isPending, trade } = usePendingTrade(props.trade);
   const { queueWrite } = useOutboxWriter();
   const { brokenRuleCount, displaySymbol: symbol, id, note, status, tag } = trade;
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const needsTag = tag === null && status !== 'planned';
 
   return (
@@ -51,7 +49,7 @@ export function TradeRow(props: TradeRowProps) {
         )}
       </TradeSummary>
       {needsTag && (
-        <View style={[styles.tags, width < MIN_ALIGNED_TAGS_WIDTH && styles.wideTags]}>
+        <View style={[styles.tags, isNarrow && styles.wideTags]}>
           <TagChips
             onChange={(value) =>
               void queueWrite({ kind: 'update', symbol, tradeId: id, update: { tag: value } })
@@ -85,5 +83,6 @@ const styles = StyleSheet.create({
   badges: { gap: 6 },
   // The chips' touch targets already space them from the figures.
   tags: { marginTop: -Spacing.sm, paddingBottom: Spacing.xs },
+  // On a narrow screen, the four tags need the card's padding to fit on one line.
   wideTags: { marginHorizontal: -10 },
 });

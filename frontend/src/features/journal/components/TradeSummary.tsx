@@ -44,8 +44,8 @@ export function TradeSummary({
       <View style={styles.figures}>
         <Avatar name={symbol} />
         <View style={styles.lines}>
-          <Row>
-            <Text numberOfLines={2} style={styles.fill} variant="strong">
+          <Row isSpread isWrapping style={styles.headline}>
+            <Text style={styles.symbol} variant="strong">
               {symbol}{' '}
               <Text color="muted" variant="caption">
                 {SIDE_LABELS[side]}
@@ -72,6 +72,9 @@ const styles = StyleSheet.create({
   details: { alignItems: 'flex-start' },
   figures: { alignItems: 'center', flexDirection: 'row', gap: 10 },
   fill: { flex: 1 },
+  // A result too long to share the symbol's line moves under it.
+  headline: { rowGap: 0 },
   lines: { flex: 1, gap: 1 },
   summary: { gap: Spacing.sm, paddingVertical: 10 },
+  symbol: { flexShrink: 1 },
 });

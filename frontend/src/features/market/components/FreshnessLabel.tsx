@@ -22,9 +22,9 @@ export function FreshnessLabel({ asOf, isLive, isMarketClosed, isSimulated, isSt
   const tone = isStale ? 'warning' : 'muted';
 
   return (
-    <Row>
+    <Row style={styles.shrinking}>
       <View style={[styles.dot, { backgroundColor: Colors[isLive ? 'accent' : tone] }]} />
-      <Text color={tone} style={styles.text} variant="caption">
+      <Text color={tone} style={styles.shrinking} variant="caption">
         {isSimulated ? `${age} · Simulated data` : age}
       </Text>
     </Row>
@@ -33,5 +33,5 @@ export function FreshnessLabel({ asOf, isLive, isMarketClosed, isSimulated, isSt
 
 const styles = StyleSheet.create({
   dot: { borderRadius: 3, height: 6, width: 6 },
-  text: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
 });

@@ -1,13 +1,11 @@
-import { ListCard } from '@/components/ui/ListCard';
-import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
-import { Text } from '@/components/ui/Text';
+import { LevelList } from '@/features/market/components/LevelList';
 import { TIMEFRAME_LABELS } from '@/features/market/labels';
+import { listNearestLevels } from '@/features/market/nearestLevels';
 import { QueryView } from '@/features/shared/QueryView';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useListLevelsQuery, type AssetSummary, type Timeframe } from '@/services/api/generated';
-import { formatCount, formatPrice } from '@/utils/numbers';
 
 type KeyLevelsSectionProps = { asset: AssetSummary; timeframe: Timeframe };
 
@@ -20,23 +18,11 @@ export function KeyLevelsSection({ asset, timeframe }: KeyLevelsSectionProps) {
       <SectionHeader title={`Nearest levels · ${TIMEFRAME_LABELS[timeframe]}`} />
       <QueryView isCompact query={levels} skeleton={<SkeletonRows rowCount={2} />}>
         {({ items }) => (
-          <ListCard>
-            {[
-              { level: items.filter(({ kind }) => kind === 'resistance').at(-1), title: 'Resistance' },
-              { level: items.find(({ kind }) => kind === 'support'), title: 'Support' },
-            ].map(({ level, title }) => (
-              <ListRow
-                key={title}
-                subtitle={level ? formatCount(level.touchCount, 'touch', 'touches') : 'None in recent prices'}
-                title={title}
-                trailing={
-                  <Text color={level ? 'text' : 'muted'} isNumeric variant="strong">
-                    {level ? formatPrice(level.price, asset.pricePrecision) : '—'}
-                  </Text>
-                }
-              />
-            ))}
-          </ListCard>
+          <LevelList
+            levels={listNearestLevels(items)}
+            pricePrecision={asset.pricePrecision}
+            timeframe={timeframe}
+          />
         )}
       </QueryView>
     </>

@@ -1,7 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LineChart } from '@/components/charts/LineChart';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/textMetrics';
 import { useLiveQuote } from '@/features/live/useLiveQuote';
 import { getQuoteFreshness, useCurrentTime } from '@/features/market/freshness';
 import { useAccount } from '@/hooks/useAccount';
@@ -9,8 +10,6 @@ import type { AssetSummary, Quote } from '@/services/api/generated';
 import { formatAge } from '@/utils/dates';
 import { formatPercent, formatPrice, getSignTone } from '@/utils/numbers';
 
-// On a narrower screen, or with larger text, the sparkline would cut off the symbol.
-const MIN_SPARKLINE_SCREEN_WIDTH = 360;
 // From this price on, a row has no room for decimals.
 const MIN_WHOLE_PRICE = 10_000;
 
@@ -25,7 +24,7 @@ type QuoteFiguresProps = {
 /** The end of an asset's row: a sparkline, the live price and its change. A tick renders only this part. */
 export function QuoteFigures({ asset, fallbackPrice, fetchedQuote, sparkline }: QuoteFiguresProps) {
   const quote = useLiveQuote(asset.symbol, fetchedQuote);
-  const { fontScale, width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const price = quote?.price ?? fallbackPrice;
   if (price === undefined) {
     return (
@@ -38,7 +37,7 @@ export function QuoteFigures({ asset, fallbackPrice, fetchedQuote, sparkline }: 
 
   return (
     <>
-      {sparkline.length > 1 && width / fontScale >= MIN_SPARKLINE_SCREEN_WIDTH && (
+      {sparkline.length > 1 && !isNarrow && (
         <View aria-hidden style={styles.sparkline}>
           <LineChart height={26} summary="Recent prices" tone={tone} values={[...sparkline, price]} />
         </View>

@@ -3,10 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { ChipField } from '@/components/ui/ChipField';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import { DateTimeField } from '@/features/shared/DateTimeField';
 import { useAccount } from '@/hooks/useAccount';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
@@ -64,35 +65,30 @@ export function FilterSheet({ filter, onApply, onClose }: FilterSheetProps) {
       footer={
         <>
           <Button isDisabled={isReversed} label="Show results" onPress={() => onApply(draft)} />
-          <Button
-            label="Clear filters"
-            onPress={() => onApply({ range: filter.range })}
-            variant="secondary"
-          />
+          <TextButton label="Clear filters" onPress={() => onApply({ range: filter.range })} />
         </>
       }
       isVisible
       onClose={onClose}
-      title="Filter"
+      title="Filters"
     >
       <Row>
         {renderDateField('from', 'From')}
         {renderDateField('to', 'To')}
       </Row>
       {isReversed && <Notice message="The first day is after the last." tone="danger" />}
-      <Text color="muted" variant="captionStrong">
-        Broker
-      </Text>
-      <Row isWrapping style={styles.sources}>
-        {renderSourceChip('All', {})}
-        {connections.map(({ id, name }) => renderSourceChip(name, { connectionId: id }))}
-        {renderSourceChip('Added by hand', { isManual: true })}
-      </Row>
+      <ChipField label="Source">
+        <Row isWrapping style={styles.sources}>
+          {renderSourceChip('All', {})}
+          {connections.map(({ id, name }) => renderSourceChip(name, { connectionId: id }))}
+          {renderSourceChip('Added by hand', { isManual: true })}
+        </Row>
+      </ChipField>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   date: { flex: 1 },
-  sources: { marginTop: -10, rowGap: 0 },
+  sources: { rowGap: 0 },
 });

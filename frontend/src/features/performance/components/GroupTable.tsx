@@ -6,10 +6,10 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { Spacing } from '@/constants/theme';
-import { formatAmount, formatShare } from '@/features/performance/format';
+import { formatShare } from '@/features/performance/format';
 import type { OpenTrades } from '@/features/performance/navigation';
 import type { ListTradesApiArg, PerformanceGroup } from '@/services/api/generated';
-import { formatCount, getSignTone } from '@/utils/numbers';
+import { formatCount, getSignTone, formatMoney } from '@/utils/numbers';
 
 export type GetGroupFilters = (key: string) => ListTradesApiArg | undefined;
 
@@ -36,7 +36,7 @@ export function GroupTable({ currency, getFilters, groups, onOpenTrades }: Group
             </Text>
           </View>
           <Text color={getSignTone(netPnl)} isNumeric variant="strong">
-            {formatAmount(netPnl, currency)}
+            {formatMoney(netPnl, currency, { isSigned: true })}
           </Text>
         </Row>
         <View aria-hidden>

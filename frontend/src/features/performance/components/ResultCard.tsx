@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
 
+import { DashedSwatch } from '@/components/charts/DashedSwatch';
 import { Gauge } from '@/components/charts/Gauge';
-import { LinePath } from '@/components/charts/LinePath';
 import { Card } from '@/components/ui/Card';
+import { FittedText } from '@/components/ui/FittedText';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/textMetrics';
 import { EquityChart } from '@/features/performance/components/EquityChart';
 import { formatAmount } from '@/features/performance/format';
 import { useAccount } from '@/hooks/useAccount';
@@ -15,18 +16,13 @@ import { formatDateTime } from '@/utils/dates';
 import { playSelectionHaptic } from '@/utils/haptics';
 import { formatCount, formatMoney, getSignTone } from '@/utils/numbers';
 
-const MAX_HERO_LENGTH = 11;
-const LEGEND_LINE: [number, number][] = [
-  [1, 2],
-  [18, 2],
-];
-
 type ResultCardProps = { performance: Performance };
 
 export function ResultCard({ performance }: ResultCardProps) {
   const { byBrokenRule, currency, curve, isSample, lossCount, netPnl, openRealizedPnl, score, winCount } =
     performance;
   const { timezone } = useAccount();
+  const isNarrow = useIsNarrow();
   const [scrubbedIndex, setScrubbedIndex] = useState<number | null>(null);
   const point = scrubbedIndex === null ? undefined : curve[scrubbedIndex];
   const shown = point ?? performance;
@@ -45,19 +41,14 @@ export function ResultCard({ performance }: ResultCardProps) {
           <Text color="muted" variant="label">
             {point ? formatDateTime(point.time, timezone) : `${isSample ? 'Sample net' : 'Net'} P&L`}
           </Text>
-          <Text
-            adjustsFontSizeToFit
-            color={getSignTone(shown.netPnl)}
-            numberOfLines={1}
-            variant={amount.length > MAX_HERO_LENGTH ? 'title' : 'hero'}
-          >
+          <FittedText color={getSignTone(shown.netPnl)} isNumeric variant="hero">
             {amount}
-          </Text>
+          </FittedText>
           <Text color="muted" variant="caption">
             {formatCount(winCount, 'win')} · {formatCount(lossCount, 'loss', 'losses')}
           </Text>
         </View>
-        <Gauge label="Score" size={88} value={score} />
+        <Gauge label="Score" size={isNarrow ? 72 : 88} value={score} />
       </Row>
       {curve.length > 0 && (
         <EquityChart
@@ -71,12 +62,10 @@ export function ResultCard({ performance }: ResultCardProps) {
       )}
       {hasBrokenRule && (
         <Row>
-          <Svg height={4} width={18}>
-            <LinePath isDashed points={LEGEND_LINE} strokeWidth={1.5} tone="accent" />
-          </Svg>
+          <DashedSwatch tone="accent" />
           <Text color="muted" style={styles.figures} variant="caption">
             <Text color="accent" variant="captionStrong">
-              {formatAmount(shown.compliantPnl, currency)}
+              {formatMoney(shown.compliantPnl, currency, { isSigned: true })}
             </Text>{' '}
             on trades that broke no rule
           </Text>

@@ -1,5 +1,4 @@
-import { MetricTile } from '@/components/ui/MetricTile';
-import { Row } from '@/components/ui/Row';
+import { MetricGrid } from '@/components/ui/MetricGrid';
 import { formatAmount, formatProfitFactor, formatShare, NO_VALUE } from '@/features/performance/format';
 import type { Performance } from '@/services/api/generated';
 import { formatNumber } from '@/utils/numbers';
@@ -12,21 +11,23 @@ export function StatisticTiles({ performance }: StatisticTilesProps) {
     value === null ? NO_VALUE : formatAmount(value, currency);
 
   return (
-    <Row isWrapping>
-      <MetricTile label="Win rate" value={formatShare(winRate)} />
-      <MetricTile label="Profit factor" value={formatProfitFactor(performance)} />
-      <MetricTile label="Max drawdown" value={formatAmount(maxDrawdown, currency, false)} />
-      <MetricTile caption="per trade" label="Expectancy" value={formatOptionalAmount(expectancy)} />
-      <MetricTile
-        caption="per trade"
-        label="Average R"
-        value={averageR === null ? NO_VALUE : `${formatNumber(averageR, { decimals: 2, isSigned: true })}R`}
-      />
-      <MetricTile
-        caption={`loss ${formatOptionalAmount(averageLoss)}`}
-        label="Average win"
-        value={formatOptionalAmount(averageWin)}
-      />
-    </Row>
+    <MetricGrid
+      metrics={[
+        { label: 'Win rate', value: formatShare(winRate) },
+        { label: 'Profit factor', value: formatProfitFactor(performance) },
+        { label: 'Max drawdown', value: formatAmount(maxDrawdown, currency, false) },
+        { caption: 'per trade', label: 'Expectancy', value: formatOptionalAmount(expectancy) },
+        {
+          caption: 'per trade',
+          label: 'Average R',
+          value: averageR === null ? NO_VALUE : `${formatNumber(averageR, { decimals: 2, isSigned: true })}R`,
+        },
+        {
+          caption: `loss ${formatOptionalAmount(averageLoss)}`,
+          label: 'Average win',
+          value: formatOptionalAmount(averageWin),
+        },
+      ]}
+    />
   );
 }

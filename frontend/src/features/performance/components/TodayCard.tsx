@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Gauge } from '@/components/charts/Gauge';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonCard } from '@/components/ui/SkeletonCard';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/textMetrics';
 import { Touchable } from '@/components/ui/Touchable';
 import { Spacing, type Tone } from '@/constants/theme';
 import { useMarketPolling } from '@/features/market/freshness';
@@ -39,6 +40,7 @@ function getUsageTone(fraction: number): Tone {
 /** Today's score, and the limits of the default plan that are nearest to being reached. */
 export function TodayCard() {
   const { timezone } = useAccount();
+  const isNarrow = useIsNarrow();
   // Home stays mounted, and the day can end without any write that would refetch these.
   const polling = useMarketPolling();
   const today = useCachedQuery(useGetPerformanceQuery({ range: 'today' }, polling));
@@ -52,7 +54,7 @@ export function TodayCard() {
     return (
       <Touchable onPress={() => router.navigate('/performance')}>
         <Card leadTone="accent" style={styles.card}>
-          <Gauge label="Score" value={breakdown?.score ?? null} />
+          <Gauge size={isNarrow ? 72 : 96} label="Score" value={breakdown?.score ?? null} />
           <View style={styles.details}>
             <View>
               <Text color="muted" variant="label">
@@ -83,7 +85,7 @@ export function TodayCard() {
   }
 
   return (
-    <QueryView isCompact query={today} skeleton={<Skeleton height={130} />}>
+    <QueryView isCompact query={today} skeleton={<SkeletonCard height={130} />}>
       {renderCard}
     </QueryView>
   );

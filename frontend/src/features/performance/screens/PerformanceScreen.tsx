@@ -6,7 +6,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonCard } from '@/components/ui/SkeletonCard';
+import { SkeletonTiles } from '@/components/ui/SkeletonTiles';
 import { Dashboard } from '@/features/performance/components/Dashboard';
 import { FilterSheet } from '@/features/performance/components/FilterSheet';
 import { formatPeriod } from '@/features/performance/format';
@@ -76,7 +77,7 @@ export function PerformanceScreen() {
           <IconButton
             hasDot={Boolean(filter.from ?? filter.connectionId ?? filter.isManual)}
             icon="filter"
-            label="Filter"
+            label="Filters"
             onPress={() => setIsFilterOpen(true)}
           />
           <ReviewButton filter={filter} performance={data} />
@@ -109,9 +110,10 @@ export function PerformanceScreen() {
           query={query}
           skeleton={
             <>
-              <Skeleton height={280} />
-              <Skeleton height={136} />
-              <Skeleton height={200} />
+              <SkeletonCard height={280} />
+              <SkeletonTiles />
+              <SkeletonTiles />
+              <SkeletonCard height={200} />
             </>
           }
         >

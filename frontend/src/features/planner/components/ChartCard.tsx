@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DashedSwatch } from '@/components/charts/DashedSwatch';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -44,7 +45,7 @@ export function ChartCard({ initialTimeframe, symbol, ...lineProps }: ChartCardP
               />
             ) : (
               <Text align="center" color="muted">
-                No bars on this timeframe. Choose another.
+                No prices on this timeframe. Choose another.
               </Text>
             )
           }
@@ -53,9 +54,12 @@ export function ChartCard({ initialTimeframe, symbol, ...lineProps }: ChartCardP
       <Row isSpread isWrapping>
         {bars.data?.asOf ? <FreshnessLabel {...bars.data} asOf={bars.data.asOf} /> : null}
         {levels.data?.items.length ? (
-          <Text color="muted" variant="caption">
-            - - Key levels
-          </Text>
+          <Row gap="xs">
+            <DashedSwatch tone="muted" />
+            <Text color="muted" variant="caption">
+              Key levels
+            </Text>
+          </Row>
         ) : null}
       </Row>
     </Card>

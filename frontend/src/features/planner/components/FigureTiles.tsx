@@ -1,5 +1,4 @@
-import { MetricTile } from '@/components/ui/MetricTile';
-import { Row } from '@/components/ui/Row';
+import { MetricGrid } from '@/components/ui/MetricGrid';
 import type { Figures } from '@/features/planner/tradeTerms';
 import { formatMoney, formatNumber, getSignTone } from '@/utils/numbers';
 
@@ -15,18 +14,20 @@ function formatRewardRisk(rewardRisk: number): string {
 
 export function FigureTiles({ currency, figures }: FigureTilesProps) {
   return (
-    <Row isWrapping>
-      <MetricTile label="Risk/reward" value={figures ? formatRewardRisk(figures.rewardRisk) : NO_VALUE} />
-      <MetricTile
-        color={figures ? 'danger' : 'text'}
-        label="Total risk"
-        value={figures ? formatMoney(figures.totalRisk, currency) : NO_VALUE}
-      />
-      <MetricTile
-        color={figures ? getSignTone(figures.possibleProfit) : 'text'}
-        label="Possible profit"
-        value={figures ? formatMoney(figures.possibleProfit, currency) : NO_VALUE}
-      />
-    </Row>
+    <MetricGrid
+      metrics={[
+        { label: 'Risk/reward', value: figures ? formatRewardRisk(figures.rewardRisk) : NO_VALUE },
+        {
+          color: figures ? 'danger' : 'text',
+          label: 'Total risk',
+          value: figures ? formatMoney(figures.totalRisk, currency) : NO_VALUE,
+        },
+        {
+          color: figures ? getSignTone(figures.possibleProfit) : 'text',
+          label: 'Possible profit',
+          value: figures ? formatMoney(figures.possibleProfit, currency) : NO_VALUE,
+        },
+      ]}
+    />
   );
 }

@@ -1,10 +1,13 @@
+import { useWatch } from 'react-hook-form';
 import type { Control } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { estimateTextWidth, useFontScale, useIsVeryNarrow } from '@/components/ui/textMetrics';
+import { Spacing } from '@/constants/theme';
 import type { LineDrag } from '@/features/planner/components/DraggableLines';
 import {
   PRICE_NAMES,
@@ -15,13 +18,20 @@ import {
 } from '@/features/planner/tradeTerms';
 import type { PlannerInstrument } from '@/services/api/generated';
 
+const FIELD_PADDING = 20;
+
 type TermsControl = Control<TermsInput, unknown, Terms>;
 
 type PriceFieldsProps = { control: TermsControl; drag: LineDrag | null; sideErrors: Partial<Prices> };
 
 export function PriceFields({ control, drag, sideErrors }: PriceFieldsProps) {
+  const prices = useWatch({ control, name: PRICE_NAMES });
+  const fontScale = useFontScale();
+  // The fields wrap before any of them hides a digit.
+  const minWidth =
+    Math.max(...prices.map((price) => estimateTextWidth(price, 'bodyLarge', fontScale))) + FIELD_PADDING;
   return (
-    <Row style={styles.fields}>
+    <Row isWrapping style={styles.fields}>
       {PRICE_NAMES.map((name) => (
         <FormTextField
           control={control}
@@ -30,7 +40,7 @@ export function PriceFields({ control, drag, sideErrors }: PriceFieldsProps) {
           label={PRICE_STYLES[name].label}
           name={name}
           selectTextOnFocus
-          style={styles.narrow}
+          style={[styles.narrow, { minWidth }]}
           {...(sideErrors[name] && { error: sideErrors[name] })}
           {...(drag?.name === name && { value: drag.price })}
         />
@@ -57,6 +67,7 @@ export function SizeFields({
   qtyText,
   riskRuleQty,
 }: SizeFieldsProps) {
+  const isVeryNarrow = useIsVeryNarrow();
   const isRuleTooTight = riskRuleQty === '0';
   const hasRuleSize = Boolean(riskRuleQty) && !isRuleTooTight;
 
@@ -67,7 +78,7 @@ export function SizeFields({
 
   return (
     <>
-      <Row style={styles.fields}>
+      <View style={isVeryNarrow ? styles.stackedFields : styles.sizeFields}>
         <FormTextField
           control={control}
           hint={getHint()}
@@ -75,7 +86,7 @@ export function SizeFields({
           label="Size"
           name="qty"
           selectTextOnFocus
-          style={styles.wide}
+          style={!isVeryNarrow && styles.wide}
           trailing={<Text color="muted">{instrument.sizeUnit}</Text>}
           value={qtyText}
         />
@@ -85,9 +96,9 @@ export function SizeFields({
           label={`Fees in ${instrument.currency}`}
           name="fees"
           placeholder="0"
-          style={styles.narrow}
+          style={!isVeryNarrow && styles.narrow}
         />
-      </Row>
+      </View>
       {hasRuleSize && isSizeTyped && (
         <Row style={styles.action}>
           <TextButton label="Size to my risk rule" onPress={onUseRiskRule} />
@@ -102,5 +113,7 @@ const styles = StyleSheet.create({
   action: { marginVertical: -10 },
   fields: { alignItems: 'flex-start' },
   narrow: { flex: 1 },
+  sizeFields: { flexDirection: 'row', gap: Spacing.sm },
+  stackedFields: { gap: Spacing.md },
   wide: { flex: 2.07 },
 });

@@ -2,8 +2,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonCard } from '@/components/ui/SkeletonCard';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { SkeletonTiles } from '@/components/ui/SkeletonTiles';
 import { AssetSearch } from '@/features/market/components/AssetSearch';
 import { PlannerForm } from '@/features/planner/components/PlannerForm';
 import { findPlanIdForSide } from '@/features/planner/tradeTerms';
@@ -63,8 +64,8 @@ function PlannerLoader({ planId, side, symbol }: PlannerParams & { symbol: strin
         query={query}
         skeleton={
           <>
-            <Skeleton height={350} />
-            <Skeleton height={64} />
+            <SkeletonCard height={350} />
+            <SkeletonTiles />
             <SkeletonRows rowCount={3} />
           </>
         }

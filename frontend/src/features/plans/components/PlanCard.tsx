@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/textMetrics';
 import { Touchable } from '@/components/ui/Touchable';
 import type { TradingPlan } from '@/services/api/generated';
 
@@ -15,6 +16,7 @@ import { ConditionSummary } from './ConditionSummary';
 type PlanCardProps = { plan: TradingPlan };
 
 export function PlanCard({ plan }: PlanCardProps) {
+  const isNarrow = useIsNarrow();
   const isLong = plan.direction === 'long';
   const details = [
     describeRuleCount(plan.rules),
@@ -25,11 +27,9 @@ export function PlanCard({ plan }: PlanCardProps) {
     <Touchable onPress={() => router.push({ params: { id: plan.id }, pathname: '/plans/[id]' })}>
       <Card leadTone={plan.isDefault ? 'accent' : undefined}>
         <Row gap="md">
-          <IconCircle name={TEMPLATE_ICONS[plan.template]} size={40} />
+          {!isNarrow && <IconCircle name={TEMPLATE_ICONS[plan.template]} size={40} />}
           <View style={styles.texts}>
-            <Text numberOfLines={2} variant="heading">
-              {plan.name}
-            </Text>
+            <Text variant="heading">{plan.name}</Text>
             <Text color="muted" variant="caption">
               {details.filter(Boolean).join(' · ')}
             </Text>

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonCard } from '@/components/ui/SkeletonCard';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { QueryView } from '@/features/shared/QueryView';
@@ -32,7 +32,7 @@ export function TemplatePicker({ onSelect }: TemplatePickerProps) {
       <QueryView
         query={catalog}
         skeleton={[0, 1, 2].map((key) => (
-          <Skeleton height={160} key={key} />
+          <SkeletonCard height={160} key={key} />
         ))}
       >
         {({ templates }) =>

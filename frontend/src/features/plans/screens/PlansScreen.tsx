@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonCard } from '@/components/ui/SkeletonCard';
 import { QueryView } from '@/features/shared/QueryView';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { type TradingPlan, useGetRuleCatalogQuery, useListPlansQuery } from '@/services/api/generated';
@@ -38,7 +38,7 @@ export function PlansScreen() {
       <QueryView
         query={plans}
         skeleton={[0, 1, 2].map((key) => (
-          <Skeleton height={164} key={key} />
+          <SkeletonCard height={164} key={key} />
         ))}
       >
         {({ items }) => <PlanList plans={items} />}

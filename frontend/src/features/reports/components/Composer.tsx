@@ -10,6 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useIsVeryNarrow } from '@/components/ui/textMetrics';
 import { Colors, Radii, Spacing, TOUCH_TARGET } from '@/constants/theme';
 import { AssetPickerSheet } from '@/features/market/components/AssetPickerSheet';
 import { reportsApi } from '@/features/reports/reportsApi';
@@ -37,6 +38,7 @@ type ComposerProps = {
 
 /** The ticker field is the route's `symbol` parameter, so a link can fill it in. */
 export function Composer({ canFollowUp, onChangeQuestion, question }: ComposerProps) {
+  const isVeryNarrow = useIsVeryNarrow();
   const { symbol } = useLocalSearchParams<{ symbol?: string }>();
   const isOffline = useIsOffline();
   const { clearImage, image, notice, pickImage } = useImageAttachment();
@@ -123,7 +125,7 @@ export function Composer({ canFollowUp, onChangeQuestion, question }: ComposerPr
           multiline
           numberOfLines={question ? undefined : 1}
           onChangeText={onChangeQuestion}
-          placeholder={symbol ? `Ask about ${symbol}, or just send` : 'Ask about a chart…'}
+          placeholder={isVeryNarrow ? 'Ask…' : `Ask about ${symbol ?? 'a chart'}…`}
           style={styles.fill}
           value={question}
         />

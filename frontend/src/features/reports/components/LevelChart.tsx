@@ -1,6 +1,6 @@
 import { LineChart } from '@/components/charts/LineChart';
 import { BarChart } from '@/features/market/components/BarChart';
-import { LEVEL_TONES } from '@/features/reports/wording';
+import { LEVEL_TONES } from '@/features/market/labels';
 import type { ReportDetail, Timeframe } from '@/services/api/generated';
 
 const LINE_CHART_HEIGHT = 140;

@@ -6,19 +6,19 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { MetricTile } from '@/components/ui/MetricTile';
+import { MetricGrid } from '@/components/ui/MetricGrid';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
+import { LevelList } from '@/features/market/components/LevelList';
 import { NewsRow } from '@/features/market/components/NewsRow';
 import { TIMEFRAME_LABELS } from '@/features/market/labels';
 import { openAsset } from '@/features/market/navigation';
 import { AnswerCard } from '@/features/reports/components/AnswerCard';
 import { CorrectionNotice } from '@/features/reports/components/CorrectionNotice';
 import { LevelChart } from '@/features/reports/components/LevelChart';
-import { LevelList } from '@/features/reports/components/LevelList';
 import { getTrendStyle } from '@/features/reports/wording';
 import type { AssetSummary, ReportDetail, ReportQuote } from '@/services/api/generated';
 import { formatDate } from '@/utils/dates';
@@ -92,10 +92,12 @@ export function MarketReport({ asset, quote, report }: MarketReportProps) {
 
       <SectionHeader title={`Levels · ${TIMEFRAME_LABELS[timeframe]}`} />
       <LevelList levels={levels} pricePrecision={asset.pricePrecision} timeframe={timeframe} />
-      <Row>
-        <MetricTile label="Volatility (ATR)" value={describeVolatility(report)} />
-        <MetricTile label="Next earnings" value={describeEarnings(report)} />
-      </Row>
+      <MetricGrid
+        metrics={[
+          { label: 'Volatility (ATR)', value: describeVolatility(report) },
+          { label: 'Next earnings', value: describeEarnings(report) },
+        ]}
+      />
 
       <SectionHeader title="News" />
       <ListCard>
@@ -117,7 +119,7 @@ export function MarketReport({ asset, quote, report }: MarketReportProps) {
 }
 
 function describeVolatility({ volatilityPct, volatilityTimeframe }: ReportDetail): string {
-  if (volatilityPct === null) return 'Too few bars';
+  if (volatilityPct === null) return 'Too little data';
   const span = volatilityTimeframe === '1d' ? 'a day' : `per ${volatilityTimeframe}`;
   return `${formatPercent(volatilityPct, { decimals: volatilityPct < 1 ? 2 : 1 })} ${span}`;
 }
@@ -128,5 +130,5 @@ function describeEarnings({ asset, earningsDate }: ReportDetail): string {
 }
 
 const styles = StyleSheet.create({
-  price: { alignItems: 'baseline' },
+  price: { alignItems: 'baseline', flexShrink: 1, rowGap: 0 },
 });

@@ -2,12 +2,12 @@ import { LineChart } from '@/components/charts/LineChart';
 import { Card } from '@/components/ui/Card';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { MetricTile } from '@/components/ui/MetricTile';
+import { MetricGrid } from '@/components/ui/MetricGrid';
 import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { LEVEL_TITLES } from '@/features/market/labels';
 import { AnswerCard } from '@/features/reports/components/AnswerCard';
-import { getTrendStyle, LEVEL_TITLES } from '@/features/reports/wording';
+import { getTrendStyle } from '@/features/reports/wording';
 import type { PictureSummary, ReportDetail } from '@/services/api/generated';
 import { formatPrice } from '@/utils/numbers';
 
@@ -30,11 +30,13 @@ export function PictureReport({ picture, report }: PictureReportProps) {
           tone="analysis"
           values={report.sparkline}
         />
-        <Row isWrapping>
-          <MetricTile color={trend.tone} label="Trend" value={trend.label} />
-          {low !== null && <MetricTile label="Low" value={formatEstimate(low)} />}
-          {high !== null && <MetricTile label="High" value={formatEstimate(high)} />}
-        </Row>
+        <MetricGrid
+          metrics={[
+            { color: trend.tone, label: 'Trend', value: trend.label },
+            low !== null && { label: 'Low', value: formatEstimate(low) },
+            high !== null && { label: 'High', value: formatEstimate(high) },
+          ]}
+        />
       </Card>
       <AnswerCard report={report} />
       {last !== null && levels.length > 0 && (

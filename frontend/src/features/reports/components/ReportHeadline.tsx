@@ -17,7 +17,7 @@ export function ReportHeadline({ caption, report: { asset, quote } }: ReportHead
       {asset ? <Avatar name={asset.symbol} /> : <IconCircle name="photo" tone="analysis" />}
       <View style={styles.names}>
         <Text variant="strong">{asset?.displaySymbol ?? 'Your chart'}</Text>
-        <Text color="muted" numberOfLines={2} variant="caption">
+        <Text color="muted" variant="caption">
           {caption}
         </Text>
       </View>

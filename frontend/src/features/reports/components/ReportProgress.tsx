@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonCard } from '@/components/ui/SkeletonCard';
 import { Text } from '@/components/ui/Text';
 import { Colors } from '@/constants/theme';
 import { QuestionBubble } from '@/features/reports/components/QuestionBubble';
@@ -44,7 +44,7 @@ export function ReportProgress({ report }: ReportProgressProps) {
       <Text align="center" color="muted" variant="caption">
         You can leave this screen. The report will be in your chat.
       </Text>
-      <Skeleton height={200} />
+      <SkeletonCard height={200} />
     </>
   );
 }

@@ -3,15 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Logo } from '@/components/ui/Logo';
-import { MetricTile } from '@/components/ui/MetricTile';
+import { MetricGrid } from '@/components/ui/MetricGrid';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Colors, Spacing } from '@/constants/theme';
-import { TIMEFRAME_LABELS } from '@/features/market/labels';
+import { TIMEFRAME_LABELS, LEVEL_TITLES, LEVEL_TONES } from '@/features/market/labels';
+import { listNearestLevels } from '@/features/market/nearestLevels';
 import { LevelChart } from '@/features/reports/components/LevelChart';
 import { ReportHeadline } from '@/features/reports/components/ReportHeadline';
 import { TrendTiles } from '@/features/reports/components/TrendTiles';
-import { DISCLAIMER, LEVEL_TITLES, LEVEL_TONES } from '@/features/reports/wording';
+import { DISCLAIMER } from '@/features/reports/wording';
 import { useAccount } from '@/hooks/useAccount';
 import type { ReportDetail } from '@/services/api/generated';
 import { formatInstant } from '@/utils/dates';
@@ -29,11 +30,6 @@ export function ShareCard({ ref, report }: ShareCardProps) {
     ? formatInstant(quote.day, 'd MMM yyyy', 'UTC')
     : formatInstant(report.createdAt, 'd MMM yyyy', timezone);
   const caption = asset && timeframe ? `${asset.name} · ${TIMEFRAME_LABELS[timeframe]}` : 'From a picture';
-  // `levels` is sorted from the highest price.
-  const nearestLevels = [
-    ...levels.filter(({ kind }) => kind === 'support').slice(0, 1),
-    ...levels.filter(({ kind }) => kind === 'resistance').slice(-1),
-  ];
 
   return (
     <View aria-hidden style={styles.offscreen}>
@@ -52,17 +48,16 @@ export function ShareCard({ ref, report }: ShareCardProps) {
           <LevelChart height={220} report={report} timeframe={timeframe} />
           <TrendTiles trends={report.trends} />
           {asset ? (
-            <Row isWrapping style={styles.tiles}>
-              {nearestLevels.map(({ kind, price }) => (
-                <MetricTile
-                  color={LEVEL_TONES[kind]}
-                  key={kind}
-                  label={LEVEL_TITLES[kind]}
-                  value={formatPrice(price, asset.pricePrecision)}
-                />
-              ))}
-              {volatilityPct !== null && <MetricTile label="ATR" value={formatPercent(volatilityPct)} />}
-            </Row>
+            <MetricGrid
+              metrics={[
+                ...listNearestLevels(levels).map(({ kind, price }) => ({
+                  color: LEVEL_TONES[kind],
+                  label: LEVEL_TITLES[kind],
+                  value: formatPrice(price, asset.pricePrecision),
+                })),
+                volatilityPct !== null && { label: 'Volatility', value: formatPercent(volatilityPct) },
+              ]}
+            />
           ) : (
             <Text>{report.answer}</Text>
           )}
@@ -78,5 +73,4 @@ export function ShareCard({ ref, report }: ShareCardProps) {
 const styles = StyleSheet.create({
   offscreen: { left: -2 * CARD_WIDTH, pointerEvents: 'none', position: 'absolute', top: 0 },
   page: { backgroundColor: Colors.background, gap: Spacing.md, padding: Spacing.lg, width: CARD_WIDTH },
-  tiles: { gap: 6 },
 });

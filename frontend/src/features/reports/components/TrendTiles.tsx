@@ -1,20 +1,18 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/textMetrics';
 import { Colors, Radii, Spacing } from '@/constants/theme';
 import { TIMEFRAME_LABELS } from '@/features/market/labels';
 import { getTrendStyle } from '@/features/reports/wording';
 import type { ReportTrend } from '@/services/api/generated';
 
-// On a narrower screen, or with larger text, the icons would push the third tile to a second row.
-const MIN_ICON_SCREEN_WIDTH = 360;
-
 type TrendTilesProps = { trends: ReportTrend[] };
 
 export function TrendTiles({ trends }: TrendTilesProps) {
-  const { fontScale, width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   if (trends.length === 0) return null;
   return (
     <Row isWrapping style={styles.row}>
@@ -26,7 +24,7 @@ export function TrendTiles({ trends }: TrendTilesProps) {
               {TIMEFRAME_LABELS[tf]}
             </Text>
             <Row gap="xs">
-              {width / fontScale >= MIN_ICON_SCREEN_WIDTH && <Icon color={tone} name={icon} size={14} />}
+              {!isNarrow && <Icon color={tone} name={icon} size={14} />}
               <Text color={tone} variant="control">
                 {label}
               </Text>
@@ -45,7 +43,7 @@ const styles = StyleSheet.create({
     borderRadius: Radii.tile,
     flexGrow: 1,
     gap: 2,
-    minWidth: '28%',
+    minWidth: '31%',
     padding: Spacing.sm,
   },
 });

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Badge } from '@/components/ui/Badge';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonCard } from '@/components/ui/SkeletonCard';
 import { Touchable } from '@/components/ui/Touchable';
 import { Spacing, TOUCH_TARGET } from '@/constants/theme';
 import { ChatHistory } from '@/features/reports/components/ChatHistory';
@@ -49,7 +50,7 @@ export function AnalyseScreen() {
                 <View style={styles.bubbleSkeleton}>
                   <Skeleton height={56} />
                 </View>
-                <Skeleton height={280} />
+                <SkeletonCard height={280} />
               </>
             }
           >

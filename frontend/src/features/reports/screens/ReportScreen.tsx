@@ -4,7 +4,7 @@ import type { View } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonCard } from '@/components/ui/SkeletonCard';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { Text } from '@/components/ui/Text';
 import { DeleteReportButton } from '@/features/reports/components/DeleteReportButton';
@@ -47,7 +47,7 @@ export function ReportScreen() {
           query={query}
           skeleton={
             <>
-              <Skeleton height={340} />
+              <SkeletonCard height={340} />
               <SkeletonRows />
             </>
           }

@@ -5,9 +5,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { Spacing } from '@/constants/theme';
-import { formatAmount } from '@/features/performance/format';
 import { openClosedTrades } from '@/features/performance/navigation';
 import type { ReviewFinding } from '@/services/api/generated';
+import { formatMoney, joinSignsToAmounts } from '@/utils/numbers';
 
 type FindingRowProps = { currency: string; finding: ReviewFinding; leading: ReactNode };
 
@@ -23,11 +23,11 @@ export function FindingRow({
       <View style={styles.texts}>
         <Text variant="strong">{title}</Text>
         <Text color="muted" variant="caption">
-          {evidence}
+          {joinSignsToAmounts(evidence)}
         </Text>
         {cost !== null && (
           <Text color="danger" variant="captionStrong">
-            Cost you {formatAmount(cost, currency, false)}
+            Cost you {formatMoney(cost, currency)}
           </Text>
         )}
       </View>

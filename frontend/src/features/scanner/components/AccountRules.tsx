@@ -22,7 +22,7 @@ export function AccountRules({ results }: AccountRulesProps) {
             onPress={() => setIsExpanded(!isExpanded)}
             title="Limits and hours"
             trailing={<Icon color="muted" name={isExpanded ? 'chevronUp' : 'chevronDown'} size={18} />}
-            value={describeStateCounts(foldedResults)}
+            subtitle={describeStateCounts(foldedResults)}
           />
         </ListCard>
       )}

@@ -60,11 +60,11 @@ export function ScanSummary({ direction, isFresh, isScanning, result }: ScanSumm
 
   return (
     <Card leadTone="accent" style={styles.card}>
-      <Row>
+      <Row isWrapping>
         <Text isNumeric variant="hero">
           {formatNumber(matchCount)}
         </Text>
-        <Text style={styles.growing} variant="control">
+        <Text style={styles.title} variant="control">
           {matchCount === 1 ? 'match' : 'matches'} for {result.title}
         </Text>
         {isScanning ? (
@@ -125,4 +125,6 @@ const styles = StyleSheet.create({
   count: { minWidth: 26 },
   growing: { flex: 1 },
   shrinking: { flexShrink: 1 },
+  // The badge moves to the next line before the title gets narrower than this.
+  title: { flexBasis: 130, flexGrow: 1 },
 });

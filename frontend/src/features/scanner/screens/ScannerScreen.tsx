@@ -4,6 +4,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonCard } from '@/components/ui/SkeletonCard';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { Text } from '@/components/ui/Text';
 import { TemplatePicker } from '@/features/plans/components/TemplatePicker';
@@ -76,7 +77,7 @@ export function ScannerScreen() {
           }}
           skeleton={
             <>
-              <Skeleton height={170} />
+              <SkeletonCard height={170} />
               <Skeleton height={44} isRound />
               <SkeletonRows rowCount={6} />
             </>

@@ -1,7 +1,7 @@
 import type { ErrorMessages } from '@/services/api/errorMessages/general';
 
 export const CONNECTION_ERROR_MESSAGES = {
-  connectionLimit: 'You have as many brokers as your plan allows. Remove one to add another.',
+  connectionLimit: 'You’ve reached your limit of brokers. Remove one to add another.',
   connectionPaused: 'This broker is paused because Free includes one. Go Pro, or remove your other brokers.',
   flexQueryInvalid:
     'We can’t use this Flex query. Check its ID, and that it gives Trades as XML with all fields and the default date format.',

@@ -4,7 +4,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { getBarDate } from '@/features/market/barTimes';
-import { LEVEL_TITLES, LEVEL_TONES } from '@/features/reports/wording';
+import { LEVEL_TITLES, LEVEL_TONES } from '@/features/market/labels';
 import { useAccount } from '@/hooks/useAccount';
 import type { PriceLevel, Timeframe } from '@/services/api/generated';
 import { formatDate } from '@/utils/dates';
