@@ -5,7 +5,7 @@ from app.core.job_handlers import handle_job
 from app.core.runtime import Runtime
 from app.features.billing import service
 from app.features.billing.reconciliation import CHECK_PURCHASE_JOB
-from app.providers.receipts.protocol import StoreOutageError
+from app.providers.receipts.protocol import ReceiptRejectionError, StoreOutageError
 
 logger = logging.getLogger(__name__)
 
@@ -29,5 +29,5 @@ def replay_missed_notifications(runtime: Runtime) -> None:
             for notification in client.list_missed_notifications(runtime.clock.get_time()):
                 with runtime.open_context() as context:
                     service.apply_notification(context, store, notification)
-        except StoreOutageError as error:
+        except (ReceiptRejectionError, StoreOutageError) as error:
             logger.warning("the replay of notifications from %s is delayed: %s", store, error)

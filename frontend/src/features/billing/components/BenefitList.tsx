@@ -26,6 +26,6 @@ export function BenefitList({ benefits }: { benefits: Benefit[] }) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: Spacing.sm, marginBottom: Spacing.xs },
+  list: { gap: Spacing.md, marginVertical: Spacing.xs },
   texts: { flex: 1 },
 });

@@ -31,10 +31,10 @@ export function PaywallFooter({ product }: PaywallFooterProps) {
   return (
     <>
       {notice && <Notice message={notice.message} tone={notice.tone} />}
-      {product && !notice && (
+      {product && !notice?.isAwaitingGrant && (
         <Text align="center" color="muted" variant="caption">
           {isPack
-            ? `${product.displayPrice} once. No subscription needed.`
+            ? `${product.displayPrice} once. It doesn’t renew.`
             : `Renews at ${product.displayPrice} a month until you cancel in ${STORE_NAMES[billing.store]}, at least a day before it renews.`}
         </Text>
       )}
