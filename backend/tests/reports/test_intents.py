@@ -29,6 +29,18 @@ TODAY = date(2026, 3, 4)
         ("Will it go up?", {"advice"}),
         ("Is the MACD above its signal line?", {"indicator"}),
         ("Tell me about it", set()),
+        ("Can I still get in on it?", {"advice"}),
+        ("Is it too late for it?", {"advice"}),
+        ("Can it reach 5000?", {"advice"}),
+        ("Where could I put my stop on it?", {"advice"}),
+        ("Buy volume on it", {"indicator"}),
+        ("What's it at?", {"price"}),
+        ("How much is it?", {"price"}),
+        ("How much is it up?", {"change"}),
+        ("How's it doing?", {"change"}),
+        ("Why is it tanking?", {"change", "news"}),
+        ("Is it consolidating?", {"trend"}),
+        ("Where's the bottom for it?", {"support"}),
     ],
 )
 def test_topics(question, topics):
@@ -49,6 +61,8 @@ def test_topics(question, topics):
         ("Is it overbought?", [("rsi", None)], None),
         ("Bollinger bands on the 5-minute chart", [("bollingerBands", None)], "5m"),
         ("trend on the 1 day chart", [], "1d"),
+        ("golden cross?", [("sma", 50), ("sma", 200)], "1d"),
+        ("rsi in 1h", [("rsi", None)], "1h"),
     ],
 )
 def test_indicators_and_timeframe(question, indicators, timeframe):
@@ -78,6 +92,16 @@ def test_unsupported_timeframe_keeps_its_name(question, name):
         ("since 15 Jan", date(2026, 1, 16), TODAY),
         ("in February", date(2026, 2, 1), date(2026, 2, 28)),
         ("in 2025", date(2025, 1, 1), date(2025, 12, 31)),
+        ("last week", date(2026, 2, 23), date(2026, 3, 1)),
+        ("last month", date(2026, 2, 1), date(2026, 2, 28)),
+        ("last year", date(2025, 1, 1), date(2025, 12, 31)),
+        ("over the last month", date(2026, 2, 5), TODAY),
+        ("since last week", date(2026, 3, 2), TODAY),
+        ("on Friday", date(2026, 2, 27), date(2026, 2, 27)),
+        ("the last couple of weeks", date(2026, 2, 19), TODAY),
+        ("7d change", date(2026, 2, 26), TODAY),
+        ("weekly performance", date(2026, 2, 26), TODAY),
+        ("this morning", TODAY, TODAY),
     ],
 )
 def test_period(question, first_day, last_day):
@@ -115,4 +139,4 @@ def test_follow_up_continues_the_previous_intent(question, expected):
 def test_any_parsed_period_resolves(words):
     period = parse_intent(f"since {' '.join(words)} in the last {' '.join(words[:1])} years").period
 
-    assert period is None or resolve_period(period, TODAY).label
+    assert period is None or resolve_period(period, TODAY)

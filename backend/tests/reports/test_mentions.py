@@ -33,6 +33,8 @@ def list_symbols(question):
         ("IT earnings", "IT"),
         ("Levels for A", "A"),
         ("ALL", "ALL"),
+        ("dow levels", "DJI"),
+        ("DOW levels", "DOW"),
         ("Is IT a good time to look at ALL the levels ON Tesla NOW?", "TSLA"),
         ("IS IT ALL OVER FOR NVDA NOW", "NVDA"),
         ("What is the CCI on MSFT?", "MSFT"),

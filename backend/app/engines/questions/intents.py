@@ -46,27 +46,34 @@ class Intent:
 
 _TOPIC_PATTERNS = {
     Topic.ADVICE: (
-        r"should (?:i|we)|(?:buy|sell)(?![- ]?off)|go(?:ing)? (?:long|short)|long or short|short (?:it|this)"
+        r"should (?:i|we|it be)|(?:buy|sell)(?![- ]?(?:off|pressure))"
+        r"|go(?:ing)? (?:long|short)|long or short|short (?:it|this)|get(?:ting)? (?:in|into|out)"
+        r"|too (?:late|early)|safe to|am i (?:ok|okay|safe)|my (?:stop|portfolio|position)|worth a look"
         r"|worth (?:it|\w+ing)|good (?:time|investment|trade)|invest|entry|take profits?|stop[- ]loss|hold or"
         r"|targets?|predict\w*|forecast\w*|recommend\w*|advi[cs]e|signals?(?! line)|(?:under|over)valued"
-        r"|would you|good stock|where will"
-        r"|(?:will|going to|gonna) (?:\w+ ){0,2}(?:go|rise|fall|drop|reach|hit|crash|recover|break)"
+        r"|would you|good stock|where will|expensive|cheap|outlook|what(?:'s| is) next|moon"
+        r"|(?:will|(?:can|could) it|going to|gonna) (?:\w+ ){0,2}"
+        r"(?:go|rise|fall|drop|reach|hit|crash|recover|break|bounce)"
     ),
     Topic.PRICE: (
         r"what(?:'s| is) (?:the |its )?(?:current |latest )?price(?! target| action)"
-        r"|price of|trading at|quote|^(?:it )?price$"
+        r"|price of|trading at|quote|^(?:it )?price(?: it)?$|(?:the|last|its) close|closing price"
+        r"|(?:it at|how much is it|where(?:'s| is) it(?: trading)?|it worth)(?: (?:right )?now)?$"
     ),
-    Topic.CHANGE: r"changed?|perform\w*|returns?|gain(?:ed)?|los[te]|moved|risen|fallen|dropped|done",
+    Topic.CHANGE: (
+        r"changed?|perform\w*|returns?|gain(?:ed)?|los[te]|moved|risen|fallen|dropped|done"
+        r"|it (?:doing|up|down)(?! or)|(?:pump|dump|tank)(?:ed|ing)?|rall(?:ied|ying)|crash(?:ed|ing)"
+    ),
     Topic.TREND: (
         r"(?:up|down)?trend(?:s|ing)?|direction|bullish|bearish|going (?:up|down)|up or down|sideways"
-        r"|ranging|rising|falling|momentum"
+        r"|ranging|consolidat\w+|rising|falling|momentum|strong(?:er)?|weak(?:er)?"
     ),
     Topic.LEVELS: r"(?<!support )(?<!resistance )(?:levels?|zones?)|s/r|break(?:ing|s)?[- ]?(?:out|down)",
-    Topic.SUPPORT: r"supports?|floor",
-    Topic.RESISTANCE: r"resistances?|ceiling",
-    Topic.VOLATILITY: r"volatil\w+|atr|(?:true|daily|average) range|choppy|risky|swings?|how much does",
+    Topic.SUPPORT: r"supports?|floor|the bottom|holding",
+    Topic.RESISTANCE: r"resistances?|ceiling|the top",
+    Topic.VOLATILITY: r"volatil\w+|atr|(?:true|daily|average) range|choppy|wild|risky|swings?|how much does",
     Topic.EARNINGS: r"earnings|results|when\b.*\breport(?:s|ing)?|report(?:s|ing)? (?:next|date|soon)",
-    Topic.NEWS: r"news|headlines?|why|happen(?:ed|ing)|going on",
+    Topic.NEWS: r"news|headlines?|catalysts?|why|happen(?:ed|ing)|going on",
 }
 # A longer name precedes the names that it contains.
 _INDICATOR_PATTERNS = {
@@ -88,7 +95,7 @@ _INDICATOR_PATTERNS = {
     IndicatorKey.KELTNER_CHANNELS: r"keltner(?: channels?)?",
     IndicatorKey.DONCHIAN_CHANNELS: r"donchian(?: channels?)?",
     IndicatorKey.MFI: r"mfi|money flow(?: index)?",
-    IndicatorKey.RELATIVE_VOLUME: r"rvol|(?:relative )?volume",
+    IndicatorKey.RELATIVE_VOLUME: r"rvol|(?:relative |buy |sell )?volume",
 }
 # "50 and 200 SMA", "14-period RSI", "RSI(7)".
 _PERIODS_BEFORE_NAME = r"(?:(?:(\d{1,3}) (?:and|&) (?:the )?)?(\d{1,3})(?:[- ](?:period|bar))?[- ]?)?"
@@ -110,19 +117,26 @@ _TIMEFRAMES_BY_WORD = {
     "intraday": Timeframe.FIFTEEN_MINUTES,
 }
 # "200-day average" names a period and a timeframe at once.
-_DAY_AVERAGE_PATTERN = re.compile(
-    r"(?<!last )(?<!past )\b((?:\d{1,3} and )?\d{1,3})[- ]?day\b"
-    r"(?: (?=[se]?ma\b|rsi|moving|simple|exponential)|( average| line|\W*$))"
-)
+_DAY_COUNT = r"(?<!last )(?<!past )\b((?:\d{1,3} and )?\d{1,3})[- ]?day\b"
+# Phrases and the wording that the other patterns read, applied in this order.
+_PHRASE_REPLACEMENTS = {
+    r"\b(?:golden|death) cross\b": "50 and 200 day sma",
+    rf"{_DAY_COUNT} (?=[se]?ma\b|rsi|moving|simple|exponential)": r"daily \1 ",
+    rf"{_DAY_COUNT}(?: average| line|\W*$)": r"daily \1 sma",
+    r"\b(?:a )?couple(?: of)?\b": "two",
+    r"\b(?:a )?few\b": "three",
+    r"\b(?:this (?:morning|afternoon)|tonight)\b": "today",
+    r"\b(?:(?<=last )|(?<=past ))(\d+)d\b|\b(\d+)d(?= change| perf| return)": r"\1\2 day",
+    r"\b(week|month|year)ly(?= change| perf| return)": r"past \1",
+}
 _CONTINUATION_PATTERN = re.compile(r"^\W*(?:ok(?:ay)?\W+)?(?:and|what about|how about|same|now)\b")
 
 
 def parse_intent(question: str) -> Intent:
     """`question` must not contain the asset's name, which could be read as a topic or a period."""
-    text = _normalize(question)
-    text = _DAY_AVERAGE_PATTERN.sub(
-        lambda match: f"daily {match[1]} {'sma' * bool(match[2] is not None)}", text
-    )
+    text = _normalize_question(question)
+    for pattern, replacement in _PHRASE_REPLACEMENTS.items():
+        text = re.sub(pattern, replacement, text)
     period = find_period(text)
     text = PERIOD_PATTERN.sub(" ", text)
     timeframe_match = _TIMEFRAME_PATTERN.search(text)
@@ -151,7 +165,7 @@ def is_follow_up(question: str) -> bool:
 
 def continue_intent(question: str, intent: Intent, previous: Intent) -> Intent:
     """Fill what `question` leaves unsaid from `previous`, as in "and on the daily?" or "what about gold?"."""
-    is_continuation = _CONTINUATION_PATTERN.match(_normalize(question)) is not None
+    is_continuation = _CONTINUATION_PATTERN.match(_normalize_question(question)) is not None
     has_timeframe = intent.timeframe is not None or intent.unsupported_timeframe is not None
     if not intent.topics and (is_continuation or has_timeframe):
         intent = replace(
@@ -162,7 +176,7 @@ def continue_intent(question: str, intent: Intent, previous: Intent) -> Intent:
     return intent
 
 
-def _normalize(question: str) -> str:
+def _normalize_question(question: str) -> str:
     return " ".join(question.casefold().replace("’", "'").split()).rstrip("?!. ")
 
 

@@ -67,7 +67,8 @@ def _match_longest_name(words: list[re.Match[str]], resolve_asset: AssetResolver
     question, start = words[0].string, words[0].start()
     for last_word in reversed(words):
         name = question[start : last_word.end()]
-        asset = resolve_asset(name)
+        # Only in capitals is DOW the chemicals company, and not the index.
+        asset = resolve_asset("Dow Jones" if name in ("dow", "Dow") else name)
         if asset is not None and not _is_accidental_name(name, asset):
             return AssetMention(asset, start, last_word.end())
     return None

@@ -7,6 +7,7 @@ from datetime import date, timedelta
 import pandas as pd
 
 from app.engines.calendar_periods import get_monday
+from app.engines.wording.figures import format_day
 
 MONTH_NAMES = (
     "january", "february", "march", "april", "may", "june", "july", "august", "september", "october",
@@ -29,14 +30,16 @@ PERIOD_PATTERN = re.compile(
       | (?:this\ |since\ the\ (?:start|beginning)\ of\ (?:the|this)\ )
         (?P<current_unit>week|month|quarter|year)
       | (?P<year_to_date>ytd|year[-\ ]to[-\ ]date)
+      # "Last month" is a calendar month, and "the last month" ends today.
+      | (?<!the\ )(?P<since_previous>since\ )?last\ (?P<previous_unit>week|month|quarter|year)
       | (?:
-            (?:past|last|previous)\ | (?:in|over)\ (?={_COUNT})
+            (?:past|last|previous)\ | (?:in|over)\ (?={_COUNT})(?!1h\b)
             # Without a preposition, "3 month" is a period but "3 day" and "4 hour" are timeframes.
           | (?=24\ ?h|\d+[-\ ](?:month|year)|\d+[-\ ](?:day|week)\ (?:change|perf|return|high|low|range))
         )
         (?:(?P<count>{_COUNT})[-\ ]?)?(?P<unit>h(?:ou)?r?|day|week|month|quarter|year)s?
         (?!\ (?:chart|time|candle|bar))
-      | since\ (?:last\ )?(?P<weekday>{"|".join(WEEKDAY_NAMES)})
+      | (?:(?P<since_weekday>since)(?:\ last)?|on|last)\ (?P<weekday>{"|".join(WEEKDAY_NAMES)})
       | (?P<preposition>since|in|during)\ (?:
             (?:(?P<day_before>[0-3]?\d)(?:st|nd|rd|th)?\ )?(?P<month>{_MONTH})
             (?:\ (?P<day_after>[0-3]?\d)(?:st|nd|rd|th)?\b)?(?:,?\ (?P<month_year>{_YEAR}))?
@@ -46,7 +49,7 @@ PERIOD_PATTERN = re.compile(
     re.VERBOSE,
 )
 
-# The named groups of a match of `PERIOD_PATTERN`. It is relative, so a follow-up can apply it to other data.
+# The groups that `PERIOD_PATTERN` matched. It is relative, so a follow-up can apply it to other data.
 Period = dict[str, str]
 
 
@@ -66,32 +69,47 @@ class HourRange:
     label: str
 
 
+class PreviousSession:
+    """The last session before the current date, which only the bars can identify."""
+
+
 def find_period(text: str) -> Period | None:
     match = PERIOD_PATTERN.search(text)
-    return {name: value or "" for name, value in match.groupdict().items()} if match else None
+    return {name: value for name, value in match.groupdict().items() if value} if match else None
 
 
-def resolve_period(period: Period, today: date) -> DayRange | HourRange:
+def resolve_period(period: Period, today: date) -> DayRange | HourRange | PreviousSession:
     """Return the range that `period` covers in data that ends on `today`."""
-    if period["all_time"]:
+    if "all_time" in period:
         return DayRange(date.min, today, "over the longest period available")
-    if period["today"]:
+    if "today" in period:
         return DayRange(today, today, "in the latest session")
-    if period["yesterday"]:
-        yesterday = today - timedelta(days=1)
+    if "yesterday" in period:
         if period["yesterday"].startswith("since"):
             return DayRange(today, today, "since the previous close")
-        return DayRange(yesterday, yesterday, "the day before its latest session")
-    if period["current_unit"] or period["year_to_date"]:
-        unit = period["current_unit"] or "year"
+        return PreviousSession()
+    if "current_unit" in period or "year_to_date" in period:
+        unit = period.get("current_unit", "year")
         return DayRange(_get_unit_start(today, unit), today, f"in the {unit} to date")
-    if period["unit"]:
-        count_text = period["count"] or "1"
+    if unit := period.get("previous_unit", ""):
+        last_day = _get_unit_start(today, unit) - timedelta(days=1)
+        if "since_previous" in period:
+            return DayRange(last_day + timedelta(days=1), today, f"since the end of last {unit}")
+        return DayRange(_get_unit_start(last_day, unit), last_day, f"in the {unit} to {format_day(last_day)}")
+    if "unit" in period:
+        count_text = period.get("count", "1")
         return _resolve_trailing_period(COUNT_WORDS.get(count_text) or int(count_text), period["unit"], today)
-    if period["weekday"]:
-        day_count = (today.weekday() - WEEKDAY_NAMES.index(period["weekday"])) % 7 or 7
-        return DayRange(today - timedelta(days=day_count - 1), today, f"since {period['weekday'].title()}")
+    if "weekday" in period:
+        day_count = (today.weekday() - WEEKDAY_NAMES.index(period["weekday"])) % 7
+        if "since_weekday" in period:
+            first_day = today - timedelta(days=(day_count or 7) - 1)
+            return DayRange(first_day, today, f"since {period['weekday'].title()}")
+        return build_day_range(today - timedelta(days=day_count))
     return _resolve_calendar_period(period, today)
+
+
+def build_day_range(day: date) -> DayRange:
+    return DayRange(day, day, f"on {day:%A} {format_day(day, day)}")
 
 
 def _get_unit_start(today: date, unit: str) -> date:
@@ -114,13 +132,13 @@ def _resolve_trailing_period(count: int, unit: str, today: date) -> DayRange | H
 
 
 def _resolve_calendar_period(period: Period, today: date) -> DayRange:
-    if period["year"]:
+    if "year" in period:
         year = int(period["year"])
         first_day, last_day, name = date(year, 1, 1), date(year, 12, 31), str(year)
     else:
         month = [name[:3] for name in MONTH_NAMES].index(period["month"][:3]) + 1
-        day = int(period["day_before"] or period["day_after"] or 0)
-        year = int(period["month_year"] or today.year - ((month, day) > (today.month, today.day)))
+        day = int(period.get("day_before") or period.get("day_after") or 0)
+        year = int(period.get("month_year") or today.year - ((month, day) > (today.month, today.day)))
         first_day = date(year, month, 1)
         last_day = first_day.replace(day=pd.Timestamp(first_day).days_in_month)
         name = f"{first_day:%B %Y}"

@@ -32,6 +32,8 @@ class MarketSnapshot:
     price: float
     previous_close: float | None
     as_of: datetime
+    # The current date at the asset's exchange. It is later than `last_day` while the market is closed.
+    today: date
     # From `select_current_histories`. Not empty.
     histories: Mapping[Timeframe, BarHistory]
     headlines: Sequence[str]

@@ -3,33 +3,35 @@
 from app.engines.questions.periods import COUNT_WORDS, MONTH_NAMES, WEEKDAY_NAMES
 
 _GRAMMAR = """
-    a about above across after again against ahead all already also am an and any anything are around as at
-    back be been before beginning below best better between big both but by can could current currently d
-    did do does doing done down during each else even far for from get give go goes going gonna good got had
-    has have he here hey hi how i if in into is isn it its just know last lately latest let like ll look
-    looking looks m many me mean more most much my near nearest next no not now of off ok okay on or our out
-    over past please previous quick re really recent recently right s same say see should show since so some
-    soon start still t tell than thanks that the their them then there these they think this those to too
-    under up us ve versus very vs want was we well were what whats when where which why will with worth
-    would yet you your
+    a about above across after afternoon again against ahead all already also am an and any anything are
+    around as at back be been before beginning below best better between big both but by can could couple
+    current currently d did do does doing done down during each early else even far few for from get getting
+    give go goes going gone gonna good got had has have he here hey hi how i if in into is isn it its just
+    know last late lately latest let like ll look looking looks m many me mean more morning most much my near
+    nearest next no not now of off ok okay on or our out over overnight past please previous put quick re
+    really recent recently right s same say see should show since so some soon start still t tell than thanks
+    that the their them then there these they think this those thoughts to tonight too under up us ve versus
+    very vs want was we well were what whats when where which why will with worth would yet you your
 """
 _TRADING = """
-    action advice analyse analysis analyze asset ath average averages bar bars bearish break breakdown
-    breaking breakout bullish buy buying candle candles ceiling change changed chart choppy close closed
-    coin compare crash daily date day days direction downtrend drop dropped earnings entry fall fallen
-    falling floor forecast gain gained happened happening headline headlines high higher highs hit hold hour
-    hourly hours indicator intraday invest key level levels line long lose loss lost low lower lows main
-    major mid min minute minutes momentum month monthly months move moved moving news open overview pair
-    perform performance performed period prediction price prices profit quarter quote range ranging reach
-    recover report reporting reports resistance results return rise risen rising risky sell selling shares
-    short sideways signal stock stop strength strong summary support swing take term time timeframe
-    timeframes today tomorrow trade trading trend trending trends true uptrend value volatile volatility
-    volume week weekly weeks year years yesterday ytd zone zones
+    action advice analyse analysis analyze asset ath average averages bar bars bearish bottom bought bounce
+    break breakdown breaking breakout bullish buy buying candle candles catalyst catalysts ceiling change
+    changed chart cheap choppy close closed closing coin compare consolidating crash crashed crashing daily
+    date day days direction downtrend drop dropped dump dumped dumping earnings entry expensive fall fallen
+    falling floor forecast gain gained happened happening headline headlines high higher highs hit hold
+    holding hour hourly hours indicator intraday invest key level levels line long lose loss lost low lower
+    lows main major mid min minute minutes momentum month monthly months moon move moved moving news open
+    outlook overview pair perform performance performed period portfolio position prediction pressure price
+    prices profit pump pumped pumping quarter quote rallied rallying range ranging reach recover report
+    reporting reports resistance results return rise risen rising risky safe sell selling shares short
+    sideways signal sold stock stop strength strong stronger summary support swing take tank tanked tanking
+    term time timeframe timeframes today tomorrow top trade trading trend trending trends true uptrend value
+    volatile volatility volume weak weaker week weekly weeks wild year years yesterday ytd zone zones
 """
 _INDICATORS = """
-    adx atr band bands bb bollinger cci channel channels cloud dma dmi donchian ema exponential flow
-    ichimoku index keltner ma macd mfi money overbought oversold parabolic psar rate relative roc rsi rvol
-    sar simple sma stoch stochastic stochastics supertrend vwap
+    adx atr band bands bb bollinger cci channel channels cloud cross death dma dmi donchian ema exponential
+    flow golden ichimoku index keltner ma macd mfi money overbought oversold parabolic psar rate relative roc
+    rsi rvol sar simple sma stoch stochastic stochastics supertrend vwap
 """
 
 # A question made only of these words names no asset. One that is also a ticker, such as NOW or KEY, counts
