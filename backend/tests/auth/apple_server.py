@@ -1,9 +1,6 @@
 """A loopback server that speaks the documented Sign in with Apple REST API."""
 
 import hashlib
-import json
-from http.server import BaseHTTPRequestHandler, HTTPServer
-from urllib.parse import parse_qsl
 from uuid import uuid4
 
 import jwt
@@ -11,6 +8,7 @@ from cryptography.hazmat.primitives.asymmetric import ec, rsa
 
 from app.providers.apple_identity.client import ISSUER
 from tests.support.clock import START_TIME
+from tests.support.loopback import LoopbackServer, Reply
 
 APPLE_KEY = rsa.generate_private_key(65537, 2048)
 DEVELOPER_KEY = ec.generate_private_key(ec.SECP256R1())
@@ -31,9 +29,9 @@ def sign_identity_token(key=APPLE_KEY, **overrides):
     return jwt.encode(claims | overrides, jwt.Key.load(key, "RS256"), "RS256", headers={"kid": "apple"})
 
 
-class AppleServer(HTTPServer):
+class AppleServer(LoopbackServer):
     def __init__(self):
-        super().__init__(("127.0.0.1", 0), AppleRequestHandler)
+        super().__init__()
         self.tokens_by_code = {}
         self.revoked_tokens = []
         self.is_failing = False
@@ -44,14 +42,11 @@ class AppleServer(HTTPServer):
         self.tokens_by_code[code] = token
         return {"identityToken": token, "authorizationCode": code, "nonce": NONCE}
 
-
-class AppleRequestHandler(BaseHTTPRequestHandler):
-    def do_GET(self):
-        key = jwt.algorithms.RSAAlgorithm.to_jwk(APPLE_KEY.public_key(), as_dict=True)
-        self.send_json(200, {"keys": [key | {"kid": "apple", "alg": "RS256", "use": "sig"}]})
-
-    def do_POST(self):
-        form = dict(parse_qsl(self.rfile.read(int(self.headers["Content-Length"])).decode()))
+    def answer_request(self, request):
+        if request.method == "GET":
+            key = jwt.algorithms.RSAAlgorithm.to_jwk(APPLE_KEY.public_key(), as_dict=True)
+            return Reply({"keys": [key | {"kid": "apple", "alg": "RS256", "use": "sig"}]})
+        form = request.parameters
         jwt.decode(
             form["client_secret"],
             jwt.Key.load(DEVELOPER_KEY.public_key(), "ES256"),
@@ -60,17 +55,11 @@ class AppleRequestHandler(BaseHTTPRequestHandler):
             subject=form["client_id"],
             options={"verify_exp": False},
         )
-        if self.server.is_failing:
-            self.send_json(503, {})
-        elif self.path == "/auth/revoke":
-            self.server.revoked_tokens.append(form["token"])
-            self.send_json(200, {})
-        elif token := self.server.tokens_by_code.pop(form["code"], None):
-            self.send_json(200, {"id_token": token, "refresh_token": "refresh-token"})
-        else:
-            self.send_json(400, {"error": "invalid_grant"})
-
-    def send_json(self, status_code, body):
-        self.send_response(status_code)
-        self.end_headers()
-        self.wfile.write(json.dumps(body).encode())
+        if self.is_failing:
+            return Reply({}, 503)
+        if request.path == "/auth/revoke":
+            self.revoked_tokens.append(form["token"])
+            return Reply({})
+        if token := self.tokens_by_code.pop(form["code"], None):
+            return Reply({"id_token": token, "refresh_token": "refresh-token"})
+        return Reply({"error": "invalid_grant"}, 400)

@@ -1,5 +1,4 @@
 from dataclasses import replace
-from threading import Thread
 
 import pytest
 from cryptography.fernet import Fernet
@@ -15,9 +14,7 @@ from tests.support.clock import START_TIME
 @pytest.fixture
 def apple():
     with AppleServer() as server:
-        Thread(target=server.serve_forever, args=[0.01], daemon=True).start()
         yield server
-        server.shutdown()
 
 
 @pytest.fixture

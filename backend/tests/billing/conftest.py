@@ -1,5 +1,4 @@
 import dataclasses
-import threading
 
 import pytest
 
@@ -14,9 +13,7 @@ from tests.billing.stores.google_play import GooglePlay
 @pytest.fixture(scope="session")
 def store_server():
     with StoreServer() as server:
-        threading.Thread(target=server.serve_forever, args=(0.01,), daemon=True).start()
         yield server
-        server.shutdown()
 
 
 @pytest.fixture(params=[AppStore, GooglePlay])

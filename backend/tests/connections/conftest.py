@@ -9,7 +9,7 @@ from app.features.connections.scheduling import START_DUE_SYNCS
 from app.features.connections.throttle import RedisThrottle
 from app.providers.brokers.credentials import CredentialCipher, Credentials
 from app.providers.brokers.factory import VenueRegistry
-from tests.connections.venues.base import LoopbackServer, LoopbackTransport
+from tests.connections.venues.base import LoopbackTransport, VenueServer
 from tests.connections.venues.kraken import Kraken
 
 
@@ -23,10 +23,8 @@ class UnlimitedThrottle:
 
 @pytest.fixture(scope="session")
 def loopback_server():
-    server = LoopbackServer()
-    yield server
-    server.shutdown()
-    server.server_close()
+    with VenueServer() as server:
+        yield server
 
 
 @pytest.fixture(scope="session")

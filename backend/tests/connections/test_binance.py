@@ -7,8 +7,8 @@ from app.engines.positions.types import InstrumentKind, Side
 from app.providers.brokers.errors import BrokerError, BrokerProblem
 from app.providers.brokers.protocol import SyncCursor, SyncWarning
 from tests.connections.support import build_history, convert_days_ago, read_activity
-from tests.connections.venues.base import Reply
 from tests.connections.venues.binance import Binance
+from tests.support.loopback import Reply
 
 
 @pytest.fixture

@@ -8,9 +8,9 @@ from app.engines.positions.types import Side
 from app.providers.brokers.errors import BrokerError, BrokerProblem
 from app.providers.brokers.protocol import SyncCursor, Window
 from tests.connections.support import build_round_trip, convert_days_ago, read_activity
-from tests.connections.venues.base import Reply
 from tests.connections.venues.bybit import Bybit, build_error, wrap_result
 from tests.support.clock import START_TIME
+from tests.support.loopback import Reply
 
 
 @pytest.fixture

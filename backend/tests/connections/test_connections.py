@@ -10,11 +10,11 @@ from app.features.connections.service import find_or_create_connection
 from app.features.connections.venues import Venue
 from app.providers.brokers.errors import BrokerError, BrokerProblem
 from tests.connections.support import EXCHANGES, VENUES, build_round_trip, list_journal
-from tests.connections.venues.base import Reply
 from tests.connections.venues.binance import Binance
 from tests.connections.venues.coinbase import Coinbase
 from tests.connections.venues.okx import Okx
 from tests.support.clock import START_TIME
+from tests.support.loopback import Reply
 
 FILE_VENUES = [venue for venue in Venue if venue not in {simulated.id for simulated in VENUES}]
 

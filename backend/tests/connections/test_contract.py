@@ -7,9 +7,9 @@ import pytest
 from app.providers.brokers.errors import BrokerError, BrokerProblem
 from app.providers.brokers.protocol import SyncCursor
 from tests.connections.support import EXCHANGES, VENUES, build_history, build_round_trip, read_activity
-from tests.connections.venues.base import Reply
 from tests.connections.venues.coinbase import Coinbase, build_private_key, format_private_key
 from tests.support.clock import START_TIME
+from tests.support.loopback import Reply
 
 each_venue = pytest.mark.parametrize("venue_class", VENUES)
 each_exchange = pytest.mark.parametrize("venue_class", EXCHANGES)

@@ -6,9 +6,9 @@ import pytest
 from app.providers.brokers.errors import BrokerError, BrokerProblem
 from app.providers.brokers.protocol import SyncCursor, SyncWarning
 from tests.connections.support import build_round_trip, read_activity
-from tests.connections.venues.base import Reply
 from tests.connections.venues.ibkr import Ibkr, build_error
 from tests.support.clock import START_TIME
+from tests.support.loopback import Reply
 
 
 @pytest.fixture

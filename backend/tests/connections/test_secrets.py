@@ -12,7 +12,7 @@ from app.features.connections.models import Connection
 from app.providers.brokers.credentials import CredentialCipher
 from app.providers.brokers.factory import create_broker_registry
 from tests.connections.support import VENUES
-from tests.connections.venues.base import Reply
+from tests.support.loopback import Reply
 
 
 def dump_database(runtime):

@@ -8,10 +8,10 @@ from app.engines.positions.types import Side
 from app.providers.brokers.errors import BrokerError, BrokerProblem
 from app.providers.brokers.protocol import SyncCursor, SyncWarning
 from tests.connections.support import build_round_trip, read_activity
-from tests.connections.venues.base import Reply
 from tests.connections.venues.coinbase import Coinbase
 from tests.connections.venues.kraken import wrap_result
 from tests.support.clock import START_TIME
+from tests.support.loopback import Reply
 
 BUY, SELL = build_round_trip(1, START_TIME - timedelta(days=3))
 

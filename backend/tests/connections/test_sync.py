@@ -8,9 +8,9 @@ from app.features.connections import sync
 from app.features.connections.scheduling import SYNC_CONNECTION
 from app.providers.brokers import bybit
 from tests.connections.support import VENUES, build_history, build_round_trip, list_journal
-from tests.connections.venues.base import Reply
 from tests.connections.venues.okx import Okx
 from tests.support.clock import START_TIME
+from tests.support.loopback import Reply
 
 
 class WorkerKilled(BaseException):

@@ -9,7 +9,7 @@ from app.features.reports.tasks import run_report_recovery
 from dev.processes import kill_process_group, run_worker, wait_until
 from tests.reports.conftest import RANGE_CLOSES
 from tests.support.market import store_closes
-from tests.support.model_server import build_completion, run_model_server
+from tests.support.model_server import ModelServer, build_completion
 
 
 @pytest.fixture
@@ -36,7 +36,7 @@ def test_report_of_a_killed_worker_is_finished_on_its_one_credit(
     store_closes(runtime, "NVDA", "1d", RANGE_CLOSES)
     get_report = request.getfixturevalue("send_report")()
     job, arguments = runtime.job_queue.pending.pop()
-    with run_model_server() as server:
+    with ModelServer() as server:
         # The stalled model holds the job in its last stage.
         server.responses = [build_completion("", seconds_per_byte=60)]
         monkeypatch.setenv("LANGUAGE_MODEL_URL", server.url)

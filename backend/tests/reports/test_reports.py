@@ -6,7 +6,7 @@ import pytest
 
 from tests.reports.conftest import RANGE_CLOSES
 from tests.support.market import store_closes
-from tests.support.model_server import build_completion, run_model_server
+from tests.support.model_server import ModelServer, build_completion
 
 pytestmark = pytest.mark.usefixtures("nvda_bars")
 
@@ -163,7 +163,7 @@ def test_list_pages_from_the_newest(client, request_report, grant_credits):
 class TestWithLanguageModel:
     @pytest.fixture
     def server(self):
-        with run_model_server() as server:
+        with ModelServer() as server:
             yield server
 
     @pytest.fixture

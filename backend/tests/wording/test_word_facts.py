@@ -4,7 +4,8 @@ import pytest
 
 from app.providers.language_model.factory import create_language_model
 from app.providers.language_model.wording import word_facts
-from tests.support.model_server import ScriptedResponse, build_completion, run_model_server
+from tests.support.loopback import Reply
+from tests.support.model_server import ModelServer, build_completion
 
 FACTS = ["Resistance at 192.00 held 3 times."]
 DRAFTS = {"answer": "Nearest support is 178.50."}
@@ -23,7 +24,7 @@ INVALID_REPLIES = {
 
 @pytest.fixture
 def server():
-    with run_model_server() as server:
+    with ModelServer() as server:
         yield server
 
 
@@ -63,10 +64,10 @@ def test_second_invalid_reply_falls_back_to_the_drafts(server):
 @pytest.mark.parametrize(
     "response",
     [
-        ScriptedResponse('{"error": "Loading model"}', status=503),
-        ScriptedResponse("<html>"),
-        ScriptedResponse('{"choices": []}'),
-        ScriptedResponse('{"choices": [{"message": {"content": null}}]}'),
+        Reply('{"error": "Loading model"}', status=503),
+        Reply("<html>"),
+        Reply('{"choices": []}'),
+        Reply('{"choices": [{"message": {"content": null}}]}'),
     ],
 )
 def test_server_error_falls_back_to_the_drafts(server, response):

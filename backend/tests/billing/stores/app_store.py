@@ -120,7 +120,7 @@ class AppStore(SimulatedStore):
         environment, *route, transaction_id = request.path.split("/")
         if request.method == "POST" and request.path == "Production/inApps/v1/notifications/history":
             page, has_more, cursor = get_page(
-                self.undelivered_notifications, request.query.get("paginationToken")
+                self.undelivered_notifications, request.parameters.get("paginationToken")
             )
             return 200, {"notificationHistory": page, "hasMore": has_more, "paginationToken": cursor}
 
@@ -133,7 +133,7 @@ class AppStore(SimulatedStore):
             case ["inApps", "v1", "subscriptions"]:
                 return 200, {"data": [{"lastTransactions": [self.build_status(purchase)]}]}
             case ["inApps", "v2", "history"]:
-                page, has_more, cursor = get_page(purchase.payment_ids, request.query.get("revision"))
+                page, has_more, cursor = get_page(purchase.payment_ids, request.parameters.get("revision"))
                 signed = [self.sign(self.build_transaction(purchase, payment_id)) for payment_id in page]
                 return 200, {"signedTransactions": signed, "hasMore": has_more, "revision": cursor}
         return 404, {}

@@ -1,14 +1,13 @@
 """The state and the HTTP server that both simulated stores share."""
 
-import json
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from datetime import datetime, timedelta
-from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 from itertools import count
-from urllib.parse import parse_qsl, urlsplit
 from uuid import UUID
 
 from cryptography.hazmat.primitives import serialization
+
+from tests.support.loopback import LoopbackServer, Reply
 
 APP_ID = "app.evenkeel"
 PRO = "pro_monthly"
@@ -79,42 +78,17 @@ class SimulatedStore:
         return {"store": self.name, "productId": purchase.product_id, "receipt": self.build_receipt(purchase)}
 
 
-class StoreServer(ThreadingHTTPServer):
-    def __init__(self):
-        super().__init__(("127.0.0.1", 0), StoreRequestHandler)
-        self.url = f"http://127.0.0.1:{self.server_port}"
-        self.stores_by_name = {}
-
-
-class StoreRequestHandler(BaseHTTPRequestHandler):
+class StoreServer(LoopbackServer):
     """Routes by the first path segment, which is a store's name."""
 
-    def do_GET(self):
-        url = urlsplit(self.path)
-        _, name, path = url.path.split("/", 2)
-        store = self.server.stores_by_name[name]
-        body = self.rfile.read(int(self.headers.get("Content-Length", 0))).decode()
-        token = self.headers.get("Authorization", "").removeprefix("Bearer ")
+    def __init__(self):
+        super().__init__()
+        self.stores_by_name = {}
+
+    def answer_request(self, request):
+        _, name, path = request.path.split("/", 2)
+        store = self.stores_by_name[name]
         if store.is_failing:
-            status_code, response = 503, {}
-        else:
-            request = StoreRequest(self.command, path, dict(parse_qsl(url.query)), body, token)
-            status_code, response = store.handle_request(request)
-        self.send_response(status_code)
-        self.end_headers()
-        self.wfile.write(json.dumps(response).encode())
-
-    def do_POST(self):
-        self.do_GET()
-
-    def log_message(self, *_arguments):
-        pass
-
-
-@dataclass(frozen=True)
-class StoreRequest:
-    method: str
-    path: str
-    query: dict[str, str]
-    body: str
-    bearer_token: str
+            return Reply({}, 503)
+        status_code, body = store.handle_request(replace(request, path=path))
+        return Reply(body, status_code)

@@ -2,7 +2,6 @@
 
 import json
 from base64 import b64encode
-from urllib.parse import parse_qsl
 
 import jwt
 from cryptography.hazmat.primitives.asymmetric import rsa
@@ -76,11 +75,11 @@ class GooglePlay(SimulatedStore):
             key = jwt.algorithms.RSAAlgorithm.to_jwk(GOOGLE_KEY.public_key(), as_dict=True)
             return 200, {"keys": [key | {"kid": "google", "alg": "RS256", "use": "sig"}]}
         if request.path == "token":
-            return self.exchange_assertion(dict(parse_qsl(request.body))["assertion"])
+            return self.exchange_assertion(request.parameters["assertion"])
         if float(request.bearer_token) <= self.clock.now.timestamp():
             return 401, {}
         if request.path == f"{_PURCHASES_PATH}voidedpurchases":
-            return 200, self.list_voided_purchases(request.query)
+            return 200, self.list_voided_purchases(request.parameters)
 
         *route, last_segment = request.path.removeprefix(_PURCHASES_PATH).split("/")
         token, _, action = last_segment.partition(":")

@@ -1,14 +1,12 @@
-"""A loopback HTTP server, and the base of the simulated venues that it serves."""
+"""The base of the simulated venues, and the server that serves one of them."""
 
-import json
-import threading
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
-from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
-from urllib.parse import parse_qsl, urlsplit
 
 import httpx
+
+from tests.support.loopback import LoopbackServer, Reply
 
 
 @dataclass(frozen=True)
@@ -25,27 +23,6 @@ class Execution:
     @property
     def milliseconds(self):
         return round(self.time.timestamp() * 1000)
-
-
-@dataclass(frozen=True)
-class Request:
-    method: str
-    host: str
-    path: str
-    query: str
-    body: str
-    headers: object
-
-    @property
-    def parameters(self):
-        return dict(parse_qsl(self.query or self.body))
-
-
-@dataclass(frozen=True)
-class Reply:
-    body: object
-    status: int = 200
-    headers: dict = field(default_factory=dict)
 
 
 class SimulatedVenue:
@@ -79,34 +56,11 @@ def slice_page(rows, token, page_size):
     return rows[end - page_size : end], str(end) if end < len(rows) else ""
 
 
-class _Handler(BaseHTTPRequestHandler):
-    protocol_version = "HTTP/1.1"
-    disable_nagle_algorithm = True
+class VenueServer(LoopbackServer):
+    venue = None
 
-    def do_GET(self):
-        url = urlsplit(self.path)
-        body = self.rfile.read(int(self.headers.get("Content-Length", 0))).decode()
-        request = Request(self.command, self.headers["Host"], url.path, url.query, body, self.headers)
-        reply = self.server.venue.answer_request(request)
-        content = (reply.body if isinstance(reply.body, str) else json.dumps(reply.body)).encode()
-        self.send_response(reply.status)
-        for name, value in {**reply.headers, "Content-Length": str(len(content))}.items():
-            self.send_header(name, value)
-        self.end_headers()
-        self.wfile.write(content)
-
-    def do_POST(self):
-        self.do_GET()
-
-    def log_message(self, *_arguments):
-        pass
-
-
-class LoopbackServer(ThreadingHTTPServer):
-    def __init__(self):
-        super().__init__(("127.0.0.1", 0), _Handler)
-        self.venue = None
-        threading.Thread(target=self.serve_forever, args=(0.01,), daemon=True).start()
+    def answer_request(self, request):
+        return self.venue.answer_request(request)
 
 
 class LoopbackTransport(httpx.HTTPTransport):

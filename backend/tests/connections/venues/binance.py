@@ -1,7 +1,8 @@
 import hmac
 from typing import ClassVar
 
-from tests.connections.venues.base import Reply, SimulatedVenue
+from tests.connections.venues.base import SimulatedVenue
+from tests.support.loopback import Reply
 
 WEEK_MILLISECONDS = 7 * 86_400_000
 

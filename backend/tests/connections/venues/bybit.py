@@ -1,8 +1,9 @@
 import hmac
 from typing import ClassVar
 
-from tests.connections.venues.base import Reply, SimulatedVenue, slice_page
+from tests.connections.venues.base import SimulatedVenue, slice_page
 from tests.connections.venues.binance import WEEK_MILLISECONDS
+from tests.support.loopback import Reply
 
 # Real cursors arrive percent-encoded, and must be sent back without a second encoding.
 CURSOR_SUFFIX = "%3A2"

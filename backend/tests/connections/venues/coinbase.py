@@ -5,7 +5,8 @@ import jwt
 from cryptography.hazmat.primitives import serialization
 from cryptography.hazmat.primitives.asymmetric import ec
 
-from tests.connections.venues.base import Reply, SimulatedVenue, slice_page
+from tests.connections.venues.base import SimulatedVenue, slice_page
+from tests.support.loopback import Reply
 
 
 def build_private_key(seed):

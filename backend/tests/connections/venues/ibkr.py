@@ -2,7 +2,8 @@ from datetime import datetime
 from typing import ClassVar
 from zoneinfo import ZoneInfo
 
-from tests.connections.venues.base import Reply, SimulatedVenue
+from tests.connections.venues.base import SimulatedVenue
+from tests.support.loopback import Reply
 
 NEW_YORK = ZoneInfo("America/New_York")
 CONFIRMATION_QUERY_ID = "800002"

@@ -3,7 +3,8 @@ import hashlib
 import hmac
 from typing import ClassVar
 
-from tests.connections.venues.base import Reply, SimulatedVenue, slice_page
+from tests.connections.venues.base import SimulatedVenue, slice_page
+from tests.support.loopback import Reply
 
 PAIR = {
     "altname": "XBTEUR",

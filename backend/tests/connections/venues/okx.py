@@ -2,7 +2,8 @@ import base64
 import hmac
 from typing import ClassVar
 
-from tests.connections.venues.base import Reply, SimulatedVenue
+from tests.connections.venues.base import SimulatedVenue
+from tests.support.loopback import Reply
 
 FIRST_BILL_ID = 2_900_000_000_000_000_000
 
