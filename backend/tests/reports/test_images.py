@@ -65,6 +65,17 @@ def test_correction_is_free_once(client, request_report, finish_request, chart, 
     assert client.post(path, json={"symbol": "AAPL"}).status_code == 409
 
 
+def test_deleting_a_pending_correction_returns_no_credit(
+    client, request_report, chart, nvda_bars, get_credit_count
+):
+    path = f"/reports/{request_report(image=chart)['id']}"
+    client.post(f"{path}/correction", json={"symbol": "NVDA"}).raise_for_status()
+
+    client.delete(path).raise_for_status()
+
+    assert get_credit_count() == 0
+
+
 def test_correction_to_an_asset_without_bars_changes_nothing(client, request_report, chart):
     report = request_report(image=chart)
 

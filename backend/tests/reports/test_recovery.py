@@ -23,7 +23,7 @@ def send_report(client):
     return send_report
 
 
-def run_sweep_after_timeout(runtime):
+def run_recovery_after_timeout(runtime):
     runtime.clock.advance(seconds=STALL_TIMEOUT.total_seconds() + 1)
     run_report_recovery(runtime)
 
@@ -47,14 +47,14 @@ def test_report_of_a_killed_worker_is_finished_on_its_one_credit(
     assert (get_report()["status"], get_report()["stage"]) == ("pending", "writing")
 
     clock.now = datetime.now(UTC)
-    run_sweep_after_timeout(runtime)
+    run_recovery_after_timeout(runtime)
     run_jobs()
 
     assert (get_report()["status"], get_report()["isCharged"]) == ("done", True)
 
 
 @pytest.mark.usefixtures("nvda_bars")
-class TestSweep:
+class TestRecoveryJob:
     def test_report_in_progress_is_left_alone(self, runtime, send_report):
         send_report()
         runtime.job_queue.pending.clear()
@@ -69,7 +69,7 @@ class TestSweep:
         get_report = send_report()
 
         for _ in range(MAX_RECOVERY_COUNT + 1):
-            run_sweep_after_timeout(runtime)
+            run_recovery_after_timeout(runtime)
 
         assert (get_report()["status"], get_credit_count()) == ("failed", 1)
 
@@ -84,12 +84,12 @@ class TestSweep:
 
         assert get_report() == report
 
-    def test_late_run_cannot_finish_a_report_that_the_sweep_failed(
+    def test_late_run_cannot_finish_a_report_that_recovery_failed(
         self, runtime, send_report, run_jobs, monkeypatch
     ):
         def word_facts_too_slowly(_model, _task, _facts, drafts, _question):
             for _ in range(MAX_RECOVERY_COUNT + 1):
-                run_sweep_after_timeout(runtime)
+                run_recovery_after_timeout(runtime)
             return drafts
 
         monkeypatch.setattr(generation, "word_facts", word_facts_too_slowly)

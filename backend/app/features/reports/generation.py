@@ -28,7 +28,7 @@ _ANSWER_TASK = "You answer a trader's question about a chart directly, in at mos
 
 
 class _SupersededRunError(Exception):
-    """The report was deleted, or the recovery sweep gave it to another run."""
+    """The report was deleted, or the recovery job gave it to another run."""
 
 
 @dataclass(frozen=True)
@@ -88,6 +88,7 @@ def draft_report(context: Context, report: Report, reading: ChartReading | None)
 def finish_report(context: Context, report: Report, draft: Draft, answer: str) -> None:
     content = draft.content.model_copy(update={"answer": " ".join([*draft.notices, answer])})
     report.status, report.content = ReportStatus.DONE, content.model_dump(mode="json")
+    report.is_credit_spent = report.is_charged
     if draft.is_free:
         waive_charge(context, report)
 

@@ -38,7 +38,7 @@ def fail_report(context: Context, report: Report, failure: ReportFailure) -> Non
 
 def waive_charge(context: Context, report: Report) -> None:
     release_credit(context, report.user_id, report.id)
-    report.is_charged = False
+    report.is_charged = report.is_credit_spent = False
 
 
 def recover_stalled_reports(context: Context) -> None:

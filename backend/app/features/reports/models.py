@@ -58,6 +58,8 @@ class Report(Base):
     recovery_count: Mapped[int] = mapped_column(default=0, info=NOT_EXPORTED)
     # True while the report holds a credit, and once it has spent it.
     is_charged: Mapped[bool] = mapped_column(default=False)
+    # True once a done report has spent its credit. It stays true while a correction is pending.
+    is_credit_spent: Mapped[bool] = mapped_column(default=False, info=NOT_EXPORTED)
 
     symbol: Mapped[str | None]
     is_symbol_from_image: Mapped[bool] = mapped_column(default=False)

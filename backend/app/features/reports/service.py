@@ -110,9 +110,9 @@ def correct_report(context: Context, user: User, report_id: UUID, symbol: str) -
 
 
 def delete_report(context: Context, user: User, report_id: UUID) -> None:
-    """Delete the report and its image. A pending report returns its credit."""
+    """Delete the report and its image. A credit that it holds but has not spent is returned."""
     report = get_report(context, user, report_id, for_update=True)
-    if report.status is ReportStatus.PENDING:
+    if not report.is_credit_spent:
         release_credit(context, user.id, report.id)
     context.session.execute(delete(Report).where(Report.id == report.id))
 
