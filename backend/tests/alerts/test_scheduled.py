@@ -15,7 +15,7 @@ from app.features.alerts.tasks import fire_scheduled_alerts
 from tests.alerts.support import list_items, list_titles, run_scheduler, set_tier, update_alert
 from tests.judging.builders import create_trade, send_request
 from tests.support.clock import START_TIME
-from tests.support.market import store_closes, store_earnings_date
+from tests.support.market import store_closes, store_earnings_date, store_headline
 
 
 def list_times(client, alert_type):
@@ -115,6 +115,15 @@ def test_briefing_states_the_largest_move_earnings_and_yesterday(runtime, clock,
         "Largest watchlist move: MSFT 97.00 (−3.00%). Next earnings: AAPL on Tue 10 Mar. "
         "Yesterday: 1 closed trade, −$25, score 100."
     )
+
+
+def test_briefing_leaves_out_a_headline_with_a_price_target(runtime, pro_client):
+    for title in ("Nvidia opens a lab", "Citi lifts Nvidia price target to $250"):
+        store_headline(runtime, "NVDA", title)
+    run_scheduler(runtime, "2026-03-05T13:00")
+    [item] = list_items(pro_client, "briefing")
+    headlines = pro_client.get(f"/inbox/{item['id']}/briefing").json()["headlines"]
+    assert [headline["title"] for headline in headlines] == ["Nvidia opens a lab"]
 
 
 def test_earnings_alert_fires_once_on_the_day_before(runtime, pro_client):

@@ -6,6 +6,7 @@ from datetime import date, timedelta
 from app.core.runtime import Context
 from app.engines.alerts.types import AlertType
 from app.engines.market.types import Asset
+from app.engines.wording.advice_filter import contains_advice
 from app.engines.wording.figures import format_day, format_price
 from app.features.accounts.models import User
 from app.features.alerts.results import build_period_filter, describe_results, find_results
@@ -92,7 +93,7 @@ def build_briefing(context: Context, user: User, day: date, deduplication_key: s
         limits=get_plan_usage(context, user).limits,
         quotes=quotes,
         earnings=earnings,
-        headlines=list_home_headlines(context, user),
+        headlines=[item for item in list_home_headlines(context, user) if not contains_advice(item.title)],
     )
     return Message(
         user,
