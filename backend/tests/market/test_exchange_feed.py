@@ -1,14 +1,19 @@
 """Runs ccxt's Binance client with its HTTP call replaced by replies in the documented format."""
 
 import dataclasses
+from datetime import timedelta
 from urllib.parse import parse_qsl, urlsplit
 
 import ccxt
 import pytest
 
+from app.engines.market.types import BarBatch, Timeframe
+from app.features.market.bar_store import store_bars
+from app.features.market.service import get_asset
 from app.features.market.tasks import poll_bars, poll_ticks
 from app.providers.market_feed.exchange import ExchangeMarketFeed, create_exchange_client
 from app.providers.market_feed.factory import create_market_feed
+from tests.support.market import build_series
 
 INTERVALS_MS = {"5m": 300_000, "15m": 900_000, "1h": 3_600_000, "1d": 86_400_000}
 MARKET = {
@@ -72,6 +77,17 @@ def test_first_poll_stores_a_full_window_without_the_forming_bar(runtime, client
     bars = get_bars(client)
     assert len(bars["items"]) == 1000
     assert (bars["asOf"], bars["isSimulated"]) == ("2026-03-04T15:00:00Z", False)
+
+
+def test_first_poll_replaces_simulated_bars_with_a_full_window(runtime, client):
+    with runtime.open_context() as context:
+        series = build_series("BTCUSDT", "5m", [1] * 10, context.now - timedelta(hours=1))
+        store_bars(
+            context, [BarBatch(get_asset("BTCUSDT"), Timeframe.FIVE_MINUTES, series)], is_simulated=True
+        )
+    poll_bars(runtime)
+    response = client.get("/bars", params={"symbol": "BTCUSDT", "timeframe": "5m", "limit": 1000})
+    assert len(response.json()["items"]) > 900
 
 
 def test_poll_requests_only_series_with_a_newly_closed_bar(runtime, clock, exchange):

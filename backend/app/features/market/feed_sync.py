@@ -34,7 +34,9 @@ def _fetch_new_bars(
 ) -> list[BarBatch]:
     with runtime.open_context() as context:
         rows = context.session.execute(
-            select(SeriesState.symbol, SeriesState.last_close_time).where(SeriesState.timeframe == timeframe)
+            select(SeriesState.symbol, SeriesState.last_close_time).where(
+                SeriesState.timeframe == timeframe, SeriesState.is_simulated == feed.is_simulated
+            )
         )
         last_close_times = {row.symbol: row.last_close_time for row in rows}
     batches, failure_count = [], 0

@@ -14,8 +14,8 @@ class StoreReceiptVerifier:
 def create_receipt_verifier() -> ReceiptVerifier:
     """Enable each store whose app id is set, and raise if another of its settings is missing."""
     clients: dict[Store, StoreClient] = {}
-    if "APP_STORE_BUNDLE_ID" in os.environ:
+    if os.environ.get("APP_STORE_BUNDLE_ID"):
         clients[Store.APP_STORE] = AppStoreClient(AppStoreSettings())
-    if "GOOGLE_PLAY_PACKAGE_NAME" in os.environ:
+    if os.environ.get("GOOGLE_PLAY_PACKAGE_NAME"):
         clients[Store.GOOGLE_PLAY] = GooglePlayClient(GooglePlaySettings())
     return StoreReceiptVerifier(clients)
