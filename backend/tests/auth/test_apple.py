@@ -2,13 +2,13 @@ from dataclasses import replace
 
 import pytest
 from cryptography.fernet import Fernet
-from cryptography.hazmat.primitives import serialization
 from cryptography.hazmat.primitives.asymmetric import rsa
 
 from app.features.apple.tasks import revoke_grants
 from app.providers.apple_identity.client import AppleIdentityClient, AppleSignInSettings
 from tests.auth.apple_server import BUNDLE_ID, DEVELOPER_KEY, AppleServer
 from tests.support.clock import START_TIME
+from tests.support.keys import encode_private_key
 
 
 @pytest.fixture
@@ -19,15 +19,12 @@ def apple():
 
 @pytest.fixture
 def providers(providers, apple):
-    private_key = DEVELOPER_KEY.private_bytes(
-        serialization.Encoding.PEM, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
-    )
     settings = AppleSignInSettings(
         team_id="TEAM",
         bundle_id=BUNDLE_ID,
         services_id="app.evenkeel.web",
         key_id="KEY",
-        private_key=private_key.decode(),
+        private_key=encode_private_key(DEVELOPER_KEY),
         encryption_key=Fernet.generate_key().decode(),
     )
     return replace(

@@ -5,8 +5,9 @@ from sqlalchemy import select
 
 from app.features.billing.models import Purchase
 from app.providers.receipts.factory import create_receipt_verifier
-from tests.billing.stores.base import PACK, PRO, encode_private_key
+from tests.billing.stores.base import PACK, PRO
 from tests.billing.stores.google_play import SERVICE_ACCOUNT_KEY, GooglePlay
+from tests.support.keys import encode_private_key
 
 
 @pytest.fixture

@@ -9,9 +9,9 @@ from app.engines.market.types import AssetClass, Timeframe
 from app.engines.questions.change_answers import describe_changes
 from app.engines.questions.indicator_answers import describe_indicator
 from app.engines.questions.intents import Intent, Topic
-from app.engines.questions.snapshot import REPORT_TIMEFRAMES, TIMEFRAME_NAMES, MarketSnapshot
+from app.engines.questions.snapshot import REPORT_TIMEFRAMES, MarketSnapshot
 from app.engines.trend import TrendDirection
-from app.engines.wording.figures import format_day, format_percent, get_change_percent
+from app.engines.wording.figures import TIMEFRAME_NAMES, format_day, format_percent, get_change_percent
 
 NO_ADVICE_NOTICE = "Evenkeel gives no advice, signals or forecasts, so here are the facts."
 

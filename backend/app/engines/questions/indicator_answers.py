@@ -7,8 +7,8 @@ from app.engines.indicators.definitions import INDICATORS, IndicatorKey, Indicat
 from app.engines.indicators.wording import describe_operand
 from app.engines.market.types import Timeframe
 from app.engines.questions.intents import IndicatorRequest
-from app.engines.questions.snapshot import TIMEFRAME_NAMES, MarketSnapshot
-from app.engines.wording.figures import format_percent, format_price, get_change_percent
+from app.engines.questions.snapshot import MarketSnapshot
+from app.engines.wording.figures import TIMEFRAME_NAMES, format_percent, format_price, get_change_percent
 
 # The conventional oversold and overbought lines.
 _OSCILLATOR_BOUNDS = {

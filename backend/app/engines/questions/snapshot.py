@@ -16,12 +16,6 @@ from app.engines.trend import MIN_TREND_BAR_COUNT, Trend, measure_trend
 from app.engines.wording.figures import format_price
 
 REPORT_TIMEFRAMES = (Timeframe.FIFTEEN_MINUTES, Timeframe.ONE_HOUR, Timeframe.ONE_DAY)
-TIMEFRAME_NAMES = {
-    Timeframe.FIVE_MINUTES: "5-minute",
-    Timeframe.FIFTEEN_MINUTES: "15-minute",
-    Timeframe.ONE_HOUR: "1-hour",
-    Timeframe.ONE_DAY: "daily",
-}
 # A timeframe counts as missing if it was already stale this long before the asset's newest price.
 _MAX_TIMEFRAME_LAG = timedelta(days=1)
 

@@ -5,8 +5,7 @@ from dataclasses import dataclass
 from zoneinfo import ZoneInfo
 
 from app.engines.performance.closed_trades import ClosedTrades, Mask
-from app.engines.rules.definition import Measure
-from app.engines.rules.wording import format_measure
+from app.engines.wording.figures import format_money
 
 # A loss up to this multiple of the initial risk is ordinary slippage and fees.
 MAX_ORDINARY_LOSS_R = 1.2
@@ -22,7 +21,7 @@ class ReviewInput:
     setup_names: Mapping[str, str]
 
     def format_money(self, amount: float) -> str:
-        return format_measure(amount, Measure.MONEY, self.currency)
+        return format_money(amount, self.currency)
 
 
 @dataclass(frozen=True)

@@ -22,12 +22,6 @@ from app.engines.rules.verdict import (
 # The ATR is a float, so a distance in ATRs is rounded before it is compared with a limit.
 _ATR_MULTIPLE_DECIMAL_PLACES = 6
 
-TIMEFRAME_LABELS = {
-    Timeframe.FIVE_MINUTES: "5-minute",
-    Timeframe.FIFTEEN_MINUTES: "15-minute",
-    Timeframe.ONE_HOUR: "1-hour",
-    Timeframe.ONE_DAY: "daily",
-}
 _TIMEFRAME_OPTIONS = {"5m": "5 min", "15m": "15 min", "1h": "1 hour", "1d": "Daily"}
 
 _Multiple = Annotated[ExactNumber, Field(ge=Decimal("0.1"), le=100)]

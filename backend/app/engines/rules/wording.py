@@ -8,10 +8,9 @@ from app.engines.market.types import Timeframe
 from app.engines.rules.definition import Measure, RuleDefinition
 from app.engines.rules.hours import EarningsParameters
 from app.engines.rules.parameters import LimitParameters, Parameters, format_clock_time
-from app.engines.rules.stop_target import TIMEFRAME_LABELS
 from app.engines.rules.verdict import Number, Reason, RuleState, Verdict
+from app.engines.wording.figures import TIMEFRAME_NAMES, format_money
 
-_CURRENCY_SIGNS = {"USD": "$", "EUR": "€", "GBP": "£", "JPY": "¥"}
 _MAX_DECIMAL_PLACES = 8
 
 REASON_TEXTS = {
@@ -48,14 +47,6 @@ def _format_line_value(value: float) -> str:
     return _format_number(value, 5 if abs(value) >= 0.01 else _MAX_DECIMAL_PLACES)
 
 
-def _format_money(amount: Number, currency: str, decimal_places: int) -> str:
-    digits = f"{amount:,.{decimal_places}f}".removeprefix("-").removesuffix(".00")
-    sign = "−" if amount < 0 and digits != "0" else ""
-    if currency in _CURRENCY_SIGNS:
-        return f"{sign}{_CURRENCY_SIGNS[currency]}{digits}"
-    return f"{sign}{digits} {currency}"
-
-
 def _format_days(day_count: int) -> str:
     return "1 day" if day_count == 1 else f"{day_count} days"
 
@@ -76,7 +67,7 @@ def _format_weekdays(days: tuple[int, ...]) -> str:
 def _format_parameter(value: Number | Timeframe | time | ZoneInfo | tuple[int, ...]) -> str:
     match value:
         case Timeframe():
-            return TIMEFRAME_LABELS[value]
+            return TIMEFRAME_NAMES[value]
         case time():
             return format_clock_time(value)
         case ZoneInfo():
@@ -89,7 +80,7 @@ def _format_parameter(value: Number | Timeframe | time | ZoneInfo | tuple[int, .
 def format_measure(value: Number, measure: Measure, currency: str, decimal_places: int = 2) -> str:
     match measure:
         case Measure.MONEY:
-            return _format_money(value, currency, decimal_places)
+            return format_money(value, currency, decimal_places)
         case Measure.NUMBER:
             return _format_number(value, decimal_places)
         case Measure.MINUTES:
@@ -107,7 +98,7 @@ def describe_rule(definition: RuleDefinition[Parameters], parameters: Parameters
         case LimitParameters(unit="percent", value=percent):
             texts = {"value": f"{_format_parameter(percent)}%"}
         case LimitParameters(value=amount):
-            texts = {"value": format_measure(amount, Measure.MONEY, currency)}
+            texts = {"value": format_money(amount, currency)}
         case EarningsParameters(days_before=day_count):
             texts = {"days_before": _format_days(day_count)}
         case _:

@@ -1,10 +1,29 @@
-"""Numbers and dates as a report's sentences show them."""
+"""Numbers, dates and timeframes as the user reads them in sentences."""
 
 from datetime import date
+from decimal import Decimal
+
+from app.engines.market.types import Timeframe
+
+TIMEFRAME_NAMES = {
+    Timeframe.FIVE_MINUTES: "5-minute",
+    Timeframe.FIFTEEN_MINUTES: "15-minute",
+    Timeframe.ONE_HOUR: "1-hour",
+    Timeframe.ONE_DAY: "daily",
+}
+_CURRENCY_SIGNS = {"USD": "$", "EUR": "€", "GBP": "£", "JPY": "¥"}
 
 
 def format_price(price: float, decimals: int) -> str:
     return f"{price:,.{decimals}f}".replace("-", "−")
+
+
+def format_money(amount: Decimal | float, currency: str, decimal_places: int = 2) -> str:
+    digits = f"{amount:,.{decimal_places}f}".removeprefix("-").removesuffix(".00")
+    sign = "−" if amount < 0 and digits != "0" else ""
+    if currency in _CURRENCY_SIGNS:
+        return f"{sign}{_CURRENCY_SIGNS[currency]}{digits}"
+    return f"{sign}{digits} {currency}"
 
 
 def format_percent(percent: float) -> str:

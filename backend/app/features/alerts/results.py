@@ -5,9 +5,7 @@ from datetime import date, timedelta
 
 from app.core.runtime import Context
 from app.engines.alerts.types import AlertType
-from app.engines.rules.definition import Measure
-from app.engines.rules.wording import format_measure
-from app.engines.wording.figures import format_day
+from app.engines.wording.figures import format_day, format_money
 from app.features.accounts.models import User
 from app.features.inbox.service import Message
 from app.features.performance.schemas import PerformanceFilter
@@ -31,7 +29,7 @@ def find_results(context: Context, user: User, period: PerformanceFilter) -> Rev
 
 def describe_results(figures: ReviewFigures) -> str:
     trades = "1 closed trade" if figures.trade_count == 1 else f"{figures.trade_count} closed trades"
-    pnl = format_measure(figures.net_pnl, Measure.MONEY, figures.currency)
+    pnl = format_money(figures.net_pnl, figures.currency)
     score = "" if figures.score is None else f", score {figures.score}"
     return f"{trades}, {'+' if figures.net_pnl > 0 else ''}{pnl}{score}."
 

@@ -7,15 +7,10 @@ from app.engines.levels import RECENT_BAR_COUNT
 from app.engines.market.sessions import get_local_date
 from app.engines.market.types import Timeframe
 from app.engines.questions.answers import list_facts, list_notices, write_answer
-from app.engines.questions.snapshot import (
-    REPORT_TIMEFRAMES,
-    TIMEFRAME_NAMES,
-    MarketSnapshot,
-    select_current_histories,
-)
+from app.engines.questions.snapshot import REPORT_TIMEFRAMES, MarketSnapshot, select_current_histories
 from app.engines.trend import MIN_TREND_BAR_COUNT
 from app.engines.wording.advice_filter import contains_advice
-from app.engines.wording.figures import format_day
+from app.engines.wording.figures import TIMEFRAME_NAMES, format_day
 from app.features.levels.service import describe_levels
 from app.features.market.bar_store import read_bars
 from app.features.market.quotes import list_quotes

@@ -11,8 +11,9 @@ from cryptography.hazmat.primitives.serialization import Encoding
 
 from app.providers.receipts.app_store import AppStoreClient, AppStoreSettings
 from app.providers.receipts.app_store_payloads import Environment
-from tests.billing.stores.base import APP_ID, GRACE_PERIOD, PRO, SimulatedStore, encode_private_key
+from tests.billing.stores.base import APP_ID, GRACE_PERIOD, PRO, SimulatedStore
 from tests.support.clock import START_TIME
+from tests.support.keys import encode_private_key
 
 APP_APPLE_ID = 6_000_000_001
 LEAF_OID = "1.2.840.113635.100.6.11.1"

@@ -5,8 +5,6 @@ from datetime import datetime, timedelta
 from itertools import count
 from uuid import UUID
 
-from cryptography.hazmat.primitives import serialization
-
 from tests.support.loopback import LoopbackServer, Reply
 
 APP_ID = "app.evenkeel"
@@ -20,13 +18,6 @@ _ID_SEQUENCE = count(2_000_000_000)
 
 def create_id():
     return str(next(_ID_SEQUENCE))
-
-
-def encode_private_key(key):
-    pem = key.private_bytes(
-        serialization.Encoding.PEM, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
-    )
-    return pem.decode()
 
 
 @dataclass

@@ -7,7 +7,8 @@ import jwt
 from cryptography.hazmat.primitives.asymmetric import rsa
 
 from app.providers.receipts.google_play import GooglePlayClient, GooglePlaySettings, GoogleUrls
-from tests.billing.stores.base import APP_ID, GRACE_PERIOD, PRO, SimulatedStore, encode_private_key
+from tests.billing.stores.base import APP_ID, GRACE_PERIOD, PRO, SimulatedStore
+from tests.support.keys import encode_private_key
 
 GOOGLE_KEY = rsa.generate_private_key(65537, 2048)
 SERVICE_ACCOUNT_KEY = rsa.generate_private_key(65537, 2048)
