@@ -93,11 +93,11 @@ def _find_swings(bars: BarSeries, atr: list[float]) -> list[_Swing]:
     turns.append((extreme_index, extreme_price))
     prices = [price for _, price in turns]
     swings = []
-    for position, (index, price) in enumerate(turns):
-        neighbours = prices[max(0, position - 1) : position + 2]
-        if index > 0 and (position < len(turns) - 1 or is_last_extreme_a_turn):
+    for turn_index, (index, price) in enumerate(turns):
+        neighbours = prices[max(0, turn_index - 1) : turn_index + 2]
+        if index > 0 and (turn_index < len(turns) - 1 or is_last_extreme_a_turn):
             size_atr = max(abs(price - other) for other in neighbours) / atr[index]
-            swings.append(_Swing(index, price, size_atr, is_latest=position >= len(turns) - 2))
+            swings.append(_Swing(index, price, size_atr, is_latest=turn_index >= len(turns) - 2))
     return swings
 
 

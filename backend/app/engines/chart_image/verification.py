@@ -38,7 +38,7 @@ def check_reading(reading: ChartReading, bars_by_timeframe: Mapping[Timeframe, B
     if reading.trace is None or not all_bars:
         return Agreement.UNKNOWN
     middle = reading.trace.middle
-    pictured = _resample(middle, np.array([[0.0, len(middle)]]))[0]
+    pictured = _resample_windows(middle, np.array([[0.0, len(middle)]]))[0]
     has_prices = reading.price_min is not None
     max_error = (_MAX_PRICE_ERROR if has_prices else _MAX_SHAPE_ERROR) * np.ptp(pictured)
     for bars in all_bars:
@@ -79,13 +79,13 @@ def _list_windows(bar_count: int) -> FloatArray:
 def _measure_errors(
     pictured: FloatArray, values: FloatArray, windows: FloatArray, has_prices: bool
 ) -> FloatArray:
-    samples = _resample(values, windows)
+    samples = _resample_windows(values, windows)
     if not has_prices:
         samples = _rescale_windows(samples, pictured)
     return np.asarray(np.sqrt(((samples - pictured) ** 2).mean(axis=1)))
 
 
-def _resample(values: FloatArray, windows: FloatArray) -> FloatArray:
+def _resample_windows(values: FloatArray, windows: FloatArray) -> FloatArray:
     """Return the means of `_SAMPLE_COUNT` equal parts of each window. Its start and end may be fractional."""
     edges = np.linspace(windows[:, 0], windows[:, 1], _SAMPLE_COUNT + 1, axis=1)
     totals = np.interp(edges, np.arange(len(values) + 1), np.concatenate([[0], np.cumsum(values)]))

@@ -34,7 +34,7 @@ def has_exchange_hours(calendar: str) -> bool:
     return calendar not in (CONTINUOUS_CALENDAR, FOREX_CALENDAR)
 
 
-def get_local_date(calendar: str, instant: datetime) -> date:
+def get_exchange_date(calendar: str, instant: datetime) -> date:
     """Return the date of `instant` in the calendar's time zone."""
     return instant.astimezone(ZoneInfo(get_schedule(calendar).timezone)).date()
 

@@ -10,7 +10,7 @@ from app.engines.indicators.condition import IndicatorOperand
 from app.engines.indicators.definitions import INDICATORS, IndicatorKey
 from app.engines.indicators.history import BarHistory
 from app.engines.levels import Level, find_levels
-from app.engines.market.sessions import get_local_date, is_stale
+from app.engines.market.sessions import get_exchange_date, is_stale
 from app.engines.market.types import Asset, BarSeries, FloatArray, Timeframe
 from app.engines.trend import MIN_TREND_BAR_COUNT, Trend, measure_trend
 from app.engines.wording.figures import format_price
@@ -36,7 +36,7 @@ class MarketSnapshot:
     @property
     def last_day(self) -> date:
         # A bar that closes at midnight belongs to the day before.
-        return get_local_date(self.asset.calendar, self.as_of - timedelta(seconds=1))
+        return get_exchange_date(self.asset.calendar, self.as_of - timedelta(seconds=1))
 
     def select_timeframe(self, requested: Timeframe | None) -> Timeframe:
         """Return `requested` if it has bars, or else the longest timeframe with enough bars for a trend."""

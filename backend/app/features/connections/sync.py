@@ -41,7 +41,7 @@ def sync_connection(runtime: Runtime, connection_id: UUID) -> None:
         if connection is None or connection.status != ConnectionStatus.SYNCING:
             return
         try:
-            is_finished = _SyncRun(runtime, connection).execute()
+            is_finished = _SyncRun(runtime, connection).run_time_slice()
         except _SyncSupersededError:
             is_finished = False
     if not is_finished:
@@ -68,7 +68,7 @@ class _SyncRun:
         self._snapshot = snapshot
         self._started_at = runtime.clock.get_time()
 
-    def execute(self) -> bool:
+    def run_time_slice(self) -> bool:
         """Return False if the time slice ended before the last page."""
         try:
             return self._read_pages()

@@ -10,7 +10,7 @@ from sqlalchemy import exists, func, select, tuple_
 from app.core.runtime import Context
 from app.core.schemas import Page
 from app.data.assets import find_asset, list_assets, search_assets
-from app.engines.market.sessions import get_bar_close_times, get_local_date, is_stale
+from app.engines.market.sessions import get_bar_close_times, get_exchange_date, is_stale
 from app.engines.market.types import Asset, AssetClass, Timeframe, convert_to_datetime
 from app.features.market.bar_store import read_bars
 from app.features.market.errors import AssetNotFoundError
@@ -95,7 +95,7 @@ def list_news_page(
 
 def get_next_earnings_date(context: Context, asset: Asset) -> date | None:
     """Return the first earnings date from today on, by the exchange's date."""
-    today = get_local_date(asset.calendar, context.now)
+    today = get_exchange_date(asset.calendar, context.now)
     return context.session.scalar(
         select(func.min(EarningsDate.date)).where(
             EarningsDate.symbol == asset.symbol, EarningsDate.date >= today

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from app.core.runtime import Context
 from app.engines.levels import RECENT_BAR_COUNT
-from app.engines.market.sessions import get_local_date
+from app.engines.market.sessions import get_exchange_date
 from app.engines.market.types import Timeframe
 from app.engines.questions.answers import list_facts, list_notices, write_answer
 from app.engines.questions.snapshot import REPORT_TIMEFRAMES, MarketSnapshot, select_current_histories
@@ -60,7 +60,7 @@ def draft_market_report(context: Context, subject: Subject) -> Draft:
         price=quote.price,
         previous_close=None if quote.change is None else quote.price - quote.change,
         as_of=quote.as_of,
-        today=get_local_date(asset.calendar, context.now),
+        today=get_exchange_date(asset.calendar, context.now),
         histories=histories,
         headlines=[item.title for item in news],
         earnings_date=get_next_earnings_date(context, asset),

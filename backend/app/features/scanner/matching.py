@@ -16,7 +16,7 @@ from app.engines.indicators.evaluator import DATA_GAPS, NO_GAP
 from app.engines.indicators.mirror import mirror_condition
 from app.engines.indicators.screening import Mask, Screening, screen_assets
 from app.engines.indicators.wording import describe_both_directions, describe_condition, describe_operand
-from app.engines.market.sessions import get_local_date
+from app.engines.market.sessions import get_exchange_date
 from app.engines.market.types import convert_to_datetime
 from app.engines.rules.hours import EarningsParameters
 from app.engines.rules.templates import TEMPLATES
@@ -77,7 +77,7 @@ def _list_summaries() -> list[AssetSummary]:
 def _count_days_to_earnings(context: Context) -> list[int | None]:
     earnings_dates = list_earnings_dates(context)
     local_dates = {
-        name: get_local_date(name, context.now) for name in {asset.calendar for asset in list_assets()}
+        name: get_exchange_date(name, context.now) for name in {asset.calendar for asset in list_assets()}
     }
     day_counts = []
     for asset in list_assets():

@@ -97,7 +97,7 @@ class AppStoreClient:
         }
         query: dict[str, str] = {}
         while True:
-            content = self._call(Environment.PRODUCTION, "v1/notifications/history", now, query, body)
+            content = self._call_api(Environment.PRODUCTION, "v1/notifications/history", now, query, body)
             page = parse_response(NotificationHistoryResponse, content)
             yield from map(self._verify_notification, page.notification_history)
             if not (page.has_more and page.pagination_token):
@@ -117,7 +117,7 @@ class AppStoreClient:
         """The app finishes App Store transactions."""
 
     def _fetch_pack(self, environment: Environment, transaction_id: str, now: datetime) -> PurchaseState:
-        content = self._call(environment, f"v1/transactions/{transaction_id}", now)
+        content = self._call_api(environment, f"v1/transactions/{transaction_id}", now)
         signed_transaction = parse_response(TransactionResponse, content).signed_transaction_info
         transaction = self._verify_transaction(signed_transaction)
         return PurchaseState(
@@ -129,7 +129,7 @@ class AppStoreClient:
         )
 
     def _fetch_subscription(self, environment: Environment, original_id: str, now: datetime) -> PurchaseState:
-        content = self._call(environment, f"v1/subscriptions/{original_id}", now)
+        content = self._call_api(environment, f"v1/subscriptions/{original_id}", now)
         items_by_id = {
             item.original_transaction_id: item
             for group in parse_response(StatusResponse, content).data
@@ -139,7 +139,7 @@ class AppStoreClient:
         if item is None or item.status not in _STATUSES:
             raise StoreOutageError("the App Store reported no known status for the subscription")
         latest = self._verify_transaction(item.signed_transaction_info)
-        renewal = self._verify(RenewalInfo, item.signed_renewal_info)
+        renewal = self._verify_payload(RenewalInfo, item.signed_renewal_info)
         status = _STATUSES[item.status]
         payments_by_id = {
             transaction.transaction_id: _build_payment(transaction)
@@ -161,7 +161,7 @@ class AppStoreClient:
     ) -> Iterator[Transaction]:
         query = {"productType": "AUTO_RENEWABLE"}
         while True:
-            content = self._call(environment, f"v2/history/{original_id}", now, query)
+            content = self._call_api(environment, f"v2/history/{original_id}", now, query)
             page = parse_response(HistoryResponse, content)
             # The history covers all of the customer's subscriptions in this app.
             for transaction in map(self._verify_transaction, page.signed_transactions):
@@ -171,24 +171,24 @@ class AppStoreClient:
                 return
             query["revision"] = page.revision
 
-    def _verify(self, model: type[ModelT], token: str) -> ModelT:
+    def _verify_payload(self, model: type[ModelT], token: str) -> ModelT:
         return parse_untrusted(model, verify_signed_payload(token, self._root))
 
     def _verify_transaction(self, token: str) -> Transaction:
-        transaction = self._verify(Transaction, token)
+        transaction = self._verify_payload(Transaction, token)
         if transaction.bundle_id != self._settings.bundle_id:
             raise ReceiptRejectionError("the transaction's bundleId names another app")
         return transaction
 
     def _verify_notification(self, notification: SignedNotification) -> StoreNotification:
-        data = self._verify(Notification, notification.signed_payload).data
+        data = self._verify_payload(Notification, notification.signed_payload).data
         if data is None or data.signed_transaction_info is None:
             return StoreNotification()
         if data.environment is Environment.PRODUCTION and data.app_apple_id != self._settings.app_apple_id:
             raise ReceiptRejectionError("the notification's appAppleId names another app")
         return StoreNotification(_build_key(self._verify_transaction(data.signed_transaction_info)))
 
-    def _call(
+    def _call_api(
         self,
         environment: Environment,
         path: str,

@@ -115,7 +115,9 @@ class GooglePlayClient:
         # Without `type`, the list omits subscriptions.
         query = {"type": "1"}
         while True:
-            page = parse_response(VoidedPurchasesResponse, self._call("GET", "voidedpurchases", now, query))
+            page = parse_response(
+                VoidedPurchasesResponse, self._call_api("GET", "voidedpurchases", now, query)
+            )
             for voided in page.voided_purchases:
                 yield StoreNotification(voided_payment_id=voided.order_id or voided.purchase_token)
             if page.token_pagination.next_page_token is None:
@@ -125,7 +127,7 @@ class GooglePlayClient:
     def fetch_purchase(self, key: PurchaseKey, now: datetime) -> PurchaseState:
         is_pack = key.kind is ProductKind.PACK
         path = f"{'productsv2' if is_pack else 'subscriptionsv2'}/tokens/{key.purchase_id}"
-        content = self._call("GET", path, now, rejection_codes=_UNKNOWN_TOKEN_CODES)
+        content = self._call_api("GET", path, now, rejection_codes=_UNKNOWN_TOKEN_CODES)
         if is_pack:
             return _convert_pack(parse_response(ProductPurchase, content), key.purchase_id)
         return _convert_subscription(parse_response(SubscriptionPurchase, content), now)
@@ -133,9 +135,9 @@ class GooglePlayClient:
     def acknowledge_purchase(self, key: PurchaseKey, product_id: str, now: datetime) -> None:
         """Google refunds a purchase that is not acknowledged within three days."""
         if key.kind is ProductKind.PACK:
-            self._call("POST", f"products/{product_id}/tokens/{key.purchase_id}:consume", now)
+            self._call_api("POST", f"products/{product_id}/tokens/{key.purchase_id}:consume", now)
         else:
-            self._call("POST", f"subscriptions/{product_id}/tokens/{key.purchase_id}:acknowledge", now)
+            self._call_api("POST", f"subscriptions/{product_id}/tokens/{key.purchase_id}:acknowledge", now)
 
     def _verify_push_token(self, token: str, now: datetime) -> None:
         try:
@@ -176,7 +178,7 @@ class GooglePlayClient:
             self._access_token_expires_at = now + timedelta(seconds=token.expires_in) - _TOKEN_EXPIRY_MARGIN
         return self._access_token
 
-    def _call(
+    def _call_api(
         self,
         method: str,
         path: str,
