@@ -3,6 +3,7 @@ from datetime import UTC, datetime
 import pytest
 
 from app.core.celery_queue import CeleryJobQueue
+from app.core.circuit_breaker import CircuitBreaker
 from app.features.reports import generation
 from app.features.reports.lifecycle import GENERATE_REPORT, MAX_RECOVERY_COUNT, STALL_TIMEOUT
 from app.features.reports.tasks import run_report_recovery
@@ -41,7 +42,7 @@ def test_report_of_a_killed_worker_is_finished_on_its_one_credit(
         server.responses = [build_completion("", seconds_per_byte=60)]
         monkeypatch.setenv("LANGUAGE_MODEL_URL", server.url)
         with run_worker(settings, process_count=1) as worker:
-            CeleryJobQueue(settings).enqueue(job, *arguments)
+            CeleryJobQueue(settings, CircuitBreaker(retry_interval_seconds=1)).enqueue(job, *arguments)
             wait_until(lambda: server.requests, timeout_seconds=60)
             kill_process_group(worker)
     assert (get_report()["status"], get_report()["stage"]) == ("pending", "writing")
