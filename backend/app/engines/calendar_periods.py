@@ -1,7 +1,9 @@
 """Days and weeks in a user's time zone, as UTC instants. Weeks start on Monday."""
 
 from datetime import UTC, date, datetime, time, timedelta
-from zoneinfo import ZoneInfo
+from zoneinfo import ZoneInfo, available_timezones
+
+TIMEZONE_NAMES = available_timezones() - {"Factory", "localtime"}
 
 # A date without a time is stored at this time, which falls on that date from UTC-10 to UTC+13.
 DATE_ANCHOR_TIME = time(10, 30, tzinfo=UTC)

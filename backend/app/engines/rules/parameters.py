@@ -5,10 +5,11 @@ from datetime import time
 from decimal import Decimal
 from enum import StrEnum
 from typing import Annotated, Literal
-from zoneinfo import ZoneInfo, available_timezones
+from zoneinfo import ZoneInfo
 
 from pydantic import AfterValidator, ConfigDict, Field, PlainSerializer, ValidationInfo, field_validator
 
+from app.engines.calendar_periods import TIMEZONE_NAMES
 from app.engines.json_model import JsonModel
 
 MAX_PERCENT = 100
@@ -42,7 +43,7 @@ class Control:
 
 
 def _validate_zone(zone: ZoneInfo) -> ZoneInfo:
-    if zone.key not in _TIMEZONE_NAMES:
+    if zone.key not in TIMEZONE_NAMES:
         raise ValueError(f"timezone {zone.key!r} is not an IANA time zone name")
     return zone
 
@@ -56,8 +57,6 @@ def _validate_clock_time(value: time) -> time:
 def format_clock_time(value: time) -> str:
     return value.strftime("%H:%M")
 
-
-_TIMEZONE_NAMES = available_timezones() - {"Factory", "localtime"}
 
 # Compared exactly, so that 1.2 means 1.2; a JSON number on the wire.
 ExactNumber = Annotated[Decimal, Field(decimal_places=4), PlainSerializer(float, when_used="json")]

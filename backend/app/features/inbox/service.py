@@ -8,6 +8,7 @@ from sqlalchemy import func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from app.core.errors import NotFoundError
+from app.core.paging import build_page
 from app.core.runtime import Context
 from app.core.schemas import Page
 from app.engines.alerts.types import AlertType
@@ -92,7 +93,7 @@ def list_items(context: Context, user: User, cursor: UUID | None, limit: int) ->
         query = query.where(InboxEntry.sequence_number < cursor_number.correlate(None).scalar_subquery())
     query = query.order_by(InboxEntry.sequence_number.desc()).limit(limit + 1)
     items = [InboxItem.model_validate(entry) for entry in context.session.scalars(query)]
-    return Page(items=items[:limit], next_cursor=str(items[limit - 1].id) if len(items) > limit else None)
+    return build_page(items, limit)
 
 
 def count_unread_items(context: Context, user: User) -> int:

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import exists, func, select, tuple_
 
+from app.core.paging import build_page
 from app.core.runtime import Context
 from app.core.schemas import Page
 from app.data.assets import find_asset, list_assets, search_assets
@@ -90,7 +91,7 @@ def list_news_page(
         query = query.where(tuple_(Headline.published_at, Headline.id) < tuple_(cursor_time, cursor))
     query = query.order_by(Headline.published_at.desc(), Headline.id.desc()).limit(limit + 1)
     items = [NewsItem.model_validate(headline) for headline in context.session.scalars(query)]
-    return Page(items=items[:limit], next_cursor=str(items[limit - 1].id) if len(items) > limit else None)
+    return build_page(items, limit)
 
 
 def get_next_earnings_date(context: Context, asset: Asset) -> date | None:

@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import delete, select, tuple_
 
 from app.core.errors import InvalidRequestError, NotFoundError
+from app.core.paging import build_page
 from app.core.runtime import Context
 from app.core.schemas import Page
 from app.data.assets import find_asset
@@ -75,7 +76,7 @@ def list_reports(context: Context, user: User, cursor: UUID | None, limit: int) 
         query = query.where(tuple_(Report.created_at, Report.id) < (cursor_time, cursor))
     query = query.order_by(Report.created_at.desc(), Report.id.desc()).limit(limit + 1)
     items = [describe_report(report, ReportPreview) for report in context.session.scalars(query)]
-    return Page(items=items[:limit], next_cursor=str(items[limit - 1].id) if len(items) > limit else None)
+    return build_page(items, limit)
 
 
 def describe_report(report: Report, view: type[ViewT]) -> ViewT:
