@@ -40,6 +40,8 @@ TODAY = date(2026, 3, 4)
         ("How's it doing?", {"change"}),
         ("Why is it tanking?", {"change", "news"}),
         ("Is it consolidating?", {"trend"}),
+        ("Is it making higher highs?", {"trend"}),
+        ("How big are the daily moves in it?", {"volatility"}),
         ("Where's the bottom for it?", {"support"}),
     ],
 )
@@ -62,6 +64,8 @@ def test_topics(question, topics):
         ("Bollinger bands on the 5-minute chart", [("bollingerBands", None)], "5m"),
         ("trend on the 1 day chart", [], "1d"),
         ("golden cross?", [("sma", 50), ("sma", 200)], "1d"),
+        ("Is it above VWAP?", [("vwap", None)], "5m"),
+        ("How does it look on the 15?", [], "15m"),
         ("rsi in 1h", [("rsi", None)], "1h"),
     ],
 )
@@ -101,6 +105,8 @@ def test_unsupported_timeframe_keeps_its_name(question, name):
         ("the last couple of weeks", date(2026, 2, 19), TODAY),
         ("7d change", date(2026, 2, 26), TODAY),
         ("weekly performance", date(2026, 2, 26), TODAY),
+        ("6m performance", date(2025, 9, 5), TODAY),
+        ("1y return", date(2025, 3, 5), TODAY),
         ("this morning", TODAY, TODAY),
     ],
 )

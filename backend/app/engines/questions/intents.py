@@ -61,19 +61,20 @@ _TOPIC_PATTERNS = {
         r"|(?:it at|how much is it|where(?:'s| is) it(?: trading)?|it worth)(?: (?:right )?now)?$"
     ),
     Topic.CHANGE: (
-        r"changed?|perform\w*|returns?|gain(?:ed)?|los[te]|moved|risen|fallen|dropped|done"
+        r"changed?|(?:out|under)?perform\w*|returns?|gain(?:ed)?|los[te]|moved|risen|fallen|dropped|done"
         r"|it (?:doing|up|down)(?! or)|(?:pump|dump|tank)(?:ed|ing)?|rall(?:ied|ying)|crash(?:ed|ing)"
     ),
     Topic.TREND: (
         r"(?:up|down)?trend(?:s|ing)?|direction|bullish|bearish|going (?:up|down)|up or down|sideways"
         r"|ranging|consolidat\w+|rising|falling|momentum|strong(?:er)?|weak(?:er)?"
+        r"|(?:higher|lower) (?:highs?|lows?)|(?:bull|bear) (?:market|run)"
     ),
     Topic.LEVELS: r"(?<!support )(?<!resistance )(?:levels?|zones?)|s/r|break(?:ing|s)?[- ]?(?:out|down)",
-    Topic.SUPPORT: r"supports?|floor|the bottom|holding",
-    Topic.RESISTANCE: r"resistances?|ceiling|the top",
-    Topic.VOLATILITY: r"volatil\w+|atr|(?:true|daily|average) range|choppy|wild|risky|swings?|how much does",
+    Topic.SUPPORT: r"supports?|floor|the bottom|bottomed|holding",
+    Topic.RESISTANCE: r"resistances?|ceiling|the top|topped",
+    Topic.VOLATILITY: r"volatil\w+|atr|(?:true|daily|average) (?:range|moves?)|choppy|wild|risky|swings?|how much does",
     Topic.EARNINGS: r"earnings|results|when\b.*\breport(?:s|ing)?|report(?:s|ing)? (?:next|date|soon)",
-    Topic.NEWS: r"news|headlines?|catalysts?|why|happen(?:ed|ing)|going on",
+    Topic.NEWS: r"news|headlines?|catalysts?|why|happen(?:ed|ing)|going on|up with",
 }
 # A longer name precedes the names that it contains.
 _INDICATOR_PATTERNS = {
@@ -127,6 +128,9 @@ _PHRASE_REPLACEMENTS = {
     r"\b(?:a )?few\b": "three",
     r"\b(?:this (?:morning|afternoon)|tonight)\b": "today",
     r"\b(?:(?<=last )|(?<=past ))(\d+)d\b|\b(\d+)d(?= change| perf| return)": r"\1\2 day",
+    r"\b(\d+)m(?= perf| return)": r"\1 month",
+    r"\b(\d+) ?(?:y|yrs?|year chart)\b": r"\1 year",
+    r"\bon the (5|15)$": r"on the \1m",
     r"\b(week|month|year)ly(?= change| perf| return)": r"past \1",
 }
 _CONTINUATION_PATTERN = re.compile(r"^\W*(?:ok(?:ay)?\W+)?(?:and|what about|how about|same|now)\b")
@@ -142,6 +146,9 @@ def parse_intent(question: str) -> Intent:
     timeframe_match = _TIMEFRAME_PATTERN.search(text)
     timeframe = _read_timeframe(timeframe_match) if timeframe_match else None
     indicators, text = _extract_indicators(_TIMEFRAME_PATTERN.sub(lambda match: match["word"] or "", text))
+    # A daily bar's VWAP is only its typical price, which no trader means.
+    if timeframe is None and IndicatorRequest(IndicatorKey.VWAP) in indicators:
+        timeframe = Timeframe.FIVE_MINUTES
 
     topics = {topic for topic, pattern in _TOPIC_PATTERNS.items() if re.search(rf"\b(?:{pattern})\b", text)}
     if indicators:

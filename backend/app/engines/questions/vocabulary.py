@@ -14,19 +14,20 @@ _GRAMMAR = """
     very vs want was we well were what whats when where which why will with worth would yet you your
 """
 _TRADING = """
-    action advice analyse analysis analyze asset ath average averages bar bars bearish bottom bought bounce
-    break breakdown breaking breakout bullish buy buying candle candles catalyst catalysts ceiling change
-    changed chart cheap choppy close closed closing coin compare consolidating crash crashed crashing daily
-    date day days direction downtrend drop dropped dump dumped dumping earnings entry expensive fall fallen
-    falling floor forecast gain gained happened happening headline headlines high higher highs hit hold
-    holding hour hourly hours indicator intraday invest key level levels line long lose loss lost low lower
-    lows main major mid min minute minutes momentum month monthly months moon move moved moving news open
-    outlook overview pair perform performance performed period portfolio position prediction pressure price
-    prices profit pump pumped pumping quarter quote rallied rallying range ranging reach recover report
-    reporting reports resistance results return rise risen rising risky safe sell selling shares short
-    sideways signal sold stock stop strength strong stronger summary support swing take tank tanked tanking
-    term time timeframe timeframes today tomorrow top trade trading trend trending trends true uptrend value
-    volatile volatility volume weak weaker week weekly weeks wild year years yesterday ytd zone zones
+    action advice analyse analysis analyze asset ath average averages bar bars bear bearish bottom bottomed
+    bought bounce break breakdown breaking breakout bull bullish buy buying candle candles catalyst catalysts
+    ceiling change changed chart cheap choppy close closed closing coin compare consolidating crash crashed
+    crashing daily date day days direction downtrend drop dropped dump dumped dumping earnings entry
+    expensive fall fallen falling floor forecast gain gained happened happening headline headlines high
+    higher highs hit hold holding hour hourly hours indicator intraday invest key level levels line long lose
+    loss lost low lower lows main major making mid min minute minutes momentum month monthly months moon move
+    moved moves moving news open outlook outperforming overview pair perform performance performed period
+    portfolio position prediction pressure price prices profit pump pumped pumping quarter quote rallied
+    rallying range ranging reach recover report reporting reports resistance results return rise risen rising
+    risky safe sell selling shares short sideways signal sold stock stop strength strong stronger summary
+    support swing take tank tanked tanking term time timeframe timeframes today tomorrow top topped trade
+    trading trend trending trends true underperforming uptrend value volatile volatility volume weak weaker
+    week weekly weeks wild year years yesterday ytd zone zones
 """
 _INDICATORS = """
     adx atr band bands bb bollinger cci channel channels cloud cross death dma dmi donchian ema exponential
