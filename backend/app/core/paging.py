@@ -13,6 +13,6 @@ class _Identified(Protocol):
 ItemT = TypeVar("ItemT", bound=_Identified)
 
 
-def build_page(items: list[ItemT], limit: int) -> Page[ItemT]:
+def build_page(items: list[ItemT], limit: int) -> "Page[ItemT]":
     """`items` is the result of a query for `limit + 1` rows. The extra row shows that a page follows."""
     return Page(items=items[:limit], next_cursor=str(items[limit - 1].id) if len(items) > limit else None)
