@@ -516,6 +516,7 @@ def upgrade() -> None:
         sa.Column("progressed_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("recovery_count", sa.Integer(), nullable=False),
         sa.Column("is_charged", sa.Boolean(), nullable=False),
+        sa.Column("is_credit_spent", sa.Boolean(), nullable=False),
         sa.Column("symbol", sa.Text(), nullable=True),
         sa.Column("is_symbol_from_image", sa.Boolean(), nullable=False),
         sa.Column(

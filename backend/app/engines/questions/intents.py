@@ -72,7 +72,9 @@ _TOPIC_PATTERNS = {
     Topic.LEVELS: r"(?<!support )(?<!resistance )(?:levels?|zones?)|s/r|break(?:ing|s)?[- ]?(?:out|down)",
     Topic.SUPPORT: r"supports?|floor|the bottom|bottomed|holding",
     Topic.RESISTANCE: r"resistances?|ceiling|the top|topped",
-    Topic.VOLATILITY: r"volatil\w+|atr|(?:true|daily|average) (?:range|moves?)|choppy|wild|risky|swings?|how much does",
+    Topic.VOLATILITY: (
+        r"volatil\w+|atr|(?:true|daily|average) (?:range|moves?)|choppy|wild|risky|swings?|how much does"
+    ),
     Topic.EARNINGS: r"earnings|results|when\b.*\breport(?:s|ing)?|report(?:s|ing)? (?:next|date|soon)",
     Topic.NEWS: r"news|headlines?|catalysts?|why|happen(?:ed|ing)|going on|up with",
 }
