@@ -42,7 +42,7 @@ test('inbox, briefing and alerts on Pro', async ({ page, setOffline, signIn }) =
 test('alerts that are locked, empty or failing', async ({ page, signIn }) => {
   await signIn('free');
   await page.goto('/alerts');
-  await expect(page.getByText('Alerts come with Pro')).toBeVisible();
+  await expect(page.getByText('Alerts are part of Pro')).toBeVisible();
   await captureScreenshot(page, 'alerts-locked');
 
   await signIn('pro');

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { Colors, getTint, Radii, Spacing, type Tone } from '@/constants/theme';
+import { Colors, getTint, Spacing, type Tone } from '@/constants/theme';
 
 type BadgeProps = { hasDot?: boolean; label: string; tone?: Tone };
 
@@ -9,7 +9,7 @@ export function Badge({ hasDot = true, label, tone = 'muted' }: BadgeProps) {
   return (
     <View style={[styles.badge, { backgroundColor: getTint(tone, 0.12), borderColor: getTint(tone, 0.4) }]}>
       {hasDot && <View style={[styles.dot, { backgroundColor: Colors[tone] }]} />}
-      <Text color={tone} numberOfLines={1} style={styles.label} variant="captionStrong">
+      <Text color={tone} style={styles.label} variant="captionStrong">
         {label}
       </Text>
     </View>
@@ -19,7 +19,8 @@ export function Badge({ hasDot = true, label, tone = 'muted' }: BadgeProps) {
 const styles = StyleSheet.create({
   badge: {
     alignItems: 'center',
-    borderRadius: Radii.pill,
+    // A pill on one line, and a rounded box when a long label wraps.
+    borderRadius: Spacing.lg,
     borderWidth: 1,
     flexDirection: 'row',
     gap: 5,

@@ -3,8 +3,6 @@ import type { Tone } from '@/constants/theme';
 import type { ReportPreview, ReportStage, TrendDirection } from '@/services/api/generated';
 import { formatDate, formatDateTime, formatTime, getLocalDate } from '@/utils/dates';
 
-export const DISCLAIMER = 'Not financial advice. Trading involves risk.';
-
 export const STAGE_TITLES: Record<ReportStage, string> = {
   queued: 'Starting your report',
   readingImage: 'Reading your chart',

@@ -7,7 +7,7 @@ export function AlertsLocked() {
       action={{ label: 'See Pro', onPress: () => openPaywall('alerts') }}
       icon="lock"
       message="Price and earnings alerts, a warning when you break a rule, a morning briefing and a weekly review. In the app and by email."
-      title="Alerts come with Pro"
+      title="Alerts are part of Pro"
     />
   );
 }

@@ -1,3 +1,5 @@
+import { RiskDisclaimer } from '@/features/shared/RiskDisclaimer';
+import { SkeletonCard } from '@/components/ui/SkeletonCard';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +11,6 @@ import { MetricGrid } from '@/components/ui/MetricGrid';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { Text } from '@/components/ui/Text';
 import { AssetRow } from '@/features/market/components/AssetRow';
@@ -35,7 +36,7 @@ export function BriefingScreen() {
         query={briefing}
         skeleton={
           <>
-            <Skeleton height={110} />
+            <SkeletonCard height={110} />
             <SkeletonRows />
           </>
         }
@@ -100,9 +101,7 @@ function BriefingContent({ createdAt, earnings, headlines, limits, quotes, summa
           <NewsRow item={item} key={item.id} />
         ))}
       </ListSection>
-      <Text align="center" color="muted" variant="caption">
-        Not financial advice. Trading involves risk.
-      </Text>
+      <RiskDisclaimer />
     </>
   );
 }

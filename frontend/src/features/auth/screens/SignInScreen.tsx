@@ -1,3 +1,4 @@
+import { RiskDisclaimer } from '@/features/shared/RiskDisclaimer';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
@@ -64,9 +65,7 @@ export function SignInScreen() {
         <Text color="muted">New here?</Text>
         <TextButton label="Create an account" onPress={() => router.push('/sign-up')} />
       </Row>
-      <Text align="center" color="muted" style={styles.disclaimer} variant="caption">
-        Not financial advice. Trading involves risk.
-      </Text>
+      <RiskDisclaimer style={styles.disclaimer} />
     </Screen>
   );
 }

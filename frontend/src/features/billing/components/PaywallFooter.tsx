@@ -1,3 +1,4 @@
+import { useIsVeryNarrow } from '@/components/ui/textMetrics';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -23,6 +24,7 @@ type PaywallFooterProps = {
 export function PaywallFooter({ product }: PaywallFooterProps) {
   const { billing } = useServices();
   const isOffline = useIsOffline();
+  const restoreLabel = useIsVeryNarrow() ? 'Restore' : 'Restore purchases';
   const openLegalPage = useOpenLegalPage();
   const { activeAction, buyProduct, notice, restorePurchases } = usePurchaseFlow(goBack);
   const isDisabled = isOffline || activeAction !== null;
@@ -52,7 +54,7 @@ export function PaywallFooter({ product }: PaywallFooterProps) {
         <Row gap="lg" isWrapping style={styles.links}>
           <TextButton
             isDisabled={isDisabled}
-            label={activeAction === 'restore' ? 'Restoring…' : 'Restore purchases'}
+            label={activeAction === 'restore' ? 'Restoring…' : restoreLabel}
             onPress={restorePurchases}
             tone="muted"
           />
@@ -67,5 +69,5 @@ export function PaywallFooter({ product }: PaywallFooterProps) {
 const styles = StyleSheet.create({
   // The negative margin offsets the height of the links' touch targets.
   actions: { marginBottom: -Spacing.md },
-  links: { justifyContent: 'center' },
+  links: { justifyContent: 'center', rowGap: 0 },
 });

@@ -19,7 +19,7 @@ export function ProductOption({ isSelected, onSelect, product }: ProductOptionPr
           leading={
             <Icon color={isSelected ? 'accent' : 'muted'} name={isSelected ? 'checkCircle' : 'circle'} />
           }
-          subtitle={isPack ? 'One payment, never expire' : 'Cancel any time'}
+          subtitle={isPack ? 'One payment, no expiry' : 'Cancel any time'}
           title={isPack ? `${product.reportCount} reports` : 'Pro, monthly'}
           trailing={
             <Text isNumeric variant="heading">

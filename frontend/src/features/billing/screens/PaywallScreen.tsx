@@ -1,3 +1,4 @@
+import { useIsNarrow } from '@/components/ui/textMetrics';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -28,6 +29,7 @@ import { describeSubscription } from '../subscriptionStatus';
 
 export function PaywallScreen() {
   const { reason } = useLocalSearchParams<{ reason?: PaywallReason }>();
+  const isNarrow = useIsNarrow();
   const account = useAccount();
   const catalog = useCachedQuery(useGetBillingCatalogQuery());
   const prices = useListPricedProductsQuery(catalog.data?.products ?? skipToken);
@@ -49,7 +51,7 @@ export function PaywallScreen() {
         </View>
         <IconButton icon="close" label="Close" onPress={goBack} />
       </Row>
-      <Text role="heading" variant="largeTitle">
+      <Text role="heading" variant={isNarrow ? 'title' : 'largeTitle'}>
         {title}
       </Text>
       <QueryView query={catalog} skeleton={<SkeletonRows />}>

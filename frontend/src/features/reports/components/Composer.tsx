@@ -125,7 +125,7 @@ export function Composer({ canFollowUp, onChangeQuestion, question }: ComposerPr
           multiline
           numberOfLines={question ? undefined : 1}
           onChangeText={onChangeQuestion}
-          placeholder={isVeryNarrow ? 'Ask…' : `Ask about ${symbol ?? 'a chart'}…`}
+          placeholder={isVeryNarrow ? 'Ask…' : symbol ? 'Ask, or just send' : 'Ask about a chart…'}
           style={styles.fill}
           value={question}
         />

@@ -1,3 +1,4 @@
+import { RiskDisclaimer } from '@/features/shared/RiskDisclaimer';
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +13,6 @@ import { listNearestLevels } from '@/features/market/nearestLevels';
 import { LevelChart } from '@/features/reports/components/LevelChart';
 import { ReportHeadline } from '@/features/reports/components/ReportHeadline';
 import { TrendTiles } from '@/features/reports/components/TrendTiles';
-import { DISCLAIMER } from '@/features/reports/wording';
 import { useAccount } from '@/hooks/useAccount';
 import type { ReportDetail } from '@/services/api/generated';
 import { formatInstant } from '@/utils/dates';
@@ -62,9 +62,7 @@ export function ShareCard({ ref, report }: ShareCardProps) {
             <Text>{report.answer}</Text>
           )}
         </Card>
-        <Text align="center" color="muted" variant="caption">
-          {DISCLAIMER}
-        </Text>
+        <RiskDisclaimer />
       </View>
     </View>
   );

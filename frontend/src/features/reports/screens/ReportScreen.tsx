@@ -1,3 +1,4 @@
+import { RiskDisclaimer } from '@/features/shared/RiskDisclaimer';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
 import type { View } from 'react-native';
@@ -6,7 +7,6 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonCard } from '@/components/ui/SkeletonCard';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
-import { Text } from '@/components/ui/Text';
 import { DeleteReportButton } from '@/features/reports/components/DeleteReportButton';
 import { FailureCard } from '@/features/reports/components/FailureCard';
 import { MarketReport } from '@/features/reports/components/MarketReport';
@@ -16,7 +16,7 @@ import { ReportImage } from '@/features/reports/components/ReportImage';
 import { ReportProgress } from '@/features/reports/components/ReportProgress';
 import { ShareCard } from '@/features/reports/components/ShareCard';
 import { useReport } from '@/features/reports/useReport';
-import { DISCLAIMER, formatQuoteTime, getReportTitle } from '@/features/reports/wording';
+import { formatQuoteTime, getReportTitle } from '@/features/reports/wording';
 import { QueryView } from '@/features/shared/QueryView';
 import { ShareImageButton } from '@/features/shared/ShareImageButton';
 import { useAccount } from '@/hooks/useAccount';
@@ -80,9 +80,7 @@ function ReportBody({ report }: { report: ReportDetail }) {
           <ReportImage contentFit="contain" height={320} reportId={report.id} />
         </>
       )}
-      <Text align="center" color="muted" variant="caption">
-        {DISCLAIMER}
-      </Text>
+      <RiskDisclaimer />
       <DeleteReportButton onDeleted={goBack} reportId={report.id} variant="text" />
     </>
   );
