@@ -52,7 +52,12 @@ export function Gauge({ label, size = 96, tone = 'accent', value }: GaugeProps) 
       <Text allowFontScaling={false} variant={size >= LARGE_SIZE ? 'largeTitle' : 'title'}>
         {value ?? '—'}
       </Text>
-      <Text allowFontScaling={false} color="muted" style={styles.label} variant="label">
+      <Text
+        allowFontScaling={false}
+        color="muted"
+        style={[styles.label, size < LARGE_SIZE && styles.loweredLabel]}
+        variant="label"
+      >
         {label}
       </Text>
     </View>
@@ -62,4 +67,6 @@ export function Gauge({ label, size = 96, tone = 'accent', value }: GaugeProps) 
 const styles = StyleSheet.create({
   gauge: { alignItems: 'center', justifyContent: 'center' },
   label: { bottom: -2, position: 'absolute' },
+  // The gap in a small arc is narrower than the label.
+  loweredLabel: { bottom: -7 },
 });

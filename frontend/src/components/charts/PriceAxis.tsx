@@ -6,9 +6,9 @@ import { Colors, type Tone } from '@/constants/theme';
 import { formatPrice } from '@/utils/numbers';
 
 const TICK_COUNT = 4;
-const NAME_OFFSET = 8;
+const CAPTION_OFFSET = 8;
 
-export type PriceLine = { isSolid?: boolean; name?: string; price: number; tone: Tone };
+export type PriceLine = { caption?: string; isSolid?: boolean; price: number; tone: Tone };
 
 type PriceAxisProps = { layout: CandleLayout; lines: readonly PriceLine[]; priceDecimals: number };
 
@@ -38,7 +38,7 @@ export function PriceAxis({ layout, lines, priceDecimals }: PriceAxisProps) {
           </G>
         );
       })}
-      {lines.map(({ isSolid, name, price, tone }, index) => {
+      {lines.map(({ caption, isSolid, price, tone }, index) => {
         const y = priceScale(price);
         const tagY = tagYs[index] ?? y;
         return (
@@ -62,9 +62,15 @@ export function PriceAxis({ layout, lines, priceDecimals }: PriceAxisProps) {
             <ChartLabel color="background" font="semibold" x={axisX} y={tagY}>
               {formatPrice(price, priceDecimals)}
             </ChartLabel>
-            {name ? (
-              <ChartLabel anchor="start" color={tone} font="semibold" x={0} y={tagY - NAME_OFFSET}>
-                {name}
+            {caption ? (
+              <ChartLabel
+                anchor="start"
+                color={tone}
+                font="semibold"
+                x={0}
+                y={tagY < 2 * CAPTION_OFFSET ? tagY + CAPTION_OFFSET : tagY - CAPTION_OFFSET}
+              >
+                {caption}
               </ChartLabel>
             ) : null}
           </G>

@@ -50,8 +50,8 @@ function FillChart({ series, trade }: { series: CandleSeries; trade: LoadedTrade
   const isPlanned = trade.status === 'planned';
   const levels = [
     { price: trade.entry, tone: 'accent' },
-    { name: 'Stop', price: trade.stop, tone: 'danger' },
-    { name: 'Target', price: trade.target, tone: 'success' },
+    { caption: 'Stop', price: trade.stop, tone: 'danger' },
+    { caption: 'Target', price: trade.target, tone: 'success' },
   ] as const;
 
   return (
