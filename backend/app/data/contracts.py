@@ -10,7 +10,7 @@ from importlib.resources import files
 OPTION_MULTIPLIER = Decimal(100)
 
 _MONTH_NAMES = "JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC"
-_ROOT = r"(?:\w+:)?[/@]?(?P<root>(?=\d*[A-Z])[A-Z0-9]{1,4}?)"
+_ROOT = r"(?:\w+:|F\.US\.)?[/@]?(?P<root>(?=\d*[A-Z])[A-Z0-9]{1,4}?)"
 # In order: "ESM6", "ES 06-26", "ES JUN26", "ES1!", "ES=F" and "/ES", each with an optional exchange.
 _FUTURES_PATTERNS = [
     re.compile(pattern)
@@ -22,9 +22,11 @@ _FUTURES_PATTERNS = [
         r"[/@](?P<root>[A-Z0-9]{1,4})",
     )
 ]
-# The OCC spelling ("SPY260417P00540000"), or a strike beside "C", "P", "CALL" or "PUT".
+# The OCC spelling ("SPY260417P00540000"), or a strike beside "C", "P", "CALL" or "PUT",
+# which a date may follow.
 _OPTION_PATTERN = re.compile(
     r"[A-Z.]{1,6} *\d{6}[CP]\d+|[A-Z.]{1,6} .*(?:\d ?(?:C|P|CALL|PUT)|(?:CALL|PUT) \$?[\d.]+)"
+    r"(?: \d\d?/[\d/]+)?"
 )
 
 

@@ -4,8 +4,12 @@ import pytest
 
 from app.engines.market.types import Timeframe
 from app.engines.positions.types import ExchangeRate, Instrument, InstrumentKind
+from app.features.accounts.models import User
+from app.features.trades.schemas import TradeCreation
+from app.features.trades.service import create_trade
 from tests.support.fills import build_fill
 from tests.support.market import store_closes
+from tests.trades.conftest import CLOSED_TRADE
 
 
 @pytest.fixture
@@ -29,6 +33,17 @@ def test_trade_converts_when_its_bars_arrive(store_rate, add_trade, list_trades)
     store_rate("EURUSD", 1.25)
 
     assert Decimal(list_trades()[0]["basePnl"]) == 125
+
+
+def test_write_that_waited_for_a_currency_change_uses_the_new_currency(
+    runtime, pro_user, pro_client, store_rate
+):
+    store_rate("USDJPY", 120)
+    with runtime.open_context() as context:
+        user = context.session.get_one(User, pro_user.id)
+        pro_client.patch("/account", json={"baseCurrency": "JPY"})
+
+        assert create_trade(context, user, TradeCreation.model_validate(CLOSED_TRADE)).base_pnl == 12_000
 
 
 def test_old_bar_gives_no_rate_for_a_later_trade(store_rate, clock, add_trade):

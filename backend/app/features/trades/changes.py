@@ -17,6 +17,9 @@ class ChangeLog:
 
     def __init__(self, context: Context, user: User) -> None:
         acquire_lock(context, "journal", user.id)
+        # The base currency may have changed while this transaction waited for the lock.
+        context.session.flush()
+        context.session.get(User, user.id, populate_existing=True)
         self.rates = RateTable(context, user)
         self._context = context
         self._user = user
