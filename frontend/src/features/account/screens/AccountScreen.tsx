@@ -45,6 +45,12 @@ export function AccountScreen() {
           subtitle="You both get free reports"
           title="Invite a friend"
         />
+        <ListRow
+          leading={<IconCircle name="bell" />}
+          onPress={() => router.push('/alerts')}
+          subtitle="Prices, earnings and your rules"
+          title="Alerts"
+        />
       </ListCard>
       <SectionHeader title="Trading" />
       <TradingSettings />

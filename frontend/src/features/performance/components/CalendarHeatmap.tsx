@@ -1,3 +1,4 @@
+import { useIsNarrow } from '@/components/ui/textMetrics';
 import {
   addDays,
   addMonths,
@@ -34,6 +35,7 @@ type CalendarHeatmapProps = { onOpenTrades?: OpenTrades; performance: Performanc
 /** One month at a time, or one row for a range within a week. */
 export function CalendarHeatmap({ onOpenTrades, performance }: CalendarHeatmapProps) {
   const { calendar, currency, firstDay, lastDay } = performance;
+  const isNarrow = useIsNarrow();
   const [month, setMonth] = useState(() => startOfMonth(parseISO(calendar.at(-1)?.day ?? lastDay)));
   const [start, end] = [parseISO(firstDay), parseISO(lastDay)];
   const isOneWeek = isSameWeek(start, end, WEEK_OPTIONS);
@@ -61,7 +63,7 @@ export function CalendarHeatmap({ onOpenTrades, performance }: CalendarHeatmapPr
         <Text allowFontScaling={false} variant="micro">
           {date.getDate()}
         </Text>
-        <Text allowFontScaling={false} style={styles.amount} variant="captionStrong">
+        <Text allowFontScaling={false} style={styles.amount} variant={isNarrow ? 'micro' : 'captionStrong'}>
           {formatCompactAmount(netPnl)}
         </Text>
       </Touchable>

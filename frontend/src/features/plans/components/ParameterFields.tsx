@@ -49,11 +49,10 @@ export function ParameterFields({ maxPercent, onEdit, parameters, params }: Para
     setValue(key, choice);
   }
 
-  function describeLimitUnit() {
-    if (!isPercent) return baseCurrency;
-    if (accountSize === null || limit === null) return '%';
+  function describeLimitAmount() {
+    if (!isPercent || accountSize === null || limit === null) return undefined;
     const amount = Big(limit).times(accountSize).div(100);
-    return `% = ${formatMoney(amount.toFixed(), baseCurrency, { isWhole: amount.mod(1).eq(0) })}`;
+    return `That is ${formatMoney(amount.toFixed(), baseCurrency, { isWhole: amount.mod(1).eq(0) })}`;
   }
 
   return parameters.map((parameter) => {
@@ -94,6 +93,7 @@ export function ParameterFields({ maxPercent, onEdit, parameters, params }: Para
         return (
           <Stepper
             error={error}
+            hint={describeLimitAmount()}
             isLabelHidden
             key={key}
             label={label}
@@ -101,7 +101,7 @@ export function ParameterFields({ maxPercent, onEdit, parameters, params }: Para
             minimum={minimum}
             onChange={onChange}
             step={isPercent ? (step ?? 1) : AMOUNT_STEP}
-            suffix={describeLimitUnit()}
+            suffix={isPercent ? '%' : baseCurrency}
             text={value}
           />
         );

@@ -10,6 +10,7 @@ import { parseDecimal } from '@/utils/numbers';
 
 type StepperProps = {
   error?: string;
+  hint?: string;
   isInteger?: boolean;
   isLabelHidden?: boolean;
   label: string;
@@ -23,7 +24,8 @@ type StepperProps = {
 
 /** A number that is typed, or moved to the next multiple of `step`. */
 export function Stepper(props: StepperProps) {
-  const { error, isInteger, isLabelHidden, label, maximum, minimum, onChange, step, suffix, text } = props;
+  const { error, hint, isInteger, isLabelHidden, label, maximum, minimum, onChange, step, suffix, text } =
+    props;
   const value = Big(parseDecimal(text) ?? minimum ?? 0);
 
   function moveValue(direction: 1 | -1) {
@@ -52,6 +54,7 @@ export function Stepper(props: StepperProps) {
         </View>
         <TextField
           error={error}
+          hint={hint}
           // The decimal keypad of iOS has no minus sign.
           keyboardType={
             (minimum ?? 0) < 0 ? 'numbers-and-punctuation' : isInteger ? 'number-pad' : 'decimal-pad'
