@@ -5,6 +5,7 @@ module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'src/services/api/generated.ts'] },
   expoConfig,
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['src/**'], rules: { 'no-restricted-imports': ['error', { patterns: ['./*', '../*'] }] } },
   {
     settings: { 'import/resolver': { typescript: true } },
     rules: {

@@ -1,8 +1,7 @@
 import type { Tone } from '@/constants/theme';
+import { STORE_NAMES } from '@/features/billing/stores';
 import type { Subscription } from '@/services/api/generated';
 import { formatDate, getLocalDate } from '@/utils/dates';
-
-import { STORE_NAMES } from './stores';
 
 /** `isSuspended` marks a subscription that gives no access but still exists, so it must not be bought again. */
 type SubscriptionStatus = { detail: string; isSuspended?: boolean; label: string; tone: Tone };

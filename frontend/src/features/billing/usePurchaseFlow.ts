@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { Tone } from '@/constants/theme';
+import { isGranted, sendPurchase, showGrantToast } from '@/features/billing/sendPurchase';
 import { useAccount } from '@/hooks/useAccount';
 import { getErrorMessage, isTransientError } from '@/services/api/errors';
 import type { Product } from '@/services/api/generated';
@@ -8,8 +9,6 @@ import type { StorePurchase } from '@/services/billing';
 import { useServices } from '@/services/services';
 import { useAppDispatch } from '@/store/hooks';
 import { playSuccessHaptic } from '@/utils/haptics';
-
-import { isGranted, sendPurchase, showGrantToast } from './sendPurchase';
 
 /** `isAwaitingGrant` marks a purchase that will complete later, so the user must not buy it again. */
 type PurchaseNotice = { isAwaitingGrant?: boolean; message: string; tone: Tone };

@@ -1,7 +1,6 @@
+import { cacheImport, importApi } from '@/features/imports/importApi';
 import type { ImportAnswers, ImportDetail } from '@/services/api/generated';
 import { useAppDispatch } from '@/store/hooks';
-
-import { cacheImport, importApi } from './importApi';
 
 /** Has the server read the file again with changed answers. `sendAnswers` resolves to whether it could. */
 export function useImportAnswers(detail: ImportDetail) {

@@ -1,3 +1,4 @@
+import { journalApi } from '@/features/journal/journalApi';
 import { getErrorCode, isApiError, isTransientError } from '@/services/api/errors';
 import { api, type TradeDetail } from '@/services/api/generated';
 import {
@@ -8,8 +9,6 @@ import {
   type OutboxWrite,
 } from '@/store/journal';
 import type { AppStore } from '@/store/store';
-
-import { journalApi } from './journalApi';
 
 /** Sends one entry of the user's outbox and records the outcome. It never throws. */
 export async function sendEntry(store: AppStore, userId: string, entry: OutboxEntry): Promise<void> {

@@ -1,8 +1,7 @@
+import { useCachedTrade } from '@/features/journal/journalApi';
 import { useCachedQuery, type QueryState } from '@/hooks/useCachedQuery';
 import { isTransientError } from '@/services/api/errors';
 import { useGetTradeQuery, type JournalTrade, type TradeDetail } from '@/services/api/generated';
-
-import { useCachedTrade } from './journalApi';
 
 /** A trade that is known only from the cached journal lacks its fills and stop changes. */
 export type LoadedTrade = JournalTrade & Partial<TradeDetail>;

@@ -2,6 +2,7 @@
 import { Big } from 'big.js';
 import { z } from 'zod';
 
+import { buildNumberSchema } from '@/features/plans/numberSchema';
 import type {
   CatalogIndicator,
   Comparison,
@@ -11,8 +12,6 @@ import type {
   RuleCatalog,
   Timeframe,
 } from '@/services/api/generated';
-
-import { buildNumberSchema } from './numberSchema';
 
 type Condition = ConditionRule['params'];
 type Operand = Condition['right'];

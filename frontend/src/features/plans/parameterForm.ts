@@ -1,9 +1,8 @@
 /** The form of an optional rule, built from its entry in the catalog. */
 import { z } from 'zod';
 
+import { buildNumberSchema } from '@/features/plans/numberSchema';
 import type { CatalogParameter, OptionalRule } from '@/services/api/generated';
-
-import { buildNumberSchema } from './numberSchema';
 
 export type ParameterValues = Record<string, string | number[]>;
 export type Parameters = OptionalRule['params'];

@@ -1,7 +1,6 @@
+import { convertToDraft, type Rule } from '@/features/plans/rules';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { type Side, useGetRuleSentenceQuery, useRunRuleTestQuery } from '@/services/api/generated';
-
-import { convertToDraft, type Rule } from './rules';
 
 export function useRuleSentence(rule: Rule): string {
   const settledRule = useDebouncedValue(rule, 120);

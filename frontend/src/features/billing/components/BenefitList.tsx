@@ -4,8 +4,7 @@ import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Spacing } from '@/constants/theme';
-
-import type { Benefit } from '../paywallWording';
+import type { Benefit } from '@/features/billing/paywallWording';
 
 export function BenefitList({ benefits }: { benefits: Benefit[] }) {
   return (

@@ -7,14 +7,13 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { Spacing } from '@/constants/theme';
+import { STORE_NAMES } from '@/features/billing/stores';
+import { usePurchaseFlow } from '@/features/billing/usePurchaseFlow';
 import { useOpenLegalPage } from '@/features/shared/useOpenLegalPage';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import type { PricedProduct } from '@/services/billing';
 import { useServices } from '@/services/services';
 import { goBack } from '@/utils/navigation';
-
-import { STORE_NAMES } from '../stores';
-import { usePurchaseFlow } from '../usePurchaseFlow';
 
 type PaywallFooterProps = {
   /** Undefined until the store has sent its prices. */

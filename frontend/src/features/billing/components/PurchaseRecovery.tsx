@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { isGranted, sendPurchase, showGrantToast } from '@/features/billing/sendPurchase';
 import { useAccount } from '@/hooks/useAccount';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { isTransientError } from '@/services/api/errors';
@@ -8,8 +9,6 @@ import type { Billing, StorePurchase } from '@/services/billing';
 import { useServices } from '@/services/services';
 import { useAppDispatch } from '@/store/hooks';
 import type { AppStore } from '@/store/store';
-
-import { isGranted, sendPurchase, showGrantToast } from '../sendPurchase';
 
 const RETRY_INTERVAL_MS = 30_000;
 

@@ -7,14 +7,13 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Colors } from '@/constants/theme';
+import { openSubscriptionPage, STORE_NAMES } from '@/features/billing/stores';
+import { describeSubscription } from '@/features/billing/subscriptionStatus';
+import { usePurchaseFlow } from '@/features/billing/usePurchaseFlow';
 import { useAccount } from '@/hooks/useAccount';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useGetEntitlementQuery } from '@/services/api/generated';
-
-import { openSubscriptionPage, STORE_NAMES } from '../stores';
-import { describeSubscription } from '../subscriptionStatus';
-import { usePurchaseFlow } from '../usePurchaseFlow';
 
 export function SubscriptionSection() {
   const { timezone } = useAccount();

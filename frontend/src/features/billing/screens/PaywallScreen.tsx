@@ -13,19 +13,18 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { Text } from '@/components/ui/Text';
 import { Spacing } from '@/constants/theme';
+import { useListPricedProductsQuery } from '@/features/billing/billingApi';
+import { BenefitList } from '@/features/billing/components/BenefitList';
+import { PaywallFooter } from '@/features/billing/components/PaywallFooter';
+import { ProductOption } from '@/features/billing/components/ProductOption';
+import { getHeading, listBenefits } from '@/features/billing/paywallWording';
+import { openSubscriptionPage } from '@/features/billing/stores';
+import { describeSubscription } from '@/features/billing/subscriptionStatus';
 import { QueryView } from '@/features/shared/QueryView';
 import { useAccount } from '@/hooks/useAccount';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useGetBillingCatalogQuery, useGetEntitlementQuery } from '@/services/api/generated';
 import { goBack, type PaywallReason } from '@/utils/navigation';
-
-import { useListPricedProductsQuery } from '../billingApi';
-import { BenefitList } from '../components/BenefitList';
-import { PaywallFooter } from '../components/PaywallFooter';
-import { ProductOption } from '../components/ProductOption';
-import { getHeading, listBenefits } from '../paywallWording';
-import { openSubscriptionPage } from '../stores';
-import { describeSubscription } from '../subscriptionStatus';
 
 export function PaywallScreen() {
   const { reason } = useLocalSearchParams<{ reason?: PaywallReason }>();

@@ -3,9 +3,8 @@ import { useState } from 'react';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { showToast } from '@/components/ui/Toasts';
+import { useOutboxWriter } from '@/features/journal/useOutbox';
 import { goBack } from '@/utils/navigation';
-
-import { useOutboxWriter } from '../useOutbox';
 
 type DeleteTradeButtonProps = { isImported?: boolean; symbol: string; tradeId: string };
 

@@ -5,13 +5,12 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormTextField } from '@/components/ui/FormTextField';
-
-import { FieldPair } from './FieldPair';
-import { FormInstantField } from './FormInstantField';
-import { WriteSheet } from './WriteSheet';
-import { allowEmpty, amountSchema, costSchema, pastTimeSchema } from '../tradeForm';
-import { formatQty } from '../tradeFormat';
-import type { LoadedTrade } from '../useTrade';
+import { FieldPair } from '@/features/journal/components/FieldPair';
+import { FormInstantField } from '@/features/journal/components/FormInstantField';
+import { WriteSheet } from '@/features/journal/components/WriteSheet';
+import { allowEmpty, amountSchema, costSchema, pastTimeSchema } from '@/features/journal/tradeForm';
+import { formatQty } from '@/features/journal/tradeFormat';
+import type { LoadedTrade } from '@/features/journal/useTrade';
 
 function buildFillSchema(trade: LoadedTrade, isEntry: boolean) {
   const lastFillTime = new Date(trade.fills?.at(-1)?.executedAt ?? trade.openedAt);

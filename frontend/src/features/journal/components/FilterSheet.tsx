@@ -10,13 +10,12 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextButton } from '@/components/ui/TextButton';
+import { TagChips } from '@/features/journal/components/TagChips';
+import type { JournalFilters } from '@/features/journal/journalApi';
 import { DateTimeField } from '@/features/shared/DateTimeField';
 import { useAccount } from '@/hooks/useAccount';
 import { useGetRuleCatalogQuery, useListConnectionsQuery, useListPlansQuery } from '@/services/api/generated';
 import { getLocalDate } from '@/utils/dates';
-
-import { TagChips } from './TagChips';
-import type { JournalFilters } from '../journalApi';
 
 const ANY = { label: 'Any', value: null };
 // The option for trades without a connection, or without a setup.

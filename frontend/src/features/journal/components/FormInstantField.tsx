@@ -1,9 +1,8 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
+import { FieldPair } from '@/features/journal/components/FieldPair';
 import { DateTimeField } from '@/features/shared/DateTimeField';
 import { useAccount } from '@/hooks/useAccount';
-
-import { FieldPair } from './FieldPair';
 
 type FormInstantFieldProps<Values extends FieldValues, Output> = {
   control: Control<Values, unknown, Output>;

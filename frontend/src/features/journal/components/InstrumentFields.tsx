@@ -5,11 +5,10 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
 import { TextButton } from '@/components/ui/TextButton';
+import { FieldPair } from '@/features/journal/components/FieldPair';
+import type { TradeFormValues } from '@/features/journal/tradeForm';
+import { KIND_LABELS } from '@/features/journal/tradeFormat';
 import type { InstrumentDefaults, InstrumentKind, TradeCreation } from '@/services/api/generated';
-
-import { FieldPair } from './FieldPair';
-import type { TradeFormValues } from '../tradeForm';
-import { KIND_LABELS } from '../tradeFormat';
 
 const FOREX_LOT_SIZE = '100000';
 const FOREX_UNITS = [

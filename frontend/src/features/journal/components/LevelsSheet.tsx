@@ -3,10 +3,9 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormTextField } from '@/components/ui/FormTextField';
+import { WriteSheet } from '@/features/journal/components/WriteSheet';
+import { allowEmpty, amountSchema, findLevelProblem } from '@/features/journal/tradeForm';
 import type { JournalTrade } from '@/services/api/generated';
-
-import { WriteSheet } from './WriteSheet';
-import { allowEmpty, amountSchema, findLevelProblem } from '../tradeForm';
 
 const FIELDS = ['initialStop', 'stop', 'target'] as const;
 const levelSchema = allowEmpty(amountSchema);

@@ -1,10 +1,9 @@
 import { useForm } from 'react-hook-form';
 
 import { FormTextField } from '@/components/ui/FormTextField';
+import { WriteSheet } from '@/features/journal/components/WriteSheet';
+import { MAX_NOTE_LENGTH } from '@/features/journal/tradeForm';
 import type { JournalTrade } from '@/services/api/generated';
-
-import { WriteSheet } from './WriteSheet';
-import { MAX_NOTE_LENGTH } from '../tradeForm';
 
 type NoteSheetProps = { onClose: () => void; trade: JournalTrade };
 

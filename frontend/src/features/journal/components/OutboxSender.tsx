@@ -1,13 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
 
+import { sendEntry } from '@/features/journal/sendEntry';
+import { useOutbox } from '@/features/journal/useOutbox';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useGetAccountQuery } from '@/services/api/generated';
 import { findNextEntry } from '@/store/journal';
 import type { AppStore } from '@/store/store';
-
-import { sendEntry } from '../sendEntry';
-import { useOutbox } from '../useOutbox';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;

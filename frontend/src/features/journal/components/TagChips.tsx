@@ -2,10 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { useIsVeryNarrow } from '@/components/ui/textMetrics';
+import { TAGS } from '@/features/journal/tradeFormat';
 import type { TradeTag } from '@/services/api/generated';
 import { playSelectionHaptic } from '@/utils/haptics';
-
-import { TAGS } from '../tradeFormat';
 
 type TagChipsProps = { onChange: (tag: TradeTag | null) => void; value: TradeTag | null };
 

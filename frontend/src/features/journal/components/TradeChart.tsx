@@ -3,13 +3,12 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { buildBarWindow, buildFillMarkers, canShowTrade } from '@/features/journal/chartWindow';
+import type { LoadedTrade } from '@/features/journal/useTrade';
 import { BarChart } from '@/features/market/components/BarChart';
 import { TIMEFRAME_LABELS } from '@/features/market/labels';
 import { QueryView } from '@/features/shared/QueryView';
 import { useListBarsQuery, type CandleSeries, type Timeframe } from '@/services/api/generated';
-
-import { buildBarWindow, buildFillMarkers, canShowTrade } from '../chartWindow';
-import type { LoadedTrade } from '../useTrade';
 
 const CHART_HEIGHT = 220;
 

@@ -6,12 +6,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { formatQty, formatTradePrice, formatTradeTime } from '@/features/journal/tradeFormat';
+import type { LoadedTrade } from '@/features/journal/useTrade';
 import { useAccount } from '@/hooks/useAccount';
 import type { TradeFill } from '@/services/api/generated';
 import { formatMoney, formatNumber, getSignTone } from '@/utils/numbers';
-
-import { formatQty, formatTradePrice, formatTradeTime } from '../tradeFormat';
-import type { LoadedTrade } from '../useTrade';
 
 const FILLS_PER_STEP = 20;
 

@@ -10,6 +10,17 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { FieldPair } from '@/features/journal/components/FieldPair';
+import { FormInstantField } from '@/features/journal/components/FormInstantField';
+import { InstrumentFields } from '@/features/journal/components/InstrumentFields';
+import { TagChips } from '@/features/journal/components/TagChips';
+import {
+  buildFormValues,
+  buildTradeSchema,
+  MAX_NOTE_LENGTH,
+  type TradeFormValues,
+} from '@/features/journal/tradeForm';
+import { describeRejection } from '@/features/journal/tradeFormat';
 import { SetupPicker } from '@/features/plans/components/SetupPicker';
 import { UnsavedChangesGuard } from '@/features/shared/UnsavedChangesGuard';
 import { useAccount } from '@/hooks/useAccount';
@@ -18,13 +29,6 @@ import { useGetInstrumentQuery, type TradeCreation } from '@/services/api/genera
 import type { ApiError } from '@/services/api/transport';
 import { formatTimezone } from '@/utils/dates';
 import { goBack } from '@/utils/navigation';
-
-import { FieldPair } from './FieldPair';
-import { FormInstantField } from './FormInstantField';
-import { InstrumentFields } from './InstrumentFields';
-import { TagChips } from './TagChips';
-import { buildFormValues, buildTradeSchema, MAX_NOTE_LENGTH, type TradeFormValues } from '../tradeForm';
-import { describeRejection } from '../tradeFormat';
 
 const SIDE_OPTIONS = [
   { label: 'Long', tone: 'success', value: 'long' },

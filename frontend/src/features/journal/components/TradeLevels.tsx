@@ -1,15 +1,14 @@
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { formatTradePrice } from '@/features/journal/tradeFormat';
+import type { LoadedTrade } from '@/features/journal/useTrade';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { useAccount } from '@/hooks/useAccount';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useUnlinkTradeMutation } from '@/services/api/generated';
 import { formatDateTime } from '@/utils/dates';
 import { formatMoney } from '@/utils/numbers';
-
-import { formatTradePrice } from '../tradeFormat';
-import type { LoadedTrade } from '../useTrade';
 
 type TradeLevelsProps = { trade: LoadedTrade };
 

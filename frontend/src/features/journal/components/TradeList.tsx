@@ -8,17 +8,16 @@ import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { Colors, Spacing } from '@/constants/theme';
+import { DayHeader } from '@/features/journal/components/DayHeader';
+import { TradeRow } from '@/features/journal/components/TradeRow';
+import type { JournalPages } from '@/features/journal/journalApi';
+import { useOutbox } from '@/features/journal/useOutbox';
 import { QueryView } from '@/features/shared/QueryView';
 import { useAccount } from '@/hooks/useAccount';
 import type { JournalDay, JournalPage, JournalTrade } from '@/services/api/generated';
 import type { OutboxEntry } from '@/store/journal';
 import { openPaywall } from '@/utils/navigation';
 import { formatCount } from '@/utils/numbers';
-
-import { DayHeader } from './DayHeader';
-import { TradeRow } from './TradeRow';
-import type { JournalPages } from '../journalApi';
-import { useOutbox } from '../useOutbox';
 
 type ListItem =
   | { key: string; summary: JournalDay; type: 'day' }

@@ -4,12 +4,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonCard } from '@/components/ui/SkeletonCard';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { useTrade, type LoadedTrade } from '@/features/journal/useTrade';
 import { QueryView } from '@/features/shared/QueryView';
 import type { QueryState } from '@/hooks/useCachedQuery';
 import { getErrorCode } from '@/services/api/errors';
 import { goBack, openPaywall } from '@/utils/navigation';
-
-import { useTrade, type LoadedTrade } from '../useTrade';
 
 type TradeLoaderProps = {
   /** Returns the whole screen. */

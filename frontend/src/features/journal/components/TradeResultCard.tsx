@@ -7,11 +7,10 @@ import { FittedText } from '@/components/ui/FittedText';
 import { MetricGrid } from '@/components/ui/MetricGrid';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { formatQty, formatRMultiple, formatTradePrice } from '@/features/journal/tradeFormat';
 import { useAccount } from '@/hooks/useAccount';
 import type { JournalTrade } from '@/services/api/generated';
 import { formatMoney, getSignTone } from '@/utils/numbers';
-
-import { formatQty, formatRMultiple, formatTradePrice } from '../tradeFormat';
 
 type TradeResultCardProps = { source: string; trade: JournalTrade };
 

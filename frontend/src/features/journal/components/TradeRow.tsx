@@ -7,14 +7,13 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useIsNarrow } from '@/components/ui/textMetrics';
 import { Spacing } from '@/constants/theme';
+import { RuleBadge } from '@/features/journal/components/RuleBadge';
+import { TagChips } from '@/features/journal/components/TagChips';
+import { TradeSummary } from '@/features/journal/components/TradeSummary';
+import { formatQty, formatRMultiple, TAGS } from '@/features/journal/tradeFormat';
+import { useOutboxWriter, usePendingTrade } from '@/features/journal/useOutbox';
 import type { JournalTrade } from '@/services/api/generated';
 import { formatMoney, getSignTone } from '@/utils/numbers';
-
-import { RuleBadge } from './RuleBadge';
-import { TagChips } from './TagChips';
-import { TradeSummary } from './TradeSummary';
-import { formatQty, formatRMultiple, TAGS } from '../tradeFormat';
-import { useOutboxWriter, usePendingTrade } from '../useOutbox';
 
 type TradeRowProps = { trade: JournalTrade };
 

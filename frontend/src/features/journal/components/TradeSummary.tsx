@@ -6,9 +6,8 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { Spacing } from '@/constants/theme';
+import { formatTradePrice, SIDE_LABELS } from '@/features/journal/tradeFormat';
 import type { Side } from '@/services/api/generated';
-
-import { formatTradePrice, SIDE_LABELS } from '../tradeFormat';
 
 type TradeSummaryProps = {
   /** Shown under `result`. */

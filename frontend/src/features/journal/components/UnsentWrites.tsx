@@ -11,12 +11,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Spacing } from '@/constants/theme';
+import { TradeSummary } from '@/features/journal/components/TradeSummary';
+import { describeRejection, TAGS } from '@/features/journal/tradeFormat';
+import { useOutboxWriter } from '@/features/journal/useOutbox';
 import type { OutboxEntry } from '@/store/journal';
 import { formatNumber } from '@/utils/numbers';
-
-import { TradeSummary } from './TradeSummary';
-import { describeRejection, TAGS } from '../tradeFormat';
-import { useOutboxWriter } from '../useOutbox';
 
 /** Returns the entries that have no row of a stored trade to show them: new trades and refused writes. */
 export function listUnsentEntries(outbox: OutboxEntry[]): OutboxEntry[] {

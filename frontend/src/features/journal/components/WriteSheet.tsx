@@ -5,12 +5,11 @@ import { Button } from '@/components/ui/Button';
 import { buildConfirmationProps } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { describeRejection } from '@/features/journal/tradeFormat';
+import { useOutboxWriter } from '@/features/journal/useOutbox';
 import { DISCARD_PROMPT } from '@/features/shared/discardPrompt';
 import type { ApiError } from '@/services/api/transport';
 import type { OutboxWrite } from '@/store/journal';
-
-import { describeRejection } from '../tradeFormat';
-import { useOutboxWriter } from '../useOutbox';
 
 type WriteSheetProps<Values extends FieldValues, Output> = {
   buildWrite: (values: Output) => OutboxWrite;

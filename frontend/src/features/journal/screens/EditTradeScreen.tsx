@@ -1,15 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import { DeleteTradeButton } from '@/features/journal/components/DeleteTradeButton';
+import { TradeForm } from '@/features/journal/components/TradeForm';
+import { TradeLoader } from '@/features/journal/components/TradeLoader';
+import { buildUpdate, convertToCreation } from '@/features/journal/tradeForm';
+import { useOutbox, useOutboxWriter, usePendingTrade } from '@/features/journal/useOutbox';
+import type { LoadedTrade } from '@/features/journal/useTrade';
 import type { TradeCreation } from '@/services/api/generated';
 import type { OutboxEntry } from '@/store/journal';
-
-import { DeleteTradeButton } from '../components/DeleteTradeButton';
-import { TradeForm } from '../components/TradeForm';
-import { TradeLoader } from '../components/TradeLoader';
-import { buildUpdate, convertToCreation } from '../tradeForm';
-import { useOutbox, useOutboxWriter, usePendingTrade } from '../useOutbox';
-import type { LoadedTrade } from '../useTrade';
 
 const TITLE = 'Edit trade';
 const SUCCESS_TITLE = 'Trade saved';

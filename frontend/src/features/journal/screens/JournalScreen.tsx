@@ -10,18 +10,17 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { Spacing } from '@/constants/theme';
+import { FilterSheet } from '@/features/journal/components/FilterSheet';
+import { TradeList } from '@/features/journal/components/TradeList';
+import { listUnsentEntries, UnsentWrites } from '@/features/journal/components/UnsentWrites';
+import { hasFilters, useJournalPages, type JournalFilters } from '@/features/journal/journalApi';
+import { useOutbox } from '@/features/journal/useOutbox';
 import { useAccount } from '@/hooks/useAccount';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useListConnectionsQuery, type ConnectionSummary } from '@/services/api/generated';
 import { formatAge } from '@/utils/dates';
 import { formatCount } from '@/utils/numbers';
-
-import { FilterSheet } from '../components/FilterSheet';
-import { TradeList } from '../components/TradeList';
-import { listUnsentEntries, UnsentWrites } from '../components/UnsentWrites';
-import { hasFilters, useJournalPages, type JournalFilters } from '../journalApi';
-import { useOutbox } from '../useOutbox';
 
 const QUICK_FILTERS = {
   All: {},

@@ -2,12 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import { TradeForm } from '@/features/journal/components/TradeForm';
+import { TradeLoader } from '@/features/journal/components/TradeLoader';
+import { convertToCreation } from '@/features/journal/tradeForm';
+import { useOutboxWriter } from '@/features/journal/useOutbox';
 import type { TradeCreation } from '@/services/api/generated';
-
-import { TradeForm } from '../components/TradeForm';
-import { TradeLoader } from '../components/TradeLoader';
-import { convertToCreation } from '../tradeForm';
-import { useOutboxWriter } from '../useOutbox';
 
 const TITLE = 'Add a trade';
 

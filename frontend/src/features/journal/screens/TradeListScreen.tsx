@@ -2,10 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { TradeList } from '@/features/journal/components/TradeList';
+import { useJournalPages } from '@/features/journal/journalApi';
 import { goBack } from '@/utils/navigation';
-
-import { TradeList } from '../components/TradeList';
-import { useJournalPages } from '../journalApi';
 
 /** The trades behind a figure on another screen. Every parameter but the two titles is a journal filter. */
 export function TradeListScreen() {

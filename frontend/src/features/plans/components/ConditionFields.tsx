@@ -1,8 +1,8 @@
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
 import { TIMEFRAME_OPTIONS } from '@/features/market/labels';
-import type { ConditionRule, RuleCatalog } from '@/services/api/generated';
-
+import { OperandFields } from '@/features/plans/components/OperandFields';
+import { Stepper } from '@/features/plans/components/Stepper';
 import {
   buildConditionSchema,
   buildConditionValues,
@@ -12,10 +12,9 @@ import {
   isCross,
   listComparableSources,
   type OperandValues,
-} from '../conditionForm';
-import { useLiveForm } from '../useLiveForm';
-import { OperandFields } from './OperandFields';
-import { Stepper } from './Stepper';
+} from '@/features/plans/conditionForm';
+import { useLiveForm } from '@/features/plans/useLiveForm';
+import type { ConditionRule, RuleCatalog } from '@/services/api/generated';
 
 type Condition = ConditionRule['params'];
 

@@ -4,8 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Colors, Radii, Spacing } from '@/constants/theme';
-
-import { listEnabledConditions, type Rule } from '../rules';
+import { listEnabledConditions, type Rule } from '@/features/plans/rules';
 
 type ConditionSummaryProps = { rules: Rule[] };
 

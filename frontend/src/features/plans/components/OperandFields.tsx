@@ -3,10 +3,14 @@ import { StyleSheet } from 'react-native';
 import { Row } from '@/components/ui/Row';
 import { SelectField } from '@/components/ui/SelectField';
 import { TextField } from '@/components/ui/TextField';
+import { Stepper } from '@/features/plans/components/Stepper';
+import {
+  buildDefaultOperand,
+  findIndicator,
+  type OperandSource,
+  type OperandValues,
+} from '@/features/plans/conditionForm';
 import type { IndicatorScale, RuleCatalog } from '@/services/api/generated';
-
-import { buildDefaultOperand, findIndicator, type OperandSource, type OperandValues } from '../conditionForm';
-import { Stepper } from './Stepper';
 
 const NUMBER_FORMATS: Partial<Record<IndicatorScale, { step: number; suffix: string }>> = {
   changePercent: { step: 0.5, suffix: '%' },

@@ -1,22 +1,21 @@
 import { Big } from 'big.js';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { DateTimeField } from '@/features/shared/DateTimeField';
-import { useAccount } from '@/hooks/useAccount';
-import type { CatalogParameter } from '@/services/api/generated';
-import { formatInstant } from '@/utils/dates';
-import { formatMoney, parseDecimal } from '@/utils/numbers';
-
+import { Stepper } from '@/features/plans/components/Stepper';
+import { TimezoneField } from '@/features/plans/components/TimezoneField';
+import { WeekdayPicker } from '@/features/plans/components/WeekdayPicker';
 import {
   buildParameterSchema,
   buildParameterValues,
   type Parameters,
   type ParameterValues,
-} from '../parameterForm';
-import { useLiveForm } from '../useLiveForm';
-import { Stepper } from './Stepper';
-import { TimezoneField } from './TimezoneField';
-import { WeekdayPicker } from './WeekdayPicker';
+} from '@/features/plans/parameterForm';
+import { useLiveForm } from '@/features/plans/useLiveForm';
+import { DateTimeField } from '@/features/shared/DateTimeField';
+import { useAccount } from '@/hooks/useAccount';
+import type { CatalogParameter } from '@/services/api/generated';
+import { formatInstant } from '@/utils/dates';
+import { formatMoney, parseDecimal } from '@/utils/numbers';
 
 const AMOUNT_STEP = 50;
 

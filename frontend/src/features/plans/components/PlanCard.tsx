@@ -8,10 +8,9 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useIsNarrow } from '@/components/ui/textMetrics';
 import { Touchable } from '@/components/ui/Touchable';
+import { ConditionSummary } from '@/features/plans/components/ConditionSummary';
+import { describeRuleCount, TEMPLATE_ICONS } from '@/features/plans/rules';
 import type { TradingPlan } from '@/services/api/generated';
-
-import { describeRuleCount, TEMPLATE_ICONS } from '../rules';
-import { ConditionSummary } from './ConditionSummary';
 
 type PlanCardProps = { plan: TradingPlan };
 

@@ -5,6 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toasts';
+import { PlanRulesEditor } from '@/features/plans/components/PlanRulesEditor';
+import { type PlanSettings, PlanSettingsSheet } from '@/features/plans/components/PlanSettingsSheet';
+import { convertToDraft, describeRuleCount, type Rule } from '@/features/plans/rules';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { UnsavedChangesGuard } from '@/features/shared/UnsavedChangesGuard';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -16,10 +19,6 @@ import {
   useUpdatePlanMutation,
 } from '@/services/api/generated';
 import { playSuccessHaptic } from '@/utils/haptics';
-
-import { convertToDraft, describeRuleCount, type Rule } from '../rules';
-import { PlanRulesEditor } from './PlanRulesEditor';
-import { type PlanSettings, PlanSettingsSheet } from './PlanSettingsSheet';
 
 type PlanValues = PlanSettings & { direction: Side; rules: Rule[]; template: TemplateKey };
 

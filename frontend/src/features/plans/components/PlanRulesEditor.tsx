@@ -11,17 +11,16 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { Spacing } from '@/constants/theme';
+import { AccountSizePrompt } from '@/features/plans/components/AccountSizePrompt';
+import { RuleForm } from '@/features/plans/components/RuleForm';
+import { RuleRow } from '@/features/plans/components/RuleRow';
+import { RuleTestPanel } from '@/features/plans/components/RuleTestPanel';
+import { NEW_CONDITION } from '@/features/plans/conditionForm';
+import { hasPercentLimit, type Rule, TOPICS } from '@/features/plans/rules';
 import { useAccount } from '@/hooks/useAccount';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { type Side, type Topic, useGetRuleCatalogQuery } from '@/services/api/generated';
 import { openPaywall } from '@/utils/navigation';
-
-import { NEW_CONDITION } from '../conditionForm';
-import { hasPercentLimit, type Rule, TOPICS } from '../rules';
-import { AccountSizePrompt } from './AccountSizePrompt';
-import { RuleForm } from './RuleForm';
-import { RuleRow } from './RuleRow';
-import { RuleTestPanel } from './RuleTestPanel';
 
 type PlanRulesEditorProps = {
   direction: Side;

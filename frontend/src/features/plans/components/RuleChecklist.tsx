@@ -3,9 +3,8 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { AccountSizePrompt } from '@/features/plans/components/AccountSizePrompt';
 import type { RuleResult } from '@/services/api/generated';
-
-import { AccountSizePrompt } from './AccountSizePrompt';
 
 const STATES = {
   broken: { color: 'danger', icon: 'closeCircle', label: 'Broken', order: 0 },

@@ -1,11 +1,10 @@
 import { Skeleton } from '@/components/ui/Skeleton';
+import { ConditionFields } from '@/features/plans/components/ConditionFields';
+import { ParameterFields } from '@/features/plans/components/ParameterFields';
+import type { Rule } from '@/features/plans/rules';
 import { QueryView } from '@/features/shared/QueryView';
 import type { QueryState } from '@/hooks/useCachedQuery';
 import type { RuleCatalog } from '@/services/api/generated';
-
-import type { Rule } from '../rules';
-import { ConditionFields } from './ConditionFields';
-import { ParameterFields } from './ParameterFields';
 
 type RuleFormProps = {
   catalog: QueryState<RuleCatalog>;

@@ -6,9 +6,8 @@ import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { Touchable } from '@/components/ui/Touchable';
 import { Spacing, TOUCH_TARGET } from '@/constants/theme';
-
-import { useRuleSentence } from '../ruleQueries';
-import type { Rule } from '../rules';
+import { useRuleSentence } from '@/features/plans/ruleQueries';
+import type { Rule } from '@/features/plans/rules';
 
 type RuleRowProps = {
   isExpanded: boolean;

@@ -5,13 +5,12 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { Colors, Radii, Spacing } from '@/constants/theme';
+import { useRuleTest } from '@/features/plans/ruleQueries';
+import type { Rule } from '@/features/plans/rules';
 import { QueryView } from '@/features/shared/QueryView';
 import type { RuleTest, RuleTestGroup, Side } from '@/services/api/generated';
 import { openPaywall } from '@/utils/navigation';
 import { formatCount, formatMoney, formatNumber, formatPercent, getSignTone } from '@/utils/numbers';
-
-import { useRuleTest } from '../ruleQueries';
-import type { Rule } from '../rules';
 
 const SEGMENTS = [
   { color: Colors.success, state: 'followed' },

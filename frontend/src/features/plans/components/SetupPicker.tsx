@@ -1,8 +1,7 @@
 import { SelectField } from '@/components/ui/SelectField';
+import { describeRuleCount } from '@/features/plans/rules';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { type Side, useListPlansQuery } from '@/services/api/generated';
-
-import { describeRuleCount } from '../rules';
 
 type SetupPickerProps = {
   /** Leaves out the plans for the other direction. */

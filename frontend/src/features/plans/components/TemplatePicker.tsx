@@ -9,12 +9,11 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SkeletonCard } from '@/components/ui/SkeletonCard';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { ConditionSummary } from '@/features/plans/components/ConditionSummary';
+import { TEMPLATE_ICONS } from '@/features/plans/rules';
 import { QueryView } from '@/features/shared/QueryView';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { type CatalogTemplate, type Side, useGetRuleCatalogQuery } from '@/services/api/generated';
-
-import { TEMPLATE_ICONS } from '../rules';
-import { ConditionSummary } from './ConditionSummary';
 
 const DIRECTIONS = [
   { label: 'Long', tone: 'success', value: 'long' },

@@ -3,12 +3,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { PlanEditor } from '@/features/plans/components/PlanEditor';
 import { QueryView } from '@/features/shared/QueryView';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useListPlansQuery } from '@/services/api/generated';
 import { goBack } from '@/utils/navigation';
-
-import { PlanEditor } from '../components/PlanEditor';
 
 export function EditPlanScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();

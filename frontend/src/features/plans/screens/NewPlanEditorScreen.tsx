@@ -2,11 +2,10 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { PlanEditor } from '@/features/plans/components/PlanEditor';
 import { QueryView } from '@/features/shared/QueryView';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useGetRuleCatalogQuery } from '@/services/api/generated';
-
-import { PlanEditor } from '../components/PlanEditor';
 
 export function NewPlanEditorScreen() {
   const params = useLocalSearchParams<{ direction: string; template: string }>();

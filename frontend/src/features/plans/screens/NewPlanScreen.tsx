@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 
 import { Screen } from '@/components/ui/Screen';
-
-import { TemplatePicker } from '../components/TemplatePicker';
+import { TemplatePicker } from '@/features/plans/components/TemplatePicker';
 
 export function NewPlanScreen() {
   return (

@@ -5,13 +5,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonCard } from '@/components/ui/SkeletonCard';
+import { AccountSizePrompt } from '@/features/plans/components/AccountSizePrompt';
+import { PlanCard } from '@/features/plans/components/PlanCard';
+import { hasPercentLimit } from '@/features/plans/rules';
 import { QueryView } from '@/features/shared/QueryView';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { type TradingPlan, useGetRuleCatalogQuery, useListPlansQuery } from '@/services/api/generated';
-
-import { AccountSizePrompt } from '../components/AccountSizePrompt';
-import { PlanCard } from '../components/PlanCard';
-import { hasPercentLimit } from '../rules';
 
 function openTemplatePicker() {
   router.push('/plans/new');
