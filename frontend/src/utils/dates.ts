@@ -14,11 +14,20 @@ export function getLocalDate(instant: Instant, timezone: string): string {
   return formatInstant(instant, 'yyyy-MM-dd', timezone);
 }
 
+export function isToday(instant: Instant, timezone: string, now = Date.now()): boolean {
+  return getLocalDate(instant, timezone) === getLocalDate(now, timezone);
+}
+
 /** Formats a "yyyy-MM-dd" date as "8 Jan", with the year unless it is the current one. */
 export function formatDate(isoDate: string, { hasWeekday = false } = {}): string {
   const date = parseISO(isoDate);
   const isCurrentYear = date.getFullYear() === new Date().getFullYear();
   return format(date, `${hasWeekday ? 'EEE ' : ''}d MMM${isCurrentYear ? '' : ' yyyy'}`);
+}
+
+/** Formats a "yyyy-MM-dd" date as "Today" or "Fri 8 Jan". */
+export function formatDayLabel(isoDate: string, timezone: string, now: number): string {
+  return isoDate === getLocalDate(now, timezone) ? 'Today' : formatDate(isoDate, { hasWeekday: true });
 }
 
 /** Returns "9 – 20 Mar" or "28 Feb – 3 Mar" for two "yyyy-MM-dd" dates, and one date if they are equal. */
@@ -39,7 +48,7 @@ export function formatDateTime(instant: Instant, timezone: string): string {
 }
 
 /** Returns "just now", "24 min ago" or "3 h ago", and the date after a day. */
-export function formatAge(instant: Instant, timezone: string, now = Date.now()): string {
+export function formatAge(instant: Instant, timezone: string, now: number): string {
   const minutes = differenceInMinutes(now, instant);
   if (minutes < 1) return 'just now';
   if (minutes < 60) return `${minutes} min ago`;

@@ -4,6 +4,8 @@ import { Big } from 'big.js';
 type Amount = string | number;
 type SignOptions = { isSigned?: boolean };
 
+export const NO_VALUE = '—';
+
 const MINUS_SIGN = '−';
 const CURRENCY_SYMBOLS: Record<string, string> = { EUR: '€', GBP: '£', INR: '₹', JPY: '¥', USD: '$' };
 const CURRENCY_DECIMALS: Record<string, number> = { BNB: 6, BTC: 8, ETH: 6, JPY: 0, KRW: 0 };

@@ -1,25 +1,14 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
 
 import type { Quote } from '@/services/api/generated';
 
 const REFRESH_INTERVAL_MS = 60_000;
-const CLOCK_INTERVAL_MS = 20_000;
 const LIVE_MAX_AGE_MS = 60_000;
 const CURRENT_MAX_AGE_MS = 15 * 60_000;
 
 /** Query options that refresh market data while the screen is in view. */
 export function useMarketPolling() {
   return { pollingInterval: useIsFocused() ? REFRESH_INTERVAL_MS : 0, skipPollingIfUnfocused: true };
-}
-
-export function useCurrentTime(): number {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), CLOCK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
-  return now;
 }
 
 /** A quote ages on the phone too, when neither the socket nor a refresh replaces it. */

@@ -2,9 +2,7 @@ import { Big } from 'big.js';
 
 import type { Performance } from '@/services/api/generated';
 import { formatDate, formatDateRange } from '@/utils/dates';
-import { formatMoney, formatNumber, formatPercent } from '@/utils/numbers';
-
-export const NO_VALUE = '—';
+import { formatMoney, formatNumber, formatPercent, NO_VALUE } from '@/utils/numbers';
 
 // Cents are dropped from this amount on, where they would crowd a tile.
 const MIN_WHOLE_AMOUNT = 10_000;

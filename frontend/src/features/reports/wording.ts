@@ -1,7 +1,7 @@
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
 import type { ReportPreview, ReportStage, TrendDirection } from '@/services/api/generated';
-import { formatDate, formatDateTime, formatTime, getLocalDate } from '@/utils/dates';
+import { formatDate, formatDateTime, formatTime, isToday } from '@/utils/dates';
 
 export const STAGE_TITLES: Record<ReportStage, string> = {
   queued: 'Starting your report',
@@ -30,6 +30,5 @@ export function getReportTitle({ asset, status }: ReportPreview): string {
 /** Returns the time of a price from today, the trading day of a stale one, and otherwise both. */
 export function formatQuoteTime(quote: NonNullable<ReportPreview['quote']>, timezone: string): string {
   if (quote.isStale) return formatDate(quote.day);
-  const isToday = getLocalDate(quote.asOf, timezone) === getLocalDate(Date.now(), timezone);
-  return (isToday ? formatTime : formatDateTime)(quote.asOf, timezone);
+  return (isToday(quote.asOf, timezone) ? formatTime : formatDateTime)(quote.asOf, timezone);
 }

@@ -1,12 +1,5 @@
-import { ActivityIndicator } from 'react-native';
-
-import { ListRow } from '@/components/ui/ListRow';
-import { showToast } from '@/components/ui/Toasts';
-import { Colors } from '@/constants/theme';
-import { useIsOffline } from '@/hooks/useIsOffline';
-import { getErrorMessage } from '@/services/api/errors';
+import { FileExportRow } from '@/features/shared/FileExportRow';
 import { api } from '@/services/api/generated';
-import { useServices } from '@/services/services';
 
 const EXPORT_TIMEOUT_MS = 120_000;
 
@@ -20,29 +13,15 @@ const { useDownloadAccountExportMutation } = api.injectEndpoints({
 });
 
 export function ExportRow() {
-  const { sharing } = useServices();
-  const isOffline = useIsOffline();
-  const [downloadExport, { isLoading, reset }] = useDownloadAccountExportMutation();
-
-  function shareExport() {
-    downloadExport()
-      .unwrap()
-      .then((content) =>
-        sharing.shareFile({ content, mimeType: 'application/json', name: 'evenkeel-export.json' }),
-      )
-      .catch((error) =>
-        showToast({ message: getErrorMessage(error), title: 'Export failed', tone: 'danger' }),
-      )
-      .finally(reset);
-  }
-
+  const [downloadExport, download] = useDownloadAccountExportMutation();
   return (
-    <ListRow
-      isDisabled={isOffline || isLoading}
-      onPress={shareExport}
+    <FileExportRow
+      download={download}
+      downloadContent={() => downloadExport().unwrap()}
+      fileName="evenkeel-export.json"
+      mimeType="application/json"
       subtitle="Trades, plans, reports and settings in one file"
       title="Export everything"
-      trailing={isLoading ? <ActivityIndicator color={Colors.muted} /> : undefined}
     />
   );
 }

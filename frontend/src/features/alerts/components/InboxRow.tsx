@@ -5,8 +5,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { Colors, Radii, Spacing } from '@/constants/theme';
 import { ALERT_TYPES } from '@/features/alerts/labels';
-import { useCurrentTime } from '@/features/market/freshness';
 import { useAccount } from '@/hooks/useAccount';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { InboxItem } from '@/services/api/generated';
 import { formatAge } from '@/utils/dates';
 

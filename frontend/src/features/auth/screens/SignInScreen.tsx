@@ -1,4 +1,3 @@
-import { RiskDisclaimer } from '@/features/shared/RiskDisclaimer';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
@@ -16,6 +15,7 @@ import { BrandHeader } from '@/features/auth/components/BrandHeader';
 import { EmailField, PasswordField } from '@/features/auth/components/fields';
 import { emailSchema, passwordSchema } from '@/features/auth/validation';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import { RiskDisclaimer } from '@/features/shared/RiskDisclaimer';
 import { useSignInMutation } from '@/services/api/generated';
 import { useAppDispatch } from '@/store/hooks';
 import { signedIn } from '@/store/session';

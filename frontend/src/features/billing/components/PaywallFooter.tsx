@@ -1,4 +1,3 @@
-import { useIsVeryNarrow } from '@/components/ui/textMetrics';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -6,6 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { useIsVeryNarrow } from '@/components/ui/textMetrics';
 import { Spacing } from '@/constants/theme';
 import { STORE_NAMES } from '@/features/billing/stores';
 import { usePurchaseFlow } from '@/features/billing/usePurchaseFlow';

@@ -1,4 +1,3 @@
-import { useIsNarrow } from '@/components/ui/textMetrics';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -12,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/textMetrics';
 import { Spacing } from '@/constants/theme';
 import { useListPricedProductsQuery } from '@/features/billing/billingApi';
 import { BenefitList } from '@/features/billing/components/BenefitList';

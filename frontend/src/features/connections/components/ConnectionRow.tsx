@@ -4,6 +4,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { openConnection } from '@/features/connections/navigation';
 import { getStatusBadge } from '@/features/connections/status';
 import { useAccount } from '@/hooks/useAccount';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { ConnectionSummary } from '@/services/api/generated';
 import { formatAge } from '@/utils/dates';
 import { formatCount } from '@/utils/numbers';
@@ -12,13 +13,14 @@ type ConnectionRowProps = { connection: ConnectionSummary };
 
 export function ConnectionRow({ connection }: ConnectionRowProps) {
   const { timezone } = useAccount();
+  const now = useCurrentTime();
   const { id, lastSyncAt, name, tradeCount } = connection;
   const trades = formatCount(tradeCount, 'trade');
   return (
     <ListRow
       leading={<Avatar name={name} />}
       onPress={() => openConnection(id)}
-      subtitle={lastSyncAt ? `${trades} · ${formatAge(lastSyncAt, timezone)}` : trades}
+      subtitle={lastSyncAt ? `${trades} · ${formatAge(lastSyncAt, timezone, now)}` : trades}
       title={name}
       trailing={<Badge {...getStatusBadge(connection)} />}
     />

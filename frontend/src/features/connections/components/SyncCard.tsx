@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { getStatusBadge } from '@/features/connections/status';
 import { useAccount } from '@/hooks/useAccount';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { ConnectionSummary } from '@/services/api/generated';
 import { formatAge, formatTime } from '@/utils/dates';
 import { formatCount } from '@/utils/numbers';
@@ -18,6 +19,7 @@ type SyncCardProps = { connection: ConnectionSummary };
 
 export function SyncCard({ connection }: SyncCardProps) {
   const { timezone } = useAccount();
+  const now = useCurrentTime();
   const { kind, lastSyncAt, name, status, syncProgress, tradeCount } = connection;
   const badge = getStatusBadge(connection);
   return (
@@ -45,7 +47,7 @@ export function SyncCard({ connection }: SyncCardProps) {
       {kind === 'api' && status !== 'syncing' && (
         <MetricGrid
           metrics={[
-            { label: 'Last sync', value: lastSyncAt ? formatAge(lastSyncAt, timezone) : 'Not yet' },
+            { label: 'Last sync', value: lastSyncAt ? formatAge(lastSyncAt, timezone, now) : 'Not yet' },
             {
               label: status === 'error' ? 'Next try' : 'Next sync',
               value: describeNextSync(connection, timezone),

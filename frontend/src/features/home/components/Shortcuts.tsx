@@ -12,7 +12,7 @@ import { Spacing, type Tone } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useGetScannerStatusQuery } from '@/services/api/generated';
-import { getLocalDate } from '@/utils/dates';
+import { isToday } from '@/utils/dates';
 import { formatCount } from '@/utils/numbers';
 
 type ShortcutProps = { caption: string; icon: IconName; onPress: () => void; title: string; tone: Tone };
@@ -23,8 +23,7 @@ export function Shortcuts({ now }: ShortcutsProps) {
   const { reportCredits, timezone } = useAccount();
   const scanner = useCachedQuery(useGetScannerStatusQuery()).data;
   const lastScan = scanner?.lastScan;
-  const isScannedToday =
-    lastScan && getLocalDate(lastScan.scannedAt, timezone) === getLocalDate(now, timezone);
+  const isScannedToday = lastScan && isToday(lastScan.scannedAt, timezone, now);
 
   return (
     <Row gap="md" style={styles.row}>

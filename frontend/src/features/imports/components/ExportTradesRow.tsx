@@ -1,37 +1,22 @@
-import { ActivityIndicator } from 'react-native';
-
-import { ListRow } from '@/components/ui/ListRow';
-import { showToast } from '@/components/ui/Toasts';
-import { Colors } from '@/constants/theme';
 import { importApi } from '@/features/imports/importApi';
-import { useIsOffline } from '@/hooks/useIsOffline';
-import { getErrorMessage } from '@/services/api/errors';
-import { useServices } from '@/services/services';
+import { FileExportRow } from '@/features/shared/FileExportRow';
 
 export function ExportTradesRow() {
-  const { sharing } = useServices();
-  const isOffline = useIsOffline();
-  const [downloadTrades, { isLoading, reset }] = importApi.useDownloadTradesMutation();
+  const [downloadTrades, download] = importApi.useDownloadTradesMutation();
 
-  function shareTrades() {
-    downloadTrades()
-      .unwrap()
-      // Decoding the reply drops the byte order mark, without which Excel misreads accents.
-      .then((text) => text.replace(/^\uFEFF?/, '\uFEFF'))
-      .then((content) => sharing.shareFile({ content, mimeType: 'text/csv', name: 'evenkeel-trades.csv' }))
-      .catch((error) =>
-        showToast({ message: getErrorMessage(error), title: 'Export failed', tone: 'danger' }),
-      )
-      .finally(reset);
+  async function downloadCsv() {
+    // Decoding the reply drops the byte order mark, without which Excel misreads accents.
+    return (await downloadTrades().unwrap()).replace(/^\uFEFF?/, '\uFEFF');
   }
 
   return (
-    <ListRow
-      isDisabled={isOffline || isLoading}
-      onPress={shareTrades}
+    <FileExportRow
+      download={download}
+      downloadContent={downloadCsv}
+      fileName="evenkeel-trades.csv"
+      mimeType="text/csv"
       subtitle="Every trade, with its tag and note"
       title="Export trades as CSV"
-      trailing={isLoading ? <ActivityIndicator color={Colors.muted} /> : undefined}
     />
   );
 }

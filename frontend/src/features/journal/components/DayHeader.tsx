@@ -4,15 +4,17 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Spacing } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { JournalDay } from '@/services/api/generated';
-import { formatDate, getLocalDate } from '@/utils/dates';
+import { formatDayLabel } from '@/utils/dates';
 import { formatCount, formatMoney, getSignTone } from '@/utils/numbers';
 
 type DayHeaderProps = { isFirst: boolean; summary: JournalDay };
 
 export function DayHeader({ isFirst, summary: { day, totals, tradeCount } }: DayHeaderProps) {
   const { timezone } = useAccount();
-  const label = day === getLocalDate(new Date(), timezone) ? 'Today' : formatDate(day, { hasWeekday: true });
+  const now = useCurrentTime();
+  const label = formatDayLabel(day, timezone, now);
   return (
     <Row isSpread style={[styles.header, !isFirst && styles.spaced]}>
       <Text color="muted" role="heading" style={styles.label} variant="label">

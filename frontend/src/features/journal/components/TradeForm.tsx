@@ -22,6 +22,7 @@ import {
 } from '@/features/journal/tradeForm';
 import { describeRejection } from '@/features/journal/tradeFormat';
 import { SetupPicker } from '@/features/plans/components/SetupPicker';
+import { SIDE_OPTIONS } from '@/features/shared/sideOptions';
 import { UnsavedChangesGuard } from '@/features/shared/UnsavedChangesGuard';
 import { useAccount } from '@/hooks/useAccount';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -30,10 +31,6 @@ import type { ApiError } from '@/services/api/transport';
 import { formatTimezone } from '@/utils/dates';
 import { goBack } from '@/utils/navigation';
 
-const SIDE_OPTIONS = [
-  { label: 'Long', tone: 'success', value: 'long' },
-  { label: 'Short', tone: 'danger', value: 'short' },
-] as const;
 const STATUS_OPTIONS = [
   { label: 'Closed', value: 'closed' },
   { label: 'Still open', value: 'open' },

@@ -17,6 +17,7 @@ import { hasFilters, useJournalPages, type JournalFilters } from '@/features/jou
 import { useOutbox } from '@/features/journal/useOutbox';
 import { useAccount } from '@/hooks/useAccount';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useListConnectionsQuery, type ConnectionSummary } from '@/services/api/generated';
 import { formatAge } from '@/utils/dates';
@@ -33,17 +34,20 @@ const MAX_SHOWN_COUNT = 99;
 
 type QuickFilter = keyof typeof QUICK_FILTERS;
 
-function describeConnections(connections: ConnectionSummary[], timezone: string): string {
+function describeConnections(connections: ConnectionSummary[], timezone: string, now: number): string {
   if (connections.length === 0) return 'No broker connected';
   const count = formatCount(connections.length, 'broker');
   if (connections.some(({ status }) => status === 'syncing')) return `${count} · syncing…`;
   if (connections.some(({ status }) => status !== 'ok')) return `${count} · sync problem`;
   const syncTimes = connections.flatMap(({ lastSyncAt }) => (lastSyncAt ? [Date.parse(lastSyncAt)] : []));
-  return syncTimes.length === 0 ? count : `${count} · synced ${formatAge(Math.max(...syncTimes), timezone)}`;
+  return syncTimes.length === 0
+    ? count
+    : `${count} · synced ${formatAge(Math.max(...syncTimes), timezone, now)}`;
 }
 
 export function JournalScreen() {
   const { timezone } = useAccount();
+  const now = useCurrentTime();
   const connections = useCachedQuery(useListConnectionsQuery()).data?.items;
   const unsentEntries = listUnsentEntries(useOutbox());
   const [quickFilter, setQuickFilter] = useState<QuickFilter>('All');
@@ -114,7 +118,7 @@ export function JournalScreen() {
       }
       isScrollable={false}
       isTab
-      subtitle={connections ? describeConnections(connections, timezone) : 'Your trades, day by day'}
+      subtitle={connections ? describeConnections(connections, timezone, now) : 'Your trades, day by day'}
       title="Journal"
     >
       {searchText !== null && (

@@ -8,10 +8,11 @@ import { Text } from '@/components/ui/Text';
 import { useLiveQuote } from '@/features/live/useLiveQuote';
 import { AssetChart } from '@/features/market/components/AssetChart';
 import { FreshnessLabel } from '@/features/market/components/FreshnessLabel';
-import { getQuoteFreshness, useCurrentTime, useMarketPolling } from '@/features/market/freshness';
+import { getQuoteFreshness, useMarketPolling } from '@/features/market/freshness';
 import { TIMEFRAME_LABELS, TIMEFRAME_OPTIONS } from '@/features/market/labels';
 import { QueryView } from '@/features/shared/QueryView';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useListQuotesQuery, type AssetDetail, type Quote, type Timeframe } from '@/services/api/generated';
 import { formatNumber, formatPercent, formatPrice, getSignTone } from '@/utils/numbers';
 

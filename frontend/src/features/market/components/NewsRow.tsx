@@ -2,9 +2,9 @@ import { openBrowserAsync } from 'expo-web-browser';
 
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { useCurrentTime } from '@/features/market/freshness';
 import { openAsset } from '@/features/market/navigation';
 import { useAccount } from '@/hooks/useAccount';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { NewsItem } from '@/services/api/generated';
 import { formatAge } from '@/utils/dates';
 

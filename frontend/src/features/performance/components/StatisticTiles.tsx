@@ -1,7 +1,7 @@
 import { MetricGrid } from '@/components/ui/MetricGrid';
-import { formatAmount, formatProfitFactor, formatShare, NO_VALUE } from '@/features/performance/format';
+import { formatAmount, formatProfitFactor, formatShare } from '@/features/performance/format';
 import type { Performance } from '@/services/api/generated';
-import { formatNumber } from '@/utils/numbers';
+import { formatNumber, NO_VALUE } from '@/utils/numbers';
 
 type StatisticTilesProps = { performance: Performance };
 

@@ -13,13 +13,14 @@ import { useMarketPolling } from '@/features/market/freshness';
 import { QueryView } from '@/features/shared/QueryView';
 import { useAccount } from '@/hooks/useAccount';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import {
   useGetPerformanceQuery,
   useGetPlanUsageQuery,
   type Performance,
   type ScoreBreakdown,
 } from '@/services/api/generated';
-import { formatDate, getLocalDate } from '@/utils/dates';
+import { formatDayLabel } from '@/utils/dates';
 import { formatCount } from '@/utils/numbers';
 
 const MAX_LIMIT_COUNT = 2;
@@ -40,6 +41,7 @@ function getUsageTone(fraction: number): Tone {
 /** Today's score, and the limits of the default plan that are nearest to being reached. */
 export function TodayCard() {
   const { timezone } = useAccount();
+  const now = useCurrentTime();
   const isNarrow = useIsNarrow();
   // Home stays mounted, and the day can end without any write that would refetch these.
   const polling = useMarketPolling();
@@ -59,9 +61,7 @@ export function TodayCard() {
             <View>
               <Text color="muted" variant="label">
                 {/* A cached reply can be from an earlier day. */}
-                {lastDay === getLocalDate(new Date(), timezone)
-                  ? 'Today'
-                  : formatDate(lastDay, { hasWeekday: true })}
+                {formatDayLabel(lastDay, timezone, now)}
               </Text>
               <Text variant="heading">{describeScore(breakdown)}</Text>
             </View>

@@ -1,8 +1,6 @@
 import { MetricGrid } from '@/components/ui/MetricGrid';
 import type { Figures } from '@/features/planner/tradeTerms';
-import { formatMoney, formatNumber, getSignTone } from '@/utils/numbers';
-
-const NO_VALUE = '—';
+import { formatMoney, formatNumber, getSignTone, NO_VALUE } from '@/utils/numbers';
 
 type FigureTilesProps = { currency: string; figures: Figures | null };
 

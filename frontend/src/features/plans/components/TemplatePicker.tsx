@@ -12,13 +12,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { ConditionSummary } from '@/features/plans/components/ConditionSummary';
 import { TEMPLATE_ICONS } from '@/features/plans/rules';
 import { QueryView } from '@/features/shared/QueryView';
+import { SIDE_OPTIONS } from '@/features/shared/sideOptions';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { type CatalogTemplate, type Side, useGetRuleCatalogQuery } from '@/services/api/generated';
-
-const DIRECTIONS = [
-  { label: 'Long', tone: 'success', value: 'long' },
-  { label: 'Short', tone: 'danger', value: 'short' },
-] as const;
 
 type TemplatePickerProps = { onSelect: (template: CatalogTemplate) => void };
 
@@ -27,7 +23,7 @@ export function TemplatePicker({ onSelect }: TemplatePickerProps) {
   const [direction, setDirection] = useState<Side>('long');
   return (
     <>
-      <SegmentedControl label="Direction" onChange={setDirection} options={DIRECTIONS} value={direction} />
+      <SegmentedControl label="Direction" onChange={setDirection} options={SIDE_OPTIONS} value={direction} />
       <QueryView
         query={catalog}
         skeleton={[0, 1, 2].map((key) => (

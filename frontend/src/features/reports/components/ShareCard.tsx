@@ -1,4 +1,3 @@
-import { RiskDisclaimer } from '@/features/shared/RiskDisclaimer';
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +12,7 @@ import { listNearestLevels } from '@/features/market/nearestLevels';
 import { LevelChart } from '@/features/reports/components/LevelChart';
 import { ReportHeadline } from '@/features/reports/components/ReportHeadline';
 import { TrendTiles } from '@/features/reports/components/TrendTiles';
+import { RiskDisclaimer } from '@/features/shared/RiskDisclaimer';
 import { useAccount } from '@/hooks/useAccount';
 import type { ReportDetail } from '@/services/api/generated';
 import { formatInstant } from '@/utils/dates';

@@ -1,4 +1,3 @@
-import { RiskDisclaimer } from '@/features/shared/RiskDisclaimer';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
 import type { View } from 'react-native';
@@ -18,6 +17,7 @@ import { ShareCard } from '@/features/reports/components/ShareCard';
 import { useReport } from '@/features/reports/useReport';
 import { formatQuoteTime, getReportTitle } from '@/features/reports/wording';
 import { QueryView } from '@/features/shared/QueryView';
+import { RiskDisclaimer } from '@/features/shared/RiskDisclaimer';
 import { ShareImageButton } from '@/features/shared/ShareImageButton';
 import { useAccount } from '@/hooks/useAccount';
 import type { ReportDetail } from '@/services/api/generated';

@@ -9,13 +9,13 @@ import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { Text } from '@/components/ui/Text';
-import { formatAmount, formatPeriod, NO_VALUE } from '@/features/performance/format';
+import { formatAmount, formatPeriod } from '@/features/performance/format';
 import { ReviewsLocked } from '@/features/reviews/components/ReviewsLocked';
 import { QueryView } from '@/features/shared/QueryView';
 import { useAccount } from '@/hooks/useAccount';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useListReviewsQuery, type ReviewSummary } from '@/services/api/generated';
-import { formatCount, getSignTone } from '@/utils/numbers';
+import { formatCount, getSignTone, NO_VALUE } from '@/utils/numbers';
 
 export function ReviewsScreen() {
   const { hasReviews } = useAccount().limits;

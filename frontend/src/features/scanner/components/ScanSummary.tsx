@@ -12,7 +12,7 @@ import { Spacing } from '@/constants/theme';
 import { SkippedSheet } from '@/features/scanner/components/SkippedSheet';
 import { useAccount } from '@/hooks/useAccount';
 import type { FunnelStep, ScanResult, Side } from '@/services/api/generated';
-import { formatDateTime, formatTime, getLocalDate } from '@/utils/dates';
+import { formatDateTime, formatTime, isToday } from '@/utils/dates';
 import { formatCount, formatNumber } from '@/utils/numbers';
 
 export type DirectionFilter = Side | 'all';
@@ -36,9 +36,8 @@ function listFunnels(
     .map(({ funnel, name }) => ({ name, steps: funnel }));
 }
 
-function formatBarTime(time: string, timezone: string): string {
-  const isToday = getLocalDate(time, timezone) === getLocalDate(Date.now(), timezone);
-  return isToday ? `${formatTime(time, timezone)} bar` : formatDateTime(time, timezone);
+function formatLastBarLabel(time: string, timezone: string): string {
+  return isToday(time, timezone) ? `${formatTime(time, timezone)} bar` : formatDateTime(time, timezone);
 }
 
 /** The lead card: the match count, the age of the data, and how many assets survive each condition. */
@@ -71,7 +70,10 @@ export function ScanSummary({ direction, isFresh, isScanning, result }: ScanSumm
           <Badge label="Scanning" tone="accent" />
         ) : (
           lastBarClosedAt && (
-            <Badge label={formatBarTime(lastBarClosedAt, timezone)} tone={isFresh ? 'success' : 'muted'} />
+            <Badge
+              label={formatLastBarLabel(lastBarClosedAt, timezone)}
+              tone={isFresh ? 'success' : 'muted'}
+            />
           )
         )}
       </Row>

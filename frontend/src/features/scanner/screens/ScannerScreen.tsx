@@ -12,12 +12,13 @@ import { ScanResults } from '@/features/scanner/components/ScanResults';
 import { useScanner, type Scanner } from '@/features/scanner/useScanner';
 import { QueryView } from '@/features/shared/QueryView';
 import { useAccount } from '@/hooks/useAccount';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { formatAge } from '@/utils/dates';
 
-function getSubtitle({ hasBrokenRule, isFresh, result }: Scanner, timezone: string): string {
+function getSubtitle({ hasBrokenRule, isFresh, result }: Scanner, timezone: string, now: number): string {
   if (result && !isFresh) {
-    const age = `Scanned ${formatAge(result.scannedAt, timezone)}`;
+    const age = `Scanned ${formatAge(result.scannedAt, timezone, now)}`;
     return hasBrokenRule ? `${age}. No asset met every rule` : age;
   }
   return hasBrokenRule ? 'No asset meets every rule now' : 'Assets that meet every rule now';
@@ -25,6 +26,7 @@ function getSubtitle({ hasBrokenRule, isFresh, result }: Scanner, timezone: stri
 
 export function ScannerScreen() {
   const { timezone } = useAccount();
+  const now = useCurrentTime();
   const isOffline = useIsOffline();
   const scanner = useScanner();
   const { refresh, result, scanError, status } = scanner;
@@ -58,7 +60,7 @@ export function ScannerScreen() {
       }
       isScrollable={false}
       isTab
-      subtitle={getSubtitle(scanner, timezone)}
+      subtitle={getSubtitle(scanner, timezone, now)}
       title="Scanner"
     >
       {status.data && !result && isOffline ? (
