@@ -171,8 +171,8 @@ def _join_open_books(
             if may_be_same_account(parse_book(stored_book).account, parse_book(incoming_book).account):
                 new_books[incoming_book] = stored_book
     return [
-        replace(record, book=book, item=replace(record.item, account=parse_book(book).account))
-        if (book := new_books.get(record.book))
+        replace(record, book=new_book, item=replace(record.item, account=parse_book(new_book).account))
+        if (new_book := new_books.get(record.book))
         else record
         for record in records
     ]
