@@ -3,6 +3,17 @@ import { create, isAxiosError } from 'axios';
 import type { ErrorResponse } from '@/services/api/generated';
 
 const TIMEOUT_MS = 15_000;
+const WHOLE_JOURNAL_TIMEOUT_MS = 120_000;
+/** These can judge or delete every trade before they answer, which takes seconds on a very large journal. */
+const WHOLE_JOURNAL_ENDPOINTS = new Set([
+  'createPlan',
+  'deleteAccount',
+  'removeConnection',
+  'runRuleTest',
+  'saveScannerSetup',
+  'submitReceipt',
+  'updateAccount',
+]);
 
 export type ApiRequest = {
   body?: unknown;
@@ -30,7 +41,10 @@ export type Transport = (
 
 export function createHttpTransport(apiUrl: string): Transport {
   const client = create({ baseURL: apiUrl, paramsSerializer: { indexes: null } });
-  return async ({ body, method, params, responseType, timeoutMs = TIMEOUT_MS, token, url }) => {
+  return async ({ body, endpointName, method, params, responseType, timeoutMs, token, url }) => {
+    const defaultTimeoutMs = WHOLE_JOURNAL_ENDPOINTS.has(endpointName)
+      ? WHOLE_JOURNAL_TIMEOUT_MS
+      : TIMEOUT_MS;
     try {
       const headers = token ? { Authorization: `Bearer ${token}` } : {};
       const response = await client.request({
@@ -39,7 +53,7 @@ export function createHttpTransport(apiUrl: string): Transport {
         method,
         params,
         responseType,
-        timeout: timeoutMs,
+        timeout: timeoutMs ?? defaultTimeoutMs,
         url,
       });
       return { data: response.data };
