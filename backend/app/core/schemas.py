@@ -2,15 +2,13 @@
 
 from decimal import Decimal
 from typing import Annotated, Generic, TypeVar
-from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field, PlainSerializer, WithJsonSchema
 
+from app.engines.calendar_periods import TIMEZONE_NAMES
 from app.engines.json_model import JsonModel
 
 ItemT = TypeVar("ItemT")
-
-TIMEZONE_NAMES = available_timezones() - {"Factory", "localtime"}
 
 
 class ApiModel(JsonModel):

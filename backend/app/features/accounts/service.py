@@ -5,8 +5,8 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from app.core.runtime import Context
-from app.core.schemas import TIMEZONE_NAMES
 from app.data.assets import list_assets
+from app.engines.calendar_periods import TIMEZONE_NAMES
 from app.engines.market.types import AssetClass
 from app.features.accounts.errors import EmailTakenError
 from app.features.accounts.events import (

@@ -12,6 +12,7 @@ from sqlalchemy import select, true
 from app.core.runtime import Context
 from app.engines.market.sessions import has_scheduled_bar, is_market_open, is_stale
 from app.engines.market.types import Asset, Tick, Timeframe
+from app.engines.wording.figures import get_change_percent
 from app.features.market.events import TICKS_STORED
 from app.features.market.models import Bar, SeriesState
 from app.features.market.schemas import Quote
@@ -99,7 +100,7 @@ def _build_quote(
         symbol=asset.symbol,
         price=price,
         change=None if previous_close is None else round(price - previous_close, _CHANGE_DECIMAL_COUNT),
-        change_pct=None if previous_close is None else (price / previous_close - 1) * 100,
+        change_pct=None if previous_close is None else get_change_percent(previous_close, price),
         as_of=as_of,
         is_live=is_live,
         is_stale=is_bar_stale and not is_live,
