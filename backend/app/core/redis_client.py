@@ -23,7 +23,7 @@ class _GuardedConnectionPool(ConnectionPool):
 
     def get_connection(self, *arguments: Any, **options: Any) -> Connection:  # noqa: ANN401
         with self.circuit_breaker.guard_call():
-            return cast(Connection, super().get_connection(*arguments, **options))
+            return super().get_connection(*arguments, **options)
 
 
 def create_redis_client(url: str, circuit_breaker: CircuitBreaker) -> Redis:
