@@ -4,10 +4,10 @@
  * The AsyncStorage key `fakeBillingMode` selects its behaviour. In the browser preview that is a key of
  * `localStorage`.
  */
-import type { Billing, StorePurchase } from '@/services/billing';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
+import type { Billing, StorePurchase } from '@/services/billing';
 
 export type FakeBillingMode = 'grant' | 'refuse' | 'cancel' | 'pending' | 'outage';
 

@@ -1,4 +1,3 @@
-import { useIsNarrow } from '@/components/ui/textMetrics';
 import {
   addDays,
   addMonths,
@@ -17,6 +16,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/textMetrics';
 import { Touchable } from '@/components/ui/Touchable';
 import { Colors, getTint, Radii, Spacing, TOUCH_TARGET } from '@/constants/theme';
 import { formatAmount, formatCompactAmount } from '@/features/performance/format';
