@@ -86,7 +86,7 @@ test('acceptance 3: a failed report offers a retry', async () => {
   const fakeApi = createReportsApi(FAILED_REPORT);
   fakeApi.setReply(retryReport, PENDING_REPORT);
   renderApp(REPORT_PATH, fakeApi);
-  await screen.findByText(/No credit was used/);
+  await screen.findByText(/This didn’t use up a report/);
   fakeApi.setReply(getReport, DONE_REPORT);
 
   await pressButton('Try again');

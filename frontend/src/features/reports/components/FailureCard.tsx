@@ -83,7 +83,7 @@ export function FailureCard({ onDeleted, onRetried, report }: FailureCardProps) 
         </Text>
         <DeleteReportButton onDeleted={onDeleted} reportId={report.id} variant="icon" />
       </Row>
-      <Text color="muted">{message} No credit was used.</Text>
+      <Text color="muted">{message} This didn’t use up a report.</Text>
       {failure !== 'notAChart' && (
         <Row isWrapping style={styles.actions}>
           {report.suggestions.map(({ displaySymbol, name, symbol }) =>

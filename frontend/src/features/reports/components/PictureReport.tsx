@@ -20,7 +20,7 @@ export function PictureReport({ picture, report }: PictureReportProps) {
   return (
     <>
       <Notice
-        message="Approximate: read from your picture, not from market prices. No credit was used."
+        message="Approximate: read from your picture, not from market prices. It didn’t use up a report."
         tone="warning"
       />
       <Card leadTone="analysis">
