@@ -50,6 +50,43 @@ def test_order_matches_its_partial_fills(store_fills, summarize_trades, first, s
     assert summarize_trades() == EXPECTED_TRADES
 
 
+def build_buys(prefix, *rows):
+    return [build_fill(*row, key=f"{prefix}-{index}") for index, row in enumerate(rows)]
+
+
+INTERLEAVED_FILLS = build_buys("part", (0.25, 30, 10), (2.25, 10, 12), (4.25, 70, 11), (6.25, 40, 13))
+EQUAL_FILLS = build_buys("part", (0.25, 50, 10), (2.25, 50, 10), (4.25, 50, 10), (6.25, 50, 10))
+
+
+@pytest.mark.parametrize("is_reversed", [False, True])
+@pytest.mark.parametrize(
+    ("orders", "fills", "expected_qty"),
+    [
+        (build_buys("order", (0.25, 100, "10.70"), (2.25, 50, "12.80")), INTERLEAVED_FILLS, 150),
+        (build_buys("order", (4.25, 100, "10.70"), (6.25, 50, "12.80")), INTERLEAVED_FILLS, 150),
+        (build_buys("order", (0.25, 70, "11.7143"), (2.25, 80, "11.125")), INTERLEAVED_FILLS, 150),
+        (build_buys("order", (0.25, 100, 10), (2.25, 100, 10)), EQUAL_FILLS, 200),
+        (build_buys("order", (4.25, 100, 10), (6.25, 100, 10)), EQUAL_FILLS, 200),
+    ],
+)
+def test_orders_match_their_interleaved_fills(
+    store_fills, summarize_trades, orders, fills, expected_qty, is_reversed
+):
+    first, second = (fills, orders) if is_reversed else (orders, fills)
+    store_fills(*first)
+    store_fills(*second, source="api")
+
+    assert summarize_trades() == [(expected_qty, None)]
+
+
+@pytest.mark.parametrize("second_order", [(2.25, 50, "12.90"), (20.25, 50, "12.80")])
+def test_orders_that_differ_from_interleaved_fills_are_new(store_fills, summarize_trades, second_order):
+    store_fills(*INTERLEAVED_FILLS, source="api")
+    store_fills(*build_buys("order", (0.25, 100, "10.70"), second_order))
+
+    assert summarize_trades() == [(300, None)]
+
+
 def test_matched_partial_fill_stays_a_duplicate_when_it_arrives_alone(store_fills, summarize_trades):
     store_fills(*ORDERS)
     store_fills(*PARTIAL_FILLS, source="api")

@@ -24,6 +24,8 @@ _MINUTE = timedelta(minutes=1)
 _ZONE_OFFSET_STEP = timedelta(minutes=30)
 # Bounds the rounding of an average price that is written with few decimals.
 _MAX_RELATIVE_ROUNDING = Decimal("0.001")
+# The most orders whose partial fills are matched as one run.
+_MAX_INTERLEAVED_ORDER_COUNT = 4
 _get_time = attrgetter("time")
 
 
@@ -68,8 +70,8 @@ def match_reports(incoming: list[Report], stored: list[Report]) -> list[Match]:
     shifts = {match.stored[0].time - match.incoming[0].time for match in shifted_matches}
     with localcontext(EXACT_CONTEXT):
         for shift in [timedelta(0), *sorted(shifts)]:
-            matches += [Match([order], parts) for order, parts in _match_orders(incoming, stored, shift)]
-            matches += [Match(parts, [order]) for order, parts in _match_orders(stored, incoming, -shift)]
+            matches += [Match(orders, parts) for orders, parts in _match_orders(incoming, stored, shift)]
+            matches += [Match(parts, orders) for orders, parts in _match_orders(stored, incoming, -shift)]
     return matches + shifted_matches
 
 
@@ -164,18 +166,51 @@ def _share_account(report: Report, others: list[Report]) -> bool:
 
 def _match_orders(
     orders: list[Report], parts: list[Report], shift: timedelta
-) -> Iterator[tuple[Report, list[Report]]]:
-    """Pair each of `orders` with the consecutive `parts` that filled it. `shift` is added to its time."""
+) -> Iterator[tuple[list[Report], list[Report]]]:
+    """Pair `orders` with the consecutive `parts` that filled them. `shift` is added to an order's time."""
+    # Removing the fills of one order can make those of another consecutive, so a second pass follows.
+    if matches := list(_match_consecutive_parts(orders, parts, shift)):
+        yield from matches
+        yield from _match_consecutive_parts(orders, parts, shift)
+
+
+def _match_consecutive_parts(
+    orders: list[Report], parts: list[Report], shift: timedelta
+) -> Iterator[tuple[list[Report], list[Report]]]:
     part_groups = _group_unmatched(parts, _describe_direction)
     for direction, group in _group_unmatched(orders, _describe_direction).items():
         if direction is None or direction not in part_groups:
             continue
         runs = _FillRuns(part_groups[direction])
-        for order in group:
-            if run := runs.find_run(Report(order.item, order.time + shift, order.has_time_of_day)):
-                for report in (order, *run):
+        shifted = [Report(order.item, order.time + shift, order.has_time_of_day) for order in group]
+        for index, order in enumerate(group):
+            if order.is_matched:
+                continue
+            if match := _find_leading_run(runs, shifted[index : index + _MAX_INTERLEAVED_ORDER_COUNT]):
+                order_count, run = match
+                matched_orders = group[index : index + order_count]
+                for report in (*matched_orders, *run):
                     report.is_matched = True
-                yield order, run
+                yield matched_orders, run
+
+
+def _find_leading_run(runs: "_FillRuns", orders: list[Report]) -> tuple[int, list[Report]] | None:
+    """Return the number of leading `orders` that one run fills, and that run.
+
+    A run that reaches the next order's time may hold fills of that order, so a longer one is preferred.
+    """
+    overlapping_match = None
+    for order_count in range(1, len(orders) + 1):
+        if run := runs.find_run(orders[:order_count]):
+            if order_count == len(orders) or run[-1].time < orders[order_count].time:
+                return order_count, run
+            overlapping_match = overlapping_match or (order_count, run)
+    return overlapping_match
+
+
+def _compute_max_rounding(price: Decimal) -> Decimal:
+    last_decimal = ONE.scaleb(int(price.as_tuple().exponent))
+    return min(last_decimal, abs(price) * _MAX_RELATIVE_ROUNDING)
 
 
 def _get_terms(report: Report) -> tuple[Decimal, Decimal]:
@@ -196,30 +231,30 @@ class _FillRuns:
         self._index_by_qty = {qty: index for index, qty in enumerate(self._quantities)}
         self._has_dated_report = not all(report.has_time_of_day for report in reports)
 
-    def find_run(self, order: Report) -> list[Report] | None:
-        """Return the first run with the quantity and the average price of `order`, and a fill at its time."""
-        qty, price = _get_terms(order)
-        last_decimal = ONE.scaleb(int(price.as_tuple().exponent))
-        max_difference = min(last_decimal, abs(price) * _MAX_RELATIVE_ROUNDING) * qty
-        margin = _MINUTE if order.has_time_of_day and not self._has_dated_report else DATE_SPAN_AFTER
-        window = _find_window(self._reports, order.time, margin)
-        first_start = bisect_right(self._quantities, self._quantities[window.start] - qty)
-        for start in range(first_start, window.stop) if window else ():
-            end = self._index_by_qty.get(self._quantities[start] + qty)
-            if end is None:
+    def find_run(self, orders: list[Report]) -> list[Report] | None:
+        """Return the first run with the total quantity and value of `orders`, and a fill at each time."""
+        margin = _MINUTE if orders[0].has_time_of_day and not self._has_dated_report else DATE_SPAN_AFTER
+        window = _find_window(self._reports, orders[0].time, margin)
+        if not window:
+            return None
+        terms = list(map(_get_terms, orders))
+        total_qty = sum((qty for qty, _price in terms), ZERO)
+        total_value = sum((qty * price for qty, price in terms), ZERO)
+        max_difference = sum((qty * _compute_max_rounding(price) for qty, price in terms), ZERO)
+        first_start = bisect_right(self._quantities, self._quantities[window.start] - total_qty)
+        for start in range(first_start, window.stop):
+            end = self._index_by_qty.get(self._quantities[start] + total_qty)
+            # Orders interleave only if one of them has several fills.
+            if end is None or (len(orders) > 1 and end - start <= len(orders)):
                 continue
             # A source rounds an average price, or truncates it.
-            if (
-                not -max_difference / 2
-                <= self._values[end] - self._values[start] - qty * price
-                < max_difference
-            ):
+            difference = self._values[end] - self._values[start] - total_value
+            if not -max_difference / 2 <= difference < max_difference:
                 continue
             run = self._reports[start:end]
-            if (
-                not any(report.is_matched for report in run)
-                and any(_is_same_time(order, report) for report in run)
-                and _share_account(order, run)
+            if not any(report.is_matched for report in run) and all(
+                any(_is_same_time(order, report) for report in run) and _share_account(order, run)
+                for order in orders
             ):
                 return run
         return None
