@@ -5,7 +5,12 @@ import type { FillCreation, TradeCreation, TradeUpdate } from '@/services/api/ge
 import type { ApiError } from '@/services/api/transport';
 
 /** Every write is idempotent. Until a creation is confirmed, its trade's `tradeId` is its `externalId`. */
-export type OutboxWrite = { symbol: string; tradeId: string } & (
+export type OutboxWrite = {
+  /** When the write was queued, as an ISO time. */
+  savedAt?: string;
+  symbol: string;
+  tradeId: string;
+} & (
   | { creation: TradeCreation; kind: 'create' }
   | { kind: 'update'; update: TradeUpdate }
   | { fill: FillCreation; kind: 'fill' }

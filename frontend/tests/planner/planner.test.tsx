@@ -93,6 +93,7 @@ test('saving sends a planned trade with the size from the risk rule', async () =
 
   await waitFor(() => expect(fakeApi.listRequests(api.endpoints.createTrade)).toHaveLength(1));
   expect(fakeApi.listRequests(api.endpoints.createTrade)[0]?.body).toMatchObject({
+    savedAt: expect.stringMatching(/^\d{4}-.+Z$/),
     entry: '100.00',
     qty: '50',
     status: 'planned',

@@ -22,6 +22,10 @@ TradeTime = Annotated[
     Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC)),
     AfterValidator(lambda time: time.astimezone(UTC)),
 ]
+SavedTime = Annotated[
+    TradeTime | None,
+    Field(description="When the user saved this write. An absent or future value counts as now."),
+]
 ExternalId = Annotated[str, Field(min_length=1, max_length=200)]
 PositiveDecimal = Annotated[DecimalInput, Field(gt=0)]
 NonNegativeDecimal = Annotated[DecimalInput, Field(ge=0)]
@@ -42,13 +46,16 @@ class TradeCreation(ApiModel):
     entry: PositiveDecimal
     exit: NonNegativeDecimal | None = None
     fees: NonNegativeDecimal = Decimal(0)
-    opened_at: TradeTime | None = Field(None, description="Defaults to now. A planned trade ignores it.")
+    opened_at: TradeTime | None = Field(
+        None, description="Defaults to `savedAt`. A planned trade ignores it."
+    )
     closed_at: TradeTime | None = None
     stop: PositiveDecimal | None = None
     target: PositiveDecimal | None = None
     setup_plan_id: UUID | None = None
     tag: TradeTag | None = None
     note: TradeNote | None = None
+    saved_at: SavedTime = None
 
 
 class TradeUpdate(ApiModel):
@@ -76,6 +83,7 @@ class TradeUpdate(ApiModel):
     setup_plan_id: UUID | None = None
     tag: TradeTag | None = None
     note: TradeNote | None = None
+    saved_at: SavedTime = None
 
 
 class FillCreation(ApiModel):

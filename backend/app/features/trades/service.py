@@ -50,7 +50,8 @@ def create_trade(context: Context, user: User, creation: TradeCreation) -> Trade
         tag=creation.tag,
         note=creation.note or None,
     )
-    opened_at = context.now if is_planned else creation.opened_at or context.now
+    saved_at = _resolve_saved_time(context, creation.saved_at)
+    opened_at = saved_at if is_planned else creation.opened_at or saved_at
     legs = _build_legs(context, creation.qty, creation.entry, opened_at, creation.exit, creation.closed_at)
     legs[0].fee = creation.fees
     instrument = resolve_instrument(creation.symbol, creation.kind, creation.multiplier, creation.currency)
@@ -69,20 +70,21 @@ def update_trade(context: Context, user: User, trade_id: UUID, update: TradeUpda
     trade = get_trade(context, user, trade_id)
     values = {
         name: value
-        for name, value in update.model_dump(exclude_unset=True, by_alias=False).items()
+        for name, value in update.model_dump(exclude={"saved_at"}, exclude_unset=True, by_alias=False).items()
         if value != getattr(trade, name) and (value is not None or name not in _REQUIRED_FIELDS)
     }
     if trade.status is TradeStatus.PLANNED:
         values.pop("opened_at", None)
     if values.keys() - _UNJUDGED_FIELDS:
         changes.record_trade(trade)
-    was_open = trade.status is TradeStatus.OPEN
+    saved_at = _resolve_saved_time(context, update.saved_at)
+    was_open = _was_open_at(trade, saved_at)
     if "symbol" in values:
         # Another symbol takes its own defaults, except for what the request states.
         values |= {"kind": update.kind, "multiplier": update.multiplier, "currency": update.currency}
     if values.keys() & _FIGURE_FIELDS:
         _update_figures(context, trade, values, changes)
-    _update_stops(context, trade, values, was_open)
+    _update_stops(trade, values, was_open, saved_at)
     if values.get("setup_plan_id") is not None:
         get_plan(context, user, values["setup_plan_id"])
     trade.setup_plan_id = values.get("setup_plan_id", trade.setup_plan_id)
@@ -124,6 +126,17 @@ def delete_trade(context: Context, user: User, trade_id: UUID) -> None:
         _mark_records_deleted(context, trade)
     changes.delete_trade(trade)
     changes.publish()
+
+
+def _resolve_saved_time(context: Context, saved_at: datetime | None) -> datetime:
+    return min(saved_at or context.now, context.now)
+
+
+def _was_open_at(trade: Trade, instant: datetime) -> bool:
+    """A sync may close `trade` before a write that was saved offline arrives."""
+    if trade.closed_at is None:
+        return trade.status is TradeStatus.OPEN
+    return trade.has_time_of_day and instant < trade.closed_at
 
 
 def _mark_records_deleted(context: Context, trade: Trade) -> None:
@@ -187,7 +200,7 @@ def _update_figures(context: Context, trade: Trade, values: dict[str, Any], chan
     _apply_legs(trade, instrument, figures["side"], legs, changes)
 
 
-def _update_stops(context: Context, trade: Trade, values: dict[str, Any], was_open: bool) -> None:
+def _update_stops(trade: Trade, values: dict[str, Any], was_open: bool, saved_at: datetime) -> None:
     is_moved = was_open and "stop" in values
     field = "initial_stop" if is_moved or "initial_stop" in values else "stop"
     has_new_entry = bool(values.keys() & {"side", "entry"})
@@ -196,7 +209,9 @@ def _update_stops(context: Context, trade: Trade, values: dict[str, Any], was_op
         validation.validate_stop(trade, "initialStop" if field == "initial_stop" else "stop", initial_stop)
         correct_initial_stop(trade, initial_stop)
     if is_moved:
-        move_stop(trade, values["stop"], context.now)
+        # The phone's clock may be behind, and the history must stay in time order.
+        earlier_times = [trade.opened_at, *(change.changed_at for change in trade.list_stop_changes())]
+        move_stop(trade, values["stop"], max(saved_at, *earlier_times))
     if "target" in values or has_new_entry:
         trade.target = values.get("target", trade.target)
         validation.validate_target(trade, trade.target)

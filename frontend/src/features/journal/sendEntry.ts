@@ -34,15 +34,18 @@ export async function sendEntry(store: AppStore, userId: string, entry: OutboxEn
 /** Returns the stored trade, or null after a deletion. */
 async function sendWrite({ dispatch }: AppStore, write: OutboxWrite): Promise<TradeDetail | null> {
   const { addFill, createTrade, deleteTrade, updateTrade } = api.endpoints;
-  const { tradeId } = write;
+  const { savedAt, tradeId } = write;
   const options = { track: false };
   switch (write.kind) {
     case 'create':
       return dispatch(
-        createTrade.initiate({ tradeCreation: { ...write.creation, externalId: tradeId } }, options),
+        createTrade.initiate({ tradeCreation: { ...write.creation, externalId: tradeId, savedAt } }, options),
       ).unwrap();
-    case 'update':
-      return dispatch(updateTrade.initiate({ tradeId, tradeUpdate: write.update }, options)).unwrap();
+    case 'update': {
+      // The stop is the only field whose change the server dates.
+      const tradeUpdate = write.update.stop === undefined ? write.update : { ...write.update, savedAt };
+      return dispatch(updateTrade.initiate({ tradeId, tradeUpdate }, options)).unwrap();
+    }
     case 'fill':
       return dispatch(addFill.initiate({ fillCreation: write.fill, tradeId }, options)).unwrap();
     case 'delete':

@@ -47,7 +47,8 @@ export function useOutboxWriter() {
   /** Returns the entry's id once it is on disk. */
   async function queueWrite(write: OutboxWrite): Promise<string> {
     const entryId = randomUUID();
-    store.dispatch(writeQueued({ entryId, userId, write }));
+    const savedAt = new Date().toISOString();
+    store.dispatch(writeQueued({ entryId, userId, write: { ...write, savedAt } }));
     await persistor.flush();
     return entryId;
   }

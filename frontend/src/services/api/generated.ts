@@ -2377,7 +2377,7 @@ export type TradeCreation = {
   entry: string;
   exit?: string | null;
   fees?: string;
-  /** Defaults to now. A planned trade ignores it. */
+  /** Defaults to `savedAt`. A planned trade ignores it. */
   openedAt?: string | null;
   closedAt?: string | null;
   stop?: string | null;
@@ -2385,6 +2385,8 @@ export type TradeCreation = {
   setupPlanId?: string | null;
   tag?: TradeTag | null;
   note?: string | null;
+  /** When the user saved this write. An absent or future value counts as now. */
+  savedAt?: string | null;
 };
 export type InstrumentDefaults = {
   kind: InstrumentKind;
@@ -2413,6 +2415,8 @@ export type TradeUpdate = {
   setupPlanId?: string | null;
   tag?: TradeTag | null;
   note?: string | null;
+  /** When the user saved this write. An absent or future value counts as now. */
+  savedAt?: string | null;
 };
 export type FillCreation = {
   /** A repeated value adds nothing. */
