@@ -21,6 +21,7 @@ from app.features.trades.models import ActivityRecord, LinkState, Trade, TradeSt
 from app.features.trades.occurrences import renumber_round_trips
 from app.features.trades.planned_links import release_planned_trade
 from app.features.trades.records import encode_item, format_book, get_position_book, list_incoming_records
+from app.features.trades.restored_trades import assign_restored_trades, detach_restored_trades
 from app.features.trades.stops import apply_reported_stop
 from app.features.trades.trade_writer import remove_imported_trade, write_derivation
 
@@ -103,6 +104,7 @@ def store_activity(
     )
     copy_rows(context, ActivityRecord, rows)
     _claim_duplicates(context, partition.duplicates, batch_id)
+    detach_restored_trades(context, derivation)
     _write_trades(context, user, connection_id, derivation, changes)
     _apply_reported_stops(context, user, connection_id, activity.stops, changes)
     changes.publish(is_annotation_only=not partition.new_records)
@@ -173,7 +175,9 @@ def _derive_activity(
     partition = partition_records(context, user, connection_id, list_incoming_records(activity), source)
     change_times = _find_earliest_times((record.book, record.occurred_at) for record in partition.new_records)
     new_items = [record.item for record in partition.new_records]
-    return partition, derive_trades(context, user, connection_id, change_times, new_items)
+    derivation = derive_trades(context, user, connection_id, change_times, new_items)
+    assign_restored_trades(context, user, derivation, source)
+    return partition, derivation
 
 
 def _find_earliest_times(changes: Iterable[tuple[str, datetime]]) -> dict[str, datetime]:

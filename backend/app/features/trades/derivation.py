@@ -40,6 +40,8 @@ class Assignment:
     # Stored trades whose fills are now part of this position.
     merged_trades: list[Trade] = field(default_factory=list)
     replaced_manual_trade: Trade | None = None
+    # The exported figures of `replaced_manual_trade`, if an Evenkeel export restored it.
+    restored_position: Position | None = None
 
 
 @dataclass

@@ -46,9 +46,11 @@ def remove_imported_trade(trade: Trade, changes: ChangeLog) -> None:
         changes.delete_trade(trade)
         return
     changes.record_trade(trade)
-    apply_figures(trade, _POSITION_ADAPTER.validate_python(trade.replaced_position), changes.rates)
+    position = _POSITION_ADAPTER.validate_python(trade.replaced_position)
+    apply_figures(trade, position, changes.rates)
     trade.connection_id = trade.replaced_position = trade.reported_stop = None
-    trade.reports_stops = True
+    # A typed trade always reports its stop. A restored one is a round trip, which states whether it does.
+    trade.reports_stops = position.restart_at is not None or position.reports_stops
     changes.record_trade(trade)
 
 
@@ -74,7 +76,7 @@ def _update_trade(
     merged_trades = assignment.merged_trades
     changes.record_trade(trade)
     if manual_trade is not None:
-        manual_position = derive_manual_position(
+        manual_position = assignment.restored_position or derive_manual_position(
             manual_trade.instrument, manual_trade.side, manual_trade.list_legs()
         )
         trade.replaced_position = _POSITION_ADAPTER.dump_python(manual_position, mode="json")

@@ -24,7 +24,7 @@ export function PreviewNotices({ detail }: PreviewNoticesProps) {
       {replacedManualCount > 0 && (
         <Notice
           icon="swap"
-          message={`Replaces ${formatCount(replacedManualCount, 'trade')} you entered by hand. Tags, notes and stops are kept.`}
+          message={`Replaces ${formatCount(replacedManualCount, 'trade')} you entered by hand or restored from an export. Tags, notes and stops are kept.`}
         />
       )}
       {fees.length > 0 && (
