@@ -1,8 +1,11 @@
+import pytest
+
 from app.engines.market.types import Timeframe
 from tests.judging.builders import create_plan, create_trade, get_states, send_request
 from tests.support.market import store_closes
 
 RISK_RULE = {"key": "maxRiskPerTrade"}
+AMOUNT_RULE = RISK_RULE | {"params": {"unit": "amount", "value": 400}}
 
 
 def change_currency_as_the_app_does(client, currency, account_size):
@@ -17,6 +20,30 @@ def test_new_base_currency_converts_the_account_size_of_past_trades(client, runt
     trade_id = create_trade(client, stop="90")
 
     change_currency_as_the_app_does(client, "JPY", "1000")
+
+    assert get_states(client, trade_id) == {"maxRiskPerTrade": "followed"}
+
+
+@pytest.mark.parametrize(("unit", "value", "expected_value"), [("amount", 400, 60000), ("percent", 2, 2)])
+def test_new_base_currency_converts_only_a_limit_set_as_an_amount(
+    client, runtime, unit, value, expected_value
+):
+    store_closes(runtime, "USDJPY", Timeframe.ONE_DAY, [150] * 10)
+    plan_id = create_plan(client, RISK_RULE | {"params": {"unit": unit, "value": value}})
+
+    send_request(client, "PATCH", "/account", {"baseCurrency": "JPY"})
+
+    rules = client.get(f"/plans/{plan_id}").json()["rules"]
+    assert [float(rule["params"]["value"]) for rule in rules if rule["enabled"]] == [expected_value]
+
+
+def test_new_base_currency_converts_the_version_that_judges_a_past_trade(client, runtime):
+    store_closes(runtime, "USDJPY", Timeframe.ONE_DAY, [150] * 10)
+    plan_id = create_plan(client, AMOUNT_RULE)
+    trade_id = create_trade(client, stop="90")
+    send_request(client, "PATCH", f"/plans/{plan_id}", {"rules": [RISK_RULE]})
+
+    send_request(client, "PATCH", "/account", {"baseCurrency": "JPY"})
 
     assert get_states(client, trade_id) == {"maxRiskPerTrade": "followed"}
 

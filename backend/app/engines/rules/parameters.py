@@ -13,6 +13,7 @@ from app.engines.calendar_periods import TIMEZONE_NAMES
 from app.engines.json_model import JsonModel
 
 MAX_PERCENT = 100
+MIN_AMOUNT = Decimal("0.01")
 MAX_AMOUNT = 1_000_000_000
 
 
@@ -81,7 +82,7 @@ class LimitParameters(Parameters):
     ] = "percent"
     value: Annotated[
         ExactNumber,
-        Field(ge=Decimal("0.01"), le=MAX_AMOUNT, decimal_places=2),
+        Field(ge=MIN_AMOUNT, le=MAX_AMOUNT, decimal_places=2),
         Control(ControlKind.LIMIT, "Limit", step=0.25),
     ]
 

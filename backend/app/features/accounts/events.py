@@ -11,6 +11,14 @@ class SettingsChange:
     changed_fields: frozenset[str]
 
 
+@dataclass(frozen=True)
+class BaseCurrencyChange:
+    user: User
+    previous_currency: str
+
+
+# Emitted before `SETTINGS_CHANGED`, whose handlers read the amounts that this event's handlers convert.
+BASE_CURRENCY_CHANGED: Event[BaseCurrencyChange] = Event()
 SETTINGS_CHANGED: Event[SettingsChange] = Event()
 TIER_CHANGED: Event[User] = Event()
 EMAIL_VERIFIED: Event[User] = Event()

@@ -11,9 +11,11 @@ from app.engines.market.types import AssetClass
 from app.features.accounts.errors import EmailTakenError
 from app.features.accounts.events import (
     ACCOUNT_DELETING,
+    BASE_CURRENCY_CHANGED,
     EMAIL_VERIFIED,
     SETTINGS_CHANGED,
     TIER_CHANGED,
+    BaseCurrencyChange,
     SettingsChange,
 )
 from app.features.accounts.models import User
@@ -95,8 +97,11 @@ def accept_disclaimer(context: Context, user: User) -> None:
 
 def update_settings(context: Context, user: User, update: AccountUpdate) -> None:
     changes = {name: value for name, value in update if value is not None and value != getattr(user, name)}
+    previous_currency = user.base_currency
     for name, value in changes.items():
         setattr(user, name, value)
+    if "base_currency" in changes:
+        BASE_CURRENCY_CHANGED.emit(context, BaseCurrencyChange(user, previous_currency))
     if changes:
         SETTINGS_CHANGED.emit(context, SettingsChange(user, frozenset(changes)))
 

@@ -36,7 +36,7 @@ class Plan(Base):
 
 
 class PlanVersion(Base):
-    """The rules of a plan from `created_at` until its next version. A version never changes."""
+    """The rules of a plan from `created_at` until its next version. Only a new base currency edits it."""
 
     __tablename__ = "plan_versions"
     __table_args__ = (UniqueConstraint("plan_id", "number"),)

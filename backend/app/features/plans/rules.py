@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from decimal import Decimal
 from typing import Any
 
 from pydantic import TypeAdapter
@@ -10,6 +11,7 @@ from app.engines.indicators.condition import Condition
 from app.engines.indicators.wording import describe_condition
 from app.engines.positions.types import Side
 from app.engines.rules.catalog import RULE_DEFINITIONS
+from app.engines.rules.parameters import MAX_AMOUNT, MIN_AMOUNT, LimitParameters
 from app.engines.rules.templates import TEMPLATE_RULE_KEYS, TEMPLATES, TemplateKey
 from app.engines.rules.wording import describe_rule
 from app.features.plans.models import PlanVersion
@@ -66,6 +68,19 @@ def serialize_drafts(drafts: Sequence[RuleDraft]) -> list[dict[str, Any]]:
 
 def parse_drafts(version: PlanVersion) -> list[RuleDraft]:
     return _DRAFTS_ADAPTER.validate_python(version.rules)
+
+
+def convert_amount_limit(draft: RuleDraft, rate: Decimal) -> RuleDraft:
+    """Return `draft` with its limit multiplied by `rate`, if that limit is an amount."""
+    if isinstance(draft, ConditionDraft):
+        return draft
+    limit = draft.parameters
+    if not isinstance(limit, LimitParameters) or limit.unit != "amount":
+        return draft
+    amount = min(max(round(limit.value * rate, 2), MIN_AMOUNT), Decimal(MAX_AMOUNT))
+    return OptionalRuleDraft(
+        key=draft.key, enabled=draft.enabled, params=draft.params | {"value": str(amount)}
+    )
 
 
 def get_enabled_rules(version: PlanVersion) -> EnabledRules:

@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import Select, select, update
@@ -10,7 +11,13 @@ from app.features.accounts.models import User
 from app.features.plans.errors import TooManyPlansError
 from app.features.plans.events import FIRST_PLAN_SAVED
 from app.features.plans.models import Plan, PlanVersion
-from app.features.plans.rules import build_template_drafts, describe_drafts, parse_drafts, serialize_drafts
+from app.features.plans.rules import (
+    build_template_drafts,
+    convert_amount_limit,
+    describe_drafts,
+    parse_drafts,
+    serialize_drafts,
+)
 from app.features.plans.schemas import PlanCreate, PlanUpdate, RuleDraft, TradingPlan
 
 MAX_PLAN_COUNT = 50
@@ -129,6 +136,16 @@ def update_plan(context: Context, user: User, plan_id: UUID, changes: PlanUpdate
     plan.updated_at = context.now
     context.session.flush()
     return plan
+
+
+def convert_amount_limits(context: Context, user: User, rate: Decimal) -> None:
+    """Multiply the amounts of every version by `rate`, because earlier versions still judge past trades."""
+    _lock_plans(context, user)
+    for plan in list_plans_with_deleted(context, user):
+        for version in plan.versions:
+            version.rules = serialize_drafts(
+                [convert_amount_limit(draft, rate) for draft in parse_drafts(version)]
+            )
 
 
 def delete_plan(context: Context, user: User, plan_id: UUID) -> None:
