@@ -1,7 +1,6 @@
 const esmPackagePattern = '@formatjs|d3-|internmap|immer|react-redux|@reduxjs/toolkit|@shopify/flash-list';
 
 module.exports = {
-  // The first route test compiles the whole app.
   testTimeout: 180000,
   projects: ['ios', 'android'].map((platform) => {
     const preset = require(`jest-expo/${platform}/jest-preset`);

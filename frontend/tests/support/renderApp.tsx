@@ -1,4 +1,4 @@
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 
 import { api, type Account } from '@/services/api/generated';
 import { ServicesContext, type Services } from '@/services/services';
@@ -12,6 +12,10 @@ import { createFakeNotifications } from '../../dev/notifications.fake';
 
 // The router's testing library installs Reanimated's mock, which lacks this hook.
 jest.requireMock('react-native-reanimated').useReducedMotion = () => true;
+
+// Loaded at import, so that compiling the app on a cold cache does not count against a test's timeout.
+const routes = getMockContext('src/app');
+routes.keys().forEach(routes);
 
 export function createFakeApi(account: Account = FREE_ACCOUNT): FakeApi {
   const fakeApi = new FakeApi();

@@ -45,7 +45,7 @@ export function ScoreCard({ breakdown, weeklyScores }: ScoreCardProps) {
         trailing={renderFigure(String(baseScore))}
       />
       <ListRow
-        subtitle={`${formatCount(penalizedTagCount, 'tag')}, 5 points each`}
+        subtitle={`${formatCount(penalizedTagCount, 'tag')}, 5 points each${weeklyScores.length > 1 ? ', added up over the whole range' : ''}`}
         title="FOMO and Revenge"
         trailing={renderFigure(formatNumber(-tagPenalty), tagPenalty > 0 ? 'warning' : undefined)}
       />
