@@ -7,7 +7,7 @@ module.exports = defineConfig([
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['src/**'], rules: { 'no-restricted-imports': ['error', { patterns: ['./*', '../*'] }] } },
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/internal-regex': '^@/', 'import/resolver': { typescript: true } },
     rules: {
       'no-restricted-globals': ['error', '__DEV__'],
       'import/order': [
@@ -16,7 +16,6 @@ module.exports = defineConfig([
           alphabetize: { order: 'asc', caseInsensitive: true },
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
           'newlines-between': 'always',
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
         },
       ],
       'import/no-restricted-paths': [

@@ -1,11 +1,12 @@
+import { tz } from '@date-fns/tz';
+import { isValid, parse } from 'date-fns';
+import { useState } from 'react';
+
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import type { DateTimePickerProps } from '@/services/dateTimePicker';
 import { formatInstant } from '@/utils/dates';
-import { tz } from '@date-fns/tz';
-import { isValid, parse } from 'date-fns';
-import { useState } from 'react';
 
 /** Takes the date as "yyyy-MM-dd" or the time as "HH:mm", in a field labelled "Value". */
 export function TypedDateTimePicker({

@@ -1,7 +1,8 @@
-import { createDeviceServices } from '@/services/deviceServices';
-import { startApp } from '@/startApp';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+
+import { createDeviceServices } from '@/services/deviceServices';
+import { startApp } from '@/startApp';
 
 import { fakeAppleSignIn } from './appleSignIn.fake';
 import { createFakeBilling } from './billing.fake';
