@@ -1,7 +1,9 @@
 const esmPackagePattern = '@formatjs|d3-|internmap|immer|react-redux|@reduxjs/toolkit|@shopify/flash-list';
 
 module.exports = {
-  testTimeout: 180000,
+  testTimeout: 60000,
+  // Each suite loads the whole app. The limit recycles a worker, also where Jest would otherwise use none.
+  workerIdleMemoryLimit: '1500MB',
   projects: ['ios', 'android'].map((platform) => {
     const preset = require(`jest-expo/${platform}/jest-preset`);
     const [ignorePattern, ...otherPatterns] = preset.transformIgnorePatterns;
