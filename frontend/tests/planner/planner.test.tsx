@@ -6,10 +6,6 @@ import { api } from '@/services/api/generated';
 import { CANDLES, CHECK, INSTRUMENT } from './fixtures';
 import { createFakeApi, renderApp } from '../support/renderApp';
 
-// Reanimated's mock has no arithmetic.
-jest.requireMock('react-native-reanimated').clamp = (value: number, min: number, max: number) =>
-  Math.min(Math.max(value, min), max);
-
 async function openPlanner() {
   const fakeApi = createFakeApi();
   fakeApi.setReply(api.endpoints.getPlannerInstrument, INSTRUMENT);

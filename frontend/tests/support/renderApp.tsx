@@ -10,8 +10,11 @@ import { createFakeBilling } from '../../dev/billing.fake';
 import { TypedDateTimePicker } from '../../dev/dateTimePicker.fake';
 import { createFakeNotifications } from '../../dev/notifications.fake';
 
-// The router's testing library installs Reanimated's mock, which lacks this hook.
-jest.requireMock('react-native-reanimated').useReducedMotion = () => true;
+// The router's testing library installs Reanimated's mock, which lacks this hook and has no arithmetic.
+Object.assign(jest.requireMock('react-native-reanimated'), {
+  clamp: (value: number, min: number, max: number) => Math.min(Math.max(value, min), max),
+  useReducedMotion: () => true,
+});
 
 // Loaded at import, so that compiling the app on a cold cache does not count against a test's timeout.
 const routes = getMockContext('src/app');
